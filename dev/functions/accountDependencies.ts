@@ -1,0 +1,5 @@
+import type { AccountDependencies } from '~/functions/src/accountFunctions';
+
+export function createDevAccountDependencies(): AccountDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ProviderDependencies } from '~/functions/src/providerFunctions';
+
+export function createDevProviderDependencies(): ProviderDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeedDependencies } from '~/functions/src/speedFunctions';
+
+export function createDevSpeedDependencies(): SpeedDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WebsiteDependencies } from '~/functions/src/websiteFunctions';
+
+export function createDevWebsiteDependencies(): WebsiteDependencies {
+  return {};
+}

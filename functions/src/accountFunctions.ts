@@ -1,0 +1,9 @@
+export interface AccountDependencies {}
+
+export function createProductionAccountDependencies(): AccountDependencies {
+  return {};
+}
+
+export function createAccountFunctions(dependencies: AccountDependencies) {
+  return {};
+}

@@ -1,0 +1,9 @@
+export interface WebsiteDependencies {}
+
+export function createProductionWebsiteDependencies(): WebsiteDependencies {
+  return {};
+}
+
+export function createWebsiteFunctions(dependencies: WebsiteDependencies) {
+  return {};
+}

@@ -1,0 +1,99 @@
+import { FirebaseError } from 'firebase/app';
+import { signInAnonymously, type User } from 'firebase/auth';
+import { FunctionsError, httpsCallable } from 'firebase/functions';
+
+import type { CallableContract } from '~/contracts/callable';
+import { AppError, errorDetailsSchema, type ErrorCode } from '~/contracts/errors';
+import type { FirebaseConnection, NetworkStatus } from '~/lib/services/services';
+
+import { runWithDeadline } from './runWithDeadline';
+
+export interface CallOptions<Progress> {
+  onProgress?: (progress: Progress) => void;
+  signal?: AbortSignal;
+}
+
+export interface Backend {
+  /** Calls a Cloud Function and validates its result. Rejects only with `AppError`. */
+  call<Input, Output, Progress>(
+    contract: CallableContract<Input, Output, Progress>,
+    input: Input,
+    options?: CallOptions<Progress>
+  ): Promise<Output>;
+  /** The Firebase user, signed in anonymously on first need. */
+  ensureUser(): Promise<User>;
+}
+
+const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
+  'functions/deadline-exceeded': 'timeout',
+  'functions/unauthenticated': 'unauthenticated',
+  'functions/resource-exhausted': 'rateLimited',
+  'auth/too-many-requests': 'rateLimited',
+};
+
+export function createBackend(
+  { auth, functions }: FirebaseConnection,
+  network: NetworkStatus
+): Backend {
+  let pendingSignIn: Promise<User> | null = null;
+
+  async function ensureUser(): Promise<User> {
+    await auth.authStateReady();
+    if (auth.currentUser) return auth.currentUser;
+    pendingSignIn ??= signInAnonymously(auth)
+      .then(({ user }) => user)
+      .finally(() => (pendingSignIn = null));
+    return pendingSignIn;
+  }
+
+  async function sendRequest<Input, Output, Progress>(
+    contract: CallableContract<Input, Output, Progress>,
+    input: Input,
+    { onProgress, signal }: CallOptions<Progress>
+  ): Promise<unknown> {
+    await ensureUser();
+    const callable = httpsCallable(functions, contract.name, { timeout: contract.timeoutMs });
+    if (!contract.progress || !onProgress) return (await callable(input)).data;
+
+    const { stream, data } = await callable.stream(input, { signal });
+    // A failure rejects both `stream` and `data`; the loop below reports it.
+    data.catch(() => undefined);
+    for await (const chunk of stream) onProgress(contract.progress.parse(chunk));
+    return data;
+  }
+
+  return {
+    ensureUser,
+    async call(contract, input, options = {}) {
+      if (!network.isOnline()) throw createOfflineError(contract.name);
+      try {
+        const data = await runWithDeadline(
+          (signal) => sendRequest(contract, input, { ...options, signal }),
+          { timeoutMs: contract.timeoutMs, signal: options.signal }
+        );
+        return contract.output.parse(data);
+      } catch (error) {
+        if (error instanceof AppError) throw error;
+        if (!network.isOnline()) throw createOfflineError(contract.name);
+        const message = `${contract.name} failed: ${String(error)}`;
+        throw new AppError(classifyError(error), message, { cause: error });
+      }
+    },
+  };
+}
+
+function createOfflineError(functionName: string): AppError {
+  return new AppError('offline', `Cannot call ${functionName}: the device is offline.`);
+}
+
+function classifyError(error: unknown): ErrorCode {
+  if (error instanceof FunctionsError) {
+    const details = errorDetailsSchema.safeParse(error.details);
+    if (details.success) return details.data.code;
+  }
+  // The functions attach `details` to every error, so one without them never reached a function.
+  if (error instanceof FirebaseError) {
+    return ERROR_CODE_BY_FIREBASE_CODE[error.code] ?? 'serverUnreachable';
+  }
+  return 'internal';
+}

@@ -1,0 +1,33 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Database } from './database';
+
+export const DATABASE_QUERY_KEY = 'database';
+
+const MIN_RELOAD_INTERVAL_MS = 100;
+
+/**
+ * Reloads the SQLite queries on screen after each commit, so no write has to name what it affects.
+ * A burst of commits costs one reload per `MIN_RELOAD_INTERVAL_MS`.
+ */
+export function reloadQueriesOnCommit(database: Database, queryClient: QueryClient): () => void {
+  const filters = { queryKey: [DATABASE_QUERY_KEY] };
+  let isReloading = false;
+  let hasNewCommit = false;
+
+  async function reloadQueries() {
+    hasNewCommit = true;
+    if (isReloading) return;
+    isReloading = true;
+    while (hasNewCommit) {
+      hasNewCommit = false;
+      // Invalidation alone does not restart a first load, which may have read before the commit.
+      await queryClient.cancelQueries(filters);
+      await queryClient.invalidateQueries(filters);
+      await new Promise((resolve) => setTimeout(resolve, MIN_RELOAD_INTERVAL_MS));
+    }
+    isReloading = false;
+  }
+
+  return database.subscribeToCommits(() => void reloadQueries());
+}

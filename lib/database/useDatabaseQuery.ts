@@ -1,0 +1,27 @@
+import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { useRuntime } from '~/contexts/RuntimeContext';
+
+import type { Database } from './database';
+import { DATABASE_QUERY_KEY } from './databaseQueries';
+
+/**
+ * Reads SQLite, and reads again after every commit while the screen is focused. Returns undefined
+ * until the first read ends; a failed read goes to the error boundary. `read` must not resolve to
+ * undefined, and `key` must list every value that it depends on.
+ */
+export function useDatabaseQuery<Data>(
+  key: QueryKey,
+  read: (database: Database) => Promise<Data>
+): Data | undefined {
+  const { database } = useRuntime();
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: [DATABASE_QUERY_KEY, ...key],
+    queryFn: () => read(database),
+    staleTime: Infinity,
+    throwOnError: true,
+    subscribed: isFocused,
+  }).data;
+}

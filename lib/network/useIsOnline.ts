@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { useRuntime } from '~/contexts/RuntimeContext';
+
+export function useIsOnline(): boolean {
+  const { network } = useRuntime();
+  return useSyncExternalStore(network.subscribe, network.isOnline);
+}
