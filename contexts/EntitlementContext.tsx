@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use, type ReactNode } from 'react';
+
+import { readTierState } from '~/lib/billing/assertAllowed';
+import type { Entitlement } from '~/lib/billing/entitlementStore';
+import { isSiteReadOnly, type TierState } from '~/lib/billing/limits';
+import { DATABASE_QUERY_KEY } from '~/lib/database/databaseQueries';
+
+import { useRuntime } from './RuntimeContext';
+
+const EntitlementContext = createContext<(Entitlement & TierState) | null>(null);
+
+/** Renders its children once the stored entitlement is read, so no screen shows the wrong tier. */
+export function EntitlementProvider({ children }: { children: ReactNode }) {
+  const { database } = useRuntime();
+  const { data: tierState } = useQuery({
+    queryKey: [DATABASE_QUERY_KEY, 'tierState'],
+    queryFn: () => readTierState(database),
+    staleTime: Infinity,
+    throwOnError: true,
+  });
+
+  if (!tierState) return null;
+  return <EntitlementContext value={tierState}>{children}</EntitlementContext>;
+}
+
+export function useEntitlement(): Entitlement & TierState {
+  const entitlement = use(EntitlementContext);
+  if (!entitlement) throw new Error('useEntitlement was called outside EntitlementProvider.');
+  return entitlement;
+}
+
+export function useIsSiteReadOnly(siteId: string): boolean {
+  return isSiteReadOnly(useEntitlement(), siteId);
+}
