@@ -1,1 +1,55 @@
-export default {} as const;
+export default {
+  appName: 'Sitepano',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  loading: 'Loading',
+  clearSearch: 'Clear search',
+  dismissSheet: 'Dismiss',
+  lastUpdated: 'Last updated {{time}}',
+  scoreOutOf100: '{{score}} out of 100',
+  noScore: 'No score',
+  language: 'Language',
+  languages: { en: 'English', tr: 'Türkçe' },
+  engines: { google: 'Google', bing: 'Bing', yandex: 'Yandex' },
+  metrics: {
+    clicks: 'Clicks',
+    impressions: 'Impressions',
+    ctr: 'Click rate',
+    position: 'Position',
+  },
+  trend: {
+    better: 'Better: {{change}}',
+    worse: 'Worse: {{change}}',
+    unchanged: 'Unchanged: {{change}}',
+  },
+  offline: { title: 'You’re offline', message: 'Showing what was last saved on this phone.' },
+  runBlockers: {
+    offline: {
+      title: 'You’re offline',
+      message: 'Saved results stay here. New checks need a connection.',
+    },
+    syncError: {
+      title: 'Sync has a problem',
+      message: 'Your data is safe on this phone. New checks wait until sync works or is off.',
+      action: 'Open sync',
+    },
+  },
+  discardChanges: {
+    title: 'Discard what you typed?',
+    message: 'It hasn’t been saved yet.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  notFound: {
+    title: 'Nothing here.',
+    message: 'This page doesn’t exist, or the site it belonged to was deleted.',
+    action: 'Go to my sites',
+  },
+} as const;

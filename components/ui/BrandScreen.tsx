@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BrandMark } from './BrandMark';
+import { BrandRings } from './BrandRings';
+import { Text } from './Text';
+
+interface BrandScreenProps {
+  /** A row of controls at the top, spread to both edges. */
+  topBar?: ReactNode;
+  /** What the rings surround; the mark unless given. */
+  illustration?: ReactNode;
+  headline: string;
+  message?: string;
+  /** Cards under the message. */
+  children?: ReactNode;
+  footer: ReactNode;
+}
+
+/** A whole screen in the brand colour: Onboarding, the empty Dashboard, the Paywall, dead ends. */
+export function BrandScreen({
+  topBar,
+  illustration,
+  headline,
+  message,
+  children,
+  footer,
+}: BrandScreenProps) {
+  const insets = useSafeAreaInsets();
+  const hasCards = Boolean(children);
+  return (
+    <View
+      className="flex-1 overflow-hidden bg-brand"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <View className={`absolute inset-x-0 ${hasCards ? 'top-[19%]' : 'top-[30%]'}`}>
+        <BrandRings />
+      </View>
+      {topBar ? (
+        <View className="h-[60px] flex-row items-center justify-between gap-2.5 px-4">
+          {topBar}
+        </View>
+      ) : null}
+      <ScrollView contentContainerClassName="grow justify-center gap-3 px-4 py-3">
+        <View className={`items-center ${hasCards ? 'mb-1' : 'mb-10'}`}>
+          {illustration ?? <BrandMark size={hasCards ? 72 : 116} />}
+        </View>
+        <Text variant="display" role="heading" className="text-center">
+          {headline}
+        </Text>
+        {message ? (
+          <Text variant="lead" className="px-2 text-center">
+            {message}
+          </Text>
+        ) : null}
+        {children}
+      </ScrollView>
+      <View className="gap-2.5 px-4 py-3">{footer}</View>
+    </View>
+  );
+}

@@ -1,0 +1,142 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet, not when `isOpen` turns false. */
+  onClose: () => void;
+  title: string;
+  /** Shown above the title, such as a status chip. */
+  badge?: ReactNode;
+  /** A button that stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content, which scrolls. Forms belong on a `Screen`. */
+export function Sheet(props: SheetProps) {
+  const { isOpen, onClose } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  // The caller may clear the content as it closes the sheet; keep it for the closing animation.
+  const [lastOpenProps, setLastOpenProps] = useState(props);
+  if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
+  const { title, badge, footer, children } = lastOpenProps;
+
+  const renderFooter = useCallback(
+    (footerProps: BottomSheetFooterProps) => (
+      <BottomSheetFooter {...footerProps}>
+        <View className="gap-1 bg-surface px-5 pt-2" style={{ paddingBottom: insets.bottom + 12 }}>
+          {footer}
+        </View>
+      </BottomSheetFooter>
+    ),
+    [footer, insets.bottom]
+  );
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    isPresentedRef.current = true;
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      modal?.dismiss();
+      return true;
+    });
+    return () => {
+      backSubscription.remove();
+      if (isPresentedRef.current) modal?.dismiss();
+      isPresentedRef.current = false;
+    };
+  }, [isOpen]);
+
+  function handleDismiss() {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + 12}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      footerComponent={footer ? renderFooter : undefined}
+      handleComponent={SheetHandle}>
+      <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(footer)}>
+        <View
+          onAccessibilityEscape={onClose}
+          className="gap-3 px-5"
+          style={{ paddingBottom: footer ? 8 : insets.bottom + 16 }}>
+          <View className="flex-row items-start gap-1">
+            <View className="flex-1 items-start gap-2 pt-2">
+              {badge}
+              <Text variant="headline" role="heading">
+                {title}
+              </Text>
+            </View>
+            <View className="-mr-2.5">
+              <IconButton
+                icon={X}
+                variant="plain"
+                accessibilityLabel={t('close')}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('dismissSheet')}
+      accessibilityHint={t('close')}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} className="pointer-events-none rounded-t-[28px] bg-surface" />;
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center pb-1 pt-2.5">
+      <View className="h-1 w-10 rounded-full bg-outline opacity-40" />
+    </View>
+  );
+}
