@@ -1,0 +1,7 @@
+module.exports = {
+  name: 'Sitepano',
+  slug: 'sitepano',
+  scheme: 'sitepano',
+  userInterfaceStyle: 'automatic',
+  plugins: ['expo-router'],
+};

@@ -1,0 +1,30 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { cleanup, configure } from '@testing-library/react-native';
+
+import { runCleanups } from '~/tests/support/cleanups';
+
+// Reanimated runs its animations in JavaScript under Jest; its mock lacks what the sheets use.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+
+// Without a measured size FlashList renders no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+// A file's first test also transforms every route, which takes minutes with a cold cache.
+jest.setTimeout(300_000);
+configure({ asyncUtilTimeout: 30_000 });
+
+afterEach(async () => {
+  cleanup();
+  await runCleanups();
+});
