@@ -1,4 +1,95 @@
 import type english from '../en/ssl';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  badgeLabel: 'SSL ve erişilebilirlik: {{status}}',
+  unchecked: {
+    badge: 'SSL –',
+    title: 'Henüz kontrol edilmedi',
+    message:
+      'Uygulamayı internete bağlıyken açtığınızda Sitepano sertifikayı ve sitenin yanıt verip vermediğini kontrol eder.',
+  },
+  checking: { badge: 'SSL…', title: 'Site kontrol ediliyor' },
+  badges: {
+    valid: 'SSL',
+    expiring_one: 'SSL {{count}} gün',
+    expiring_other: 'SSL {{count}} gün',
+    expired: 'SSL süresi doldu',
+    notYetValid: 'SSL geçersiz',
+    selfSigned: 'SSL geçersiz',
+    wrongHost: 'SSL geçersiz',
+    untrusted: 'SSL geçersiz',
+    incompleteChain: 'SSL eksik',
+    noHttps: 'SSL yok',
+    serverError: 'Site hatası',
+    unreachable: 'Ulaşılamıyor',
+  },
+  titles: {
+    valid: 'Site açık ve güvenli',
+    expiring_one: 'Sertifikanın süresi bir gün içinde doluyor',
+    expiring_other: 'Sertifikanın süresi {{count}} gün sonra doluyor',
+    expired: 'Sertifikanın süresi dolmuş',
+    notYetValid: 'Sertifika henüz geçerli değil',
+    selfSigned: 'Sertifika kendinden imzalı',
+    wrongHost: 'Sertifika başka bir alan adına ait',
+    untrusted: 'Tarayıcılar sertifikaya güvenmiyor',
+    incompleteChain: 'Sertifika eksik kurulmuş',
+    noHttps: 'Sitenin sertifikası yok',
+    serverError: 'Site hata veriyor',
+    unreachable: 'Site yanıt vermedi',
+  },
+  messages: {
+    valid:
+      'SSL sertifikası ziyaretçilerin gönderdiği bilgileri şifreler ve sitenin uyarısız açılmasını sağlar.',
+    expiring:
+      'Süre dolunca tarayıcılar ziyaretçilere tam sayfa uyarı gösterir. Otomatik yenileme genellikle bu tarihe kadar yapılmış olur.',
+    expired: 'Tarayıcılar ziyaretçilere siteniz yerine tam sayfa uyarı gösteriyor.',
+    notYetValid:
+      'Başlangıç tarihi henüz gelmemiş. O güne kadar ziyaretçiler tam sayfa uyarı görür.',
+    selfSigned:
+      'Tarayıcıların tanıdığı bir kuruluş tarafından verilmediği için ziyaretçiler tam sayfa uyarı görüyor.',
+    wrongHost: 'Bu adresi kapsamadığı için ziyaretçiler tam sayfa uyarı görüyor.',
+    untrusted: 'Sertifika doğrulanamadığı için ziyaretçiler tam sayfa uyarı görüyor.',
+    incompleteChain:
+      'Sunucu ara sertifikayı göndermiyor. Çoğu tarayıcı bunu telafi eder ama bazı uygulamalar ve eski telefonlar bağlanamaz.',
+    noHttps:
+      'Site yalnızca http:// ile açılıyor. Tarayıcılar bu yüzden “Güvenli değil” uyarısı gösteriyor.',
+    serverError:
+      'Sertifikada sorun yok ama ana sayfa sunucu hatası döndürdü. Bakım modu ve bot koruması da böyle görünebilir.',
+  },
+  unreachableMessages: {
+    hostNotFound:
+      'Alan adı hiçbir sunucuya gitmiyor. Yanlış yazılmış, süresi dolmuş ya da DNS kayıtları eksik olabilir.',
+    addressNotPublic: 'Alan adı, internetten erişilemeyen özel bir ağı gösteriyor.',
+    connectionRefused: 'Sunucu bağlantıyı reddetti. Kapalı ya da yeniden başlıyor olabilir.',
+    connectionFailed: 'Sunucu yanıt veremeden bağlantı koptu.',
+    timeout: 'Sunucu zamanında yanıt vermedi. Kapalı ya da aşırı yüklü olabilir.',
+    redirectLoop: 'Ana sayfa yönlendirme döngüsüne giriyor ve hiç açılmıyor.',
+    invalidRedirect: 'Ana sayfa çalışmayan bir adrese yönlendiriyor.',
+    invalidBody: 'Sunucu, tarayıcıların okuyamayacağı bir yanıt gönderdi.',
+  },
+  availabilitySteps: {
+    domain: [
+      'Alan adını Sitepano’ya doğru yazdığınızdan emin olun.',
+      'Alan adını aldığınız firmada oturum açıp süresinin dolmadığını kontrol edin.',
+      '**DNS** ayarlarında **A** ya da **CNAME** kaydının, barındırma firmanızın ya da site altyapınızın istediği değerle aynı olduğuna bakın.',
+    ],
+    server: [
+      'Siteyi tarayıcınızda açın. Açılıyorsa sorun kısa sürmüş ya da bir güvenlik duvarı kontrolümüzü durdurmuştur.',
+      'Açılmıyorsa barındırma firmanızın durum sayfasına bakın ve paketinizin ödendiğinden emin olun.',
+      'Hâlâ kapalıysa firmanın destek ekibine yazın ve bu kontrolün saatini iletin.',
+    ],
+  },
+  whatToDo: 'Ne yapmalı?',
+  facts: {
+    response: 'Ana sayfa',
+    responded: 'Yanıt verdi (HTTP {{status}})',
+    validUntil: 'Sertifika bitiş tarihi',
+    expiredOn: 'Sertifikanın bittiği tarih',
+    issuer: 'Veren kuruluş',
+    checkedAt: 'Son kontrol',
+  },
+  schedule:
+    'Uygulamayı açtığınızda, saatte en fazla bir kez kontrol edilir. Sitepano siteyi arka planda izlemez.',
+  checkNow: 'Şimdi kontrol et',
+} satisfies Translation<typeof english>;

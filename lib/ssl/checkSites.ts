@@ -1,0 +1,67 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+
+import { checkSslContract } from '~/contracts/ssl';
+import { readTierState } from '~/lib/billing/assertAllowed';
+import { isSiteReadOnly } from '~/lib/billing/limits';
+import { detectSitePlatform } from '~/lib/platform/detectSitePlatform';
+import type { Runtime } from '~/lib/services/runtime';
+import type { Site } from '~/lib/sites/site';
+import { isSiteCurrent } from '~/lib/sites/siteStore';
+
+import { listSslChecks, saveSslCheck } from './sslCheckStore';
+
+const MIN_CHECK_INTERVAL_MS = 60 * 60 * 1000;
+const MAX_CONCURRENT_CHECK_COUNT = 4;
+
+type CheckedSite = Pick<Site, 'id' | 'domain'>;
+type CheckRuntime = Pick<Runtime, 'backend' | 'clock' | 'database' | 'network' | 'tasks'>;
+
+export function getSslTaskKey({ id, domain }: CheckedSite): string {
+  return `ssl:${id}:${domain}`;
+}
+
+/**
+ * Checks the certificate and availability of each site that is not read-only, at most once an hour
+ * unless `force` is set, then detects its platform if that is still unknown. Only the server's
+ * verdict is stored: an offline phone or a failed call leaves the previous check in place.
+ */
+export async function checkSites(
+  runtime: CheckRuntime,
+  sites: readonly CheckedSite[],
+  { force = false } = {}
+): Promise<void> {
+  const { clock, database, network } = runtime;
+  if (!network.isOnline()) return;
+
+  const tierState = await readTierState(database);
+  const checks = force ? [] : await listSslChecks(database);
+  const nowMs = clock.getTimeMs();
+  const recentSiteIds = new Set(
+    checks
+      // A check that lies in the future was stored before the clock was set back.
+      .filter(({ checkedAtMs }) => checkedAtMs <= nowMs)
+      .filter(({ checkedAtMs }) => nowMs - checkedAtMs < MIN_CHECK_INTERVAL_MS)
+      .map(({ siteId }) => siteId)
+  );
+  const dueSites = sites.filter(
+    ({ id }) => !recentSiteIds.has(id) && !isSiteReadOnly(tierState, id)
+  );
+
+  const limit = pLimit(MAX_CONCURRENT_CHECK_COUNT);
+  await Promise.all(dueSites.map((site) => checkSite(runtime, site, limit)));
+}
+
+/** The task starts at once and waits for `limit` inside, so that a second caller joins it. */
+async function checkSite(runtime: CheckRuntime, site: CheckedSite, limit: LimitFunction) {
+  const { backend, clock, database, tasks } = runtime;
+  let isReachable = false;
+  await tasks.run(getSslTaskKey(site), async () => {
+    const result = await limit(() => backend.call(checkSslContract, { domain: site.domain }));
+    await database.runTransaction(async (transaction) => {
+      if (!(await isSiteCurrent(transaction, site))) return;
+      await saveSslCheck(transaction, site.id, result, clock.getTimeMs());
+    });
+    isReachable = result.reachable;
+  });
+  if (isReachable) await limit(() => detectSitePlatform(runtime, site));
+}
