@@ -66,7 +66,7 @@ describe('getHeadline', () => {
   it('keeps the percentage of a change within normal variation', () => {
     expect(getHeadline(createFigures(120), createFigures(100))).toEqual({
       kind: 'rise',
-      ratio: 0.2,
+      percent: 20,
       isSignificant: false,
       driver: null,
     });
@@ -75,7 +75,7 @@ describe('getHeadline', () => {
   it('calls out a real drop', () => {
     expect(getHeadline(createFigures(300), createFigures(400))).toMatchObject({
       kind: 'drop',
-      ratio: 0.25,
+      percent: 25,
       isSignificant: true,
     });
   });
@@ -83,7 +83,7 @@ describe('getHeadline', () => {
   it('reports a drop to zero as 100%', () => {
     expect(getHeadline(createFigures(0, 0, null), createFigures(50))).toEqual({
       kind: 'drop',
-      ratio: 1,
+      percent: 100,
       isSignificant: true,
       driver: 'impressions',
     });
@@ -106,6 +106,10 @@ describe('getHeadline', () => {
 
   it('reports equal weeks as unchanged', () => {
     expect(getHeadline(createFigures(7), createFigures(7)).kind).toBe('unchanged');
+  });
+
+  it('reports a change that rounds to 0% as unchanged', () => {
+    expect(getHeadline(createFigures(1004), createFigures(1000)).kind).toBe('unchanged');
   });
 
   it('makes no comparison without a previous week', () => {

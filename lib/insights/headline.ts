@@ -1,4 +1,5 @@
 import type { SearchFigures } from '~/contracts/searchFigures';
+import { getPercentChange } from '~/lib/search/metrics';
 
 const MIN_SIGNIFICANT_DIFFERENCE = 5;
 const STANDARD_DEVIATION_COUNT = 2;
@@ -14,10 +15,11 @@ export type Headline =
   | { kind: 'noClicks'; impressions: number }
   /** The engine has not published a whole previous period. */
   | { kind: 'noComparison'; clicks: number }
-  | { kind: 'unchanged'; clicks: number }
+  /** The change rounds to 0%. */
+  | { kind: 'unchanged' }
   | { kind: 'new'; clicks: number; isSignificant: boolean }
-  /** `ratio` is the unsigned change. `driver` is null within normal variation. */
-  | { kind: 'rise' | 'drop'; ratio: number; isSignificant: boolean; driver: ChangeDriver | null };
+  /** `percent` is unsigned and rounded. `driver` is null within normal variation. */
+  | { kind: 'rise' | 'drop'; percent: number; isSignificant: boolean; driver: ChangeDriver | null };
 
 /**
  * The difference of two Poisson counts with one mean has a standard deviation of about
@@ -36,13 +38,15 @@ export function getHeadline(current: SearchFigures, previous: SearchFigures | nu
   const { clicks, impressions } = current;
   if (clicks === 0 && !previous?.clicks) return { kind: 'noClicks', impressions };
   if (!previous) return { kind: 'noComparison', clicks };
-  if (clicks === previous.clicks) return { kind: 'unchanged', clicks };
 
   const isSignificant = isSignificantChange(clicks, previous.clicks);
   if (previous.clicks === 0) return { kind: 'new', clicks, isSignificant };
+
+  const percent = Math.abs(getPercentChange(clicks, previous.clicks));
+  if (percent === 0) return { kind: 'unchanged' };
   return {
     kind: clicks > previous.clicks ? 'rise' : 'drop',
-    ratio: Math.abs(clicks - previous.clicks) / previous.clicks,
+    percent,
     isSignificant,
     driver: isSignificant ? findChangeDriver(current, previous) : null,
   };

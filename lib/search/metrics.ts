@@ -8,3 +8,44 @@ export function getMetricValue(figures: SearchFigures, metric: SearchMetric): nu
   if (metric !== 'ctr') return figures[metric];
   return figures.impressions > 0 ? figures.clicks / figures.impressions : null;
 }
+
+export interface MetricChange {
+  trend: 'better' | 'worse' | 'unchanged';
+  /**
+   * Rounded as it is shown, and positive when better: percent for clicks and impressions, points
+   * for the click rate, places for the position. Null when the previous value is 0, which is "new".
+   */
+  amount: number | null;
+}
+
+/** Null when there is nothing to compare. */
+export function getMetricChange(
+  metric: SearchMetric,
+  currentFigures: SearchFigures,
+  previousFigures: SearchFigures | null
+): MetricChange | null {
+  const current = getMetricValue(currentFigures, metric);
+  const previous = previousFigures && getMetricValue(previousFigures, metric);
+  if (current === null || previous === null) return null;
+
+  if (metric === 'position') return createChange(subtractRounded(previous, current));
+  if (metric === 'ctr') return createChange(subtractRounded(current * 100, previous * 100));
+  if (previous === 0) return current === 0 ? createChange(0) : { trend: 'better', amount: null };
+  return createChange(getPercentChange(current, previous));
+}
+
+/** In whole percent, rounded half away from zero. `previous` must be above 0. */
+export function getPercentChange(current: number, previous: number): number {
+  const difference = current - previous;
+  return Math.sign(difference) * Math.round((Math.abs(difference) * 100) / previous);
+}
+
+/** Subtracts the values as they are printed, so that a row of the table adds up. */
+function subtractRounded(a: number, b: number): number {
+  return (Math.round(a * 10) - Math.round(b * 10)) / 10;
+}
+
+function createChange(amount: number): MetricChange {
+  if (amount === 0) return { trend: 'unchanged', amount: 0 };
+  return { trend: amount > 0 ? 'better' : 'worse', amount };
+}

@@ -1,4 +1,138 @@
 import type english from '../en/search';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  engineSwitch: { label: 'Arama motoru', all: 'Tümü' },
+  values: {
+    clicks_one: '{{count, integer}} tıklama',
+    clicks_other: '{{count, integer}} tıklama',
+    impressions_one: '{{count, integer}} gösterim',
+    impressions_other: '{{count, integer}} gösterim',
+    ctr: 'tıklama oranı {{value}}',
+    position: 'konum {{value}}',
+    none: 'veri yok',
+  },
+  change: { new: 'yeni', points: '{{value}} puan' },
+  headline: {
+    allEngines: 'Aramalar',
+    rise: '{{source}} bu hafta {{percent}} daha fazla ziyaret getirdi.',
+    drop: '{{source}} bu hafta {{percent}} daha az ziyaret getirdi.',
+    unchanged: '{{source}} yaklaşık geçen haftaki kadar ziyaret getirdi.',
+    unchangedDetail: 'Değişim {{percent}}.',
+    visits_one: '{{source}} bu hafta {{count, integer}} ziyaret getirdi.',
+    visits_other: '{{source}} bu hafta {{count, integer}} ziyaret getirdi.',
+    noClicks: '{{source}} bu hafta ziyaret getirmedi.',
+    seenOnly_one: 'Yine de siteniz sonuçlarda bir kez göründü.',
+    seenOnly_other: 'Yine de siteniz sonuçlarda {{count, integer}} kez göründü.',
+    neverSeen: 'Siteniz sonuçlarda görünmedi. Yeni sitelerde bu birkaç hafta sürebilir.',
+    noComparison: 'Karşılaştırılacak tam bir hafta henüz yok.',
+    new: 'Bu yeni: önceki hafta hiç ziyaret yoktu.',
+    newWithinVariation: 'Önceki hafta hiç yoktu. Bu site için olağan bir dalgalanma.',
+    withinVariation: 'Bu site için olağan bir dalgalanma.',
+    drivers: {
+      rise: {
+        impressions: 'Gerçek bir artış: gösterimleriniz arttı.',
+        position: 'Gerçek bir artış: konumunuz iyileşti.',
+        ctr: 'Gerçek bir artış: tıklama oranınız yükseldi.',
+      },
+      drop: {
+        impressions: 'Gerçek bir düşüş: gösterimleriniz azaldı.',
+        position: 'Gerçek bir düşüş: konumunuz geriledi.',
+        ctr: 'Gerçek bir düşüş: tıklama oranınız azaldı.',
+      },
+    },
+    ranges: '{{current}}, önceki hafta {{previous}}',
+    explain: 'Değişimi nasıl yorumluyoruz?',
+    explanation:
+      'Ziyaretler, özellikle küçük sitelerde, rastlantıyla da artıp azalır. Bir değişimi ancak en az 5 tıklamaysa ve 20 haftanın yaklaşık 19’unda rastlantıyla görülenden büyükse gerçek sayarız.',
+    lag: 'Arama motorları verileri yaklaşık üç gün gecikmeyle yayımlar. Bu yüzden “bu hafta”, tamamlanmış son 7 gündür.',
+  },
+  loading: { title: 'Verileriniz alınıyor…', caption: 'İlk seferde birkaç saniye sürer.' },
+  unavailable: { title: 'Henüz veri yok.', caption: 'İlk güncellemeden sonra burada görünür.' },
+  notConnected: {
+    title: 'Aramalardan ne geldiğini görün.',
+    caption: 'Hız, Denetim ve SSL bağlanmadan da çalışır.',
+  },
+  chart: {
+    titles: {
+      day: {
+        clicks: 'Günlük tıklama',
+        impressions: 'Günlük gösterim',
+        ctr: 'Günlük tıklama oranı',
+        position: 'Günlük konum',
+      },
+      week: {
+        clicks: 'Haftalık tıklama',
+        impressions: 'Haftalık gösterim',
+        ctr: 'Haftalık tıklama oranı',
+        position: 'Haftalık konum',
+      },
+    },
+    periods: { month: '28 gün', quarter: '3 ay', year: '12 ay' },
+    chooseMetric: 'Grafikteki ölçüm',
+    choosePeriod: 'Dönem',
+    control: '{{label}}: {{value}}',
+    summary: '{{title}}, {{range}}: {{total}}.',
+    previousSummary: 'Önceki dönem: {{total}}.',
+    incompletePrevious: 'Önceki dönem',
+    incomplete: 'Veri eksik',
+  },
+  table: {
+    title_one: 'Son gün',
+    title_other: 'Son {{count, integer}} gün',
+    before: 'Önce',
+    now: 'Şimdi',
+    change: 'Değişim',
+    row: '{{metric}}: {{current}}, önceki {{previous}}',
+    unavailable: 'Veri yok',
+    littleData: 'Az veriye dayanıyor',
+    explainHint: 'Bu ölçümü açıklar',
+  },
+  engines: {
+    title: 'Arama motoruna göre',
+    description: 'Hepsinde verisi olan günler toplandı.',
+    share: 'Tıklama payı {{percent}}',
+    notCounted: 'Toplama dahil değil',
+  },
+  metrics: {
+    clicks: {
+      title: 'Tıklama sayısı',
+      summary: 'Arama sonuçlarından gelen ziyaretler',
+      explanation:
+        'Arama sonuçlarında sitenize kaç kez tıklandığı. Reklamlar ve doğrudan ziyaretler sayılmaz; bu yüzden analiz aracınızda farklı bir sayı görürsünüz.',
+      reading:
+        'Tıklamaları iki şey belirler: ne sıklıkta göründüğünüz ve görenlerin kaçının sizi seçtiği.',
+    },
+    impressions: {
+      title: 'Gösterim sayısı',
+      summary: 'Sonuçlarda kaç kez göründüğünüz',
+      explanation:
+        'Tıklansın ya da tıklanmasın, sitenizin bağlantısının açılan bir sonuç sayfasında kaç kez yer aldığı.',
+      reading: 'Gösterimler mevsime ve kaç farklı aramada göründüğünüze göre değişir.',
+    },
+    ctr: {
+      title: 'Tıklama oranı (TO)',
+      summary: 'Tıklamaların gösterimlere oranı',
+      explanation:
+        'Gösterimlerin ne kadarının tıklamaya dönüştüğü. %3, sitenizi gören yüz kişiden üçünün ziyaret ettiği anlamına gelir.',
+      reading:
+        'En çok konumunuza, sonra başlığınıza ve meta tanımınıza bağlıdır. Değişim puanla gösterilir: %2,4’ten %2,7’ye çıkış +0,3 puandır.',
+    },
+    position: {
+      title: 'Ortalama konum',
+      summary: 'Sonuçlardaki sıranız; küçük olan iyidir',
+      explanation:
+        'Sitenizin sonuçlardaki ortalama sırası. 1 en üsttür, 1–10 arası genellikle ilk sayfadır; yani sayı küçüldükçe iyidir. Gösterimi çok olan günler daha ağır basar.',
+      reading:
+        'İyi bir nedenle de gerileyebilir: yeni aramalarda alt sıralarda görünmek ortalamayı aşağı çeker. 20 gösterimin altında az veriye dayanır. Bing günlük konum vermez.',
+    },
+  },
+  stale: {
+    title: '{{engine}} bağlantısı kesildi',
+    message: 'Bu veriler saklanıyor ama artık güncellenmiyor.',
+    action: 'Yeniden bağlan',
+  },
+  engineError: '{{engine}}: {{error}}',
+  chooseProperty: 'Başka bir mülk seç',
+  connections: { title: 'Bağlantılar', none: 'Bağlı arama motoru yok' },
+} satisfies Translation<typeof english>;
