@@ -1,13 +1,27 @@
 import { AppError } from '~/contracts/errors';
+import { runWithDeadline } from '~/lib/backend/runWithDeadline';
 import type { Runtime } from '~/lib/services/runtime';
 
-import type { StoreEntitlement } from './billingService';
-import { writeEntitlement } from './entitlementStore';
+import type { Product, StoreEntitlement } from './billingService';
+import { readEntitlement, writeEntitlement, type Entitlement } from './entitlementStore';
+
+const PRODUCT_TIMEOUT_MS = 20_000;
 
 /** Asks the store for the current entitlement. A refusal rejects and keeps the stored one. */
 export async function verifyEntitlement(runtime: Runtime): Promise<void> {
   if (!runtime.network.isOnline()) return;
-  await saveEntitlement(runtime, await runtime.billing.getEntitlement());
+  const { isPro: wasPro } = await readEntitlement(runtime.database);
+  const entitlement = createEntitlement(runtime, await runtime.billing.getEntitlement());
+  await runtime.database.runTransaction(async (transaction) => {
+    // A purchase or restore that ended meanwhile is newer than this answer.
+    const { isPro } = await readEntitlement(transaction);
+    if (isPro === wasPro) await writeEntitlement(transaction, entitlement);
+  });
+}
+
+export async function fetchProduct(runtime: Runtime): Promise<Product> {
+  assertOnline(runtime);
+  return runWithDeadline(() => runtime.billing.getProduct(), { timeoutMs: PRODUCT_TIMEOUT_MS });
 }
 
 export async function purchasePro(runtime: Runtime): Promise<void> {
@@ -33,12 +47,16 @@ function assertOnline({ network }: Runtime): void {
   }
 }
 
-async function saveEntitlement(
-  runtime: Runtime,
-  { isPro, productId, expiresAtMs }: StoreEntitlement
-): Promise<void> {
-  const lastVerifiedAtMs = runtime.clock.getTimeMs();
-  await runtime.database.runTransaction((transaction) =>
-    writeEntitlement(transaction, { isPro, productId, expiresAtMs, lastVerifiedAtMs })
+function saveEntitlement(runtime: Runtime, storeEntitlement: StoreEntitlement): Promise<void> {
+  return runtime.database.runTransaction((transaction) =>
+    writeEntitlement(transaction, createEntitlement(runtime, storeEntitlement))
   );
+}
+
+/** Leaves out the purchase token, which is never stored. */
+function createEntitlement(
+  { clock }: Runtime,
+  { isPro, productId, expiresAtMs }: StoreEntitlement
+): Entitlement {
+  return { isPro, productId, expiresAtMs, lastVerifiedAtMs: clock.getTimeMs() };
 }

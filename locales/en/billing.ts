@@ -1,1 +1,71 @@
-export default {} as const;
+export default {
+  restore: 'Restore',
+  restorePurchases: 'Restore purchases',
+  purchased: 'Pro is active',
+  restored: 'Pro is restored',
+  nothingToRestore: {
+    title: 'Nothing to restore',
+    message: 'This store account has no active Sitepano subscription.',
+  },
+  cancelled: { title: 'Cancelled', message: 'You haven’t been charged.' },
+  paywall: {
+    general: {
+      headline: 'Get the whole picture.',
+      message: 'Pro lifts every limit of the free plan.',
+    },
+    sites: { headline: 'All your sites, in one place.', message: 'The free plan covers one site.' },
+    connections: {
+      headline: 'Every engine, side by side.',
+      message: 'The free plan has one connection.',
+    },
+    keywords: {
+      headline: 'Track all your keywords.',
+      message: 'The free plan tracks {{keywordLimit}} keywords a site.',
+    },
+    competitors: {
+      headline: 'See how you compare.',
+      message: 'Competitor comparison is part of Pro.',
+    },
+    logo: { headline: 'Your reports, your logo.', message: 'A logo on reports is part of Pro.' },
+    readOnlySite: {
+      headline: 'Keep every site up to date.',
+      message: 'Without Pro, only your first site stays active.',
+    },
+    active: { headline: 'You have Pro.', message: 'Everything below is yours to use.' },
+    subscribe: 'Subscribe for {{price}} a month',
+    loadingPrice: 'Getting the price',
+    renewalTerms: 'Renews monthly until you cancel in your store account.',
+    terms: 'Terms',
+    privacy: 'Privacy',
+  },
+  comparison: {
+    free: 'Free',
+    pro: 'Pro',
+    sites: 'Sites',
+    connections: 'Search engines',
+    keywords: 'Keywords per site',
+    competitors: 'Competitors',
+    logo: 'Your logo on reports',
+    unlimited: 'Unlimited',
+    allEngines: 'All three',
+    included: 'Included',
+    notIncluded: 'Not included',
+    rowLabel: '{{feature}}. Free: {{free}}. Pro: {{pro}}.',
+  },
+  readOnly: {
+    title: 'This site is read-only',
+    message: 'Without Pro, only your first site updates. Everything saved here stays.',
+    action: 'See Pro',
+  },
+  plan: {
+    free: 'Free plan',
+    freeDetails: '1 site, 1 search engine, {{keywordLimit}} keywords',
+    pro: 'Sitepano Pro',
+    active: 'Active',
+    paidUntil: 'Paid until {{date}}',
+    ended: 'Pro ended on {{date}}. Your data is still here.',
+    upgrade: 'Upgrade to Pro',
+    resubscribe: 'Subscribe again',
+    manage: 'Manage subscription',
+  },
+} as const;

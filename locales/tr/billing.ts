@@ -1,4 +1,74 @@
 import type english from '../en/billing';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  restore: 'Geri yükle',
+  restorePurchases: 'Satın alımları geri yükle',
+  purchased: 'Pro etkinleştirildi',
+  restored: 'Pro geri yüklendi',
+  nothingToRestore: {
+    title: 'Geri yüklenecek abonelik yok',
+    message: 'Bu mağaza hesabında etkin bir Sitepano aboneliği bulunamadı.',
+  },
+  cancelled: { title: 'İşlem iptal edildi', message: 'Sizden ücret alınmadı.' },
+  paywall: {
+    general: { headline: 'Resmin tamamını görün.', message: 'Pro, tüm sınırları kaldırır.' },
+    sites: { headline: 'Tüm siteleriniz tek yerde.', message: 'Ücretsiz plan tek site içindir.' },
+    connections: {
+      headline: 'Üç arama motoru bir arada.',
+      message: 'Ücretsiz planda tek bağlantı kurulabilir.',
+    },
+    keywords: {
+      headline: 'Her kelimeyi takip edin.',
+      message: 'Ücretsiz planda site başına {{keywordLimit}} anahtar kelime takip edilir.',
+    },
+    competitors: {
+      headline: 'Rakiplerinizle kıyaslayın.',
+      message: 'Rakip karşılaştırması bir Pro özelliğidir.',
+    },
+    logo: {
+      headline: 'Raporlarda sizin logonuz.',
+      message: 'Rapora logo eklemek bir Pro özelliğidir.',
+    },
+    readOnlySite: {
+      headline: 'Her siteniz güncel kalsın.',
+      message: 'Pro olmadan yalnızca ilk siteniz etkin kalır.',
+    },
+    active: { headline: 'Pro sizde.', message: 'Aşağıdakilerin hepsini kullanabilirsiniz.' },
+    subscribe: 'Ayda {{price}} ile abone ol',
+    loadingPrice: 'Fiyat alınıyor',
+    renewalTerms: 'Mağaza hesabınızdan iptal edene kadar her ay yenilenir.',
+    terms: 'Koşullar',
+    privacy: 'Gizlilik',
+  },
+  comparison: {
+    free: 'Ücretsiz',
+    pro: 'Pro',
+    sites: 'Site',
+    connections: 'Arama motoru',
+    keywords: 'Site başına kelime',
+    competitors: 'Rakipler',
+    logo: 'Raporda logonuz',
+    unlimited: 'Sınırsız',
+    allEngines: 'Üçü de',
+    included: 'Var',
+    notIncluded: 'Yok',
+    rowLabel: '{{feature}}. Ücretsiz: {{free}}. Pro: {{pro}}.',
+  },
+  readOnly: {
+    title: 'Bu site salt okunur',
+    message: 'Pro olmadan yalnızca ilk siteniz güncellenir. Buradaki kayıtlar silinmez.',
+    action: 'Pro’yu incele',
+  },
+  plan: {
+    free: 'Ücretsiz plan',
+    freeDetails: '1 site, 1 arama motoru, {{keywordLimit}} anahtar kelime',
+    pro: 'Sitepano Pro',
+    active: 'Etkin',
+    paidUntil: '{{date}} tarihine kadar ödendi',
+    ended: 'Pro {{date}} tarihinde sona erdi. Verileriniz duruyor.',
+    upgrade: 'Pro’ya geç',
+    resubscribe: 'Yeniden abone ol',
+    manage: 'Aboneliği yönet',
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,60 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { PlanComparison } from '~/components/billing/PlanComparison';
+import { PurchaseFooter } from '~/components/billing/PurchaseFooter';
+import { BrandScreen } from '~/components/ui/BrandScreen';
+import { Button } from '~/components/ui/Button';
+import { BackButton } from '~/components/ui/HeaderBar';
+import { useEntitlement } from '~/contexts/EntitlementContext';
+import { FREE_LIMITS, LIMIT_REASONS } from '~/lib/billing/limits';
+import { useStoreAction } from '~/lib/billing/useStore';
+import { goBack } from '~/lib/navigation/goBack';
+
+export default function PaywallScreen() {
+  const { t } = useTranslation(['billing', 'common']);
+  const params = useLocalSearchParams<{ reason?: string }>();
+  const { isPro } = useEntitlement();
+  const { runAction, pendingAction, problem } = useStoreAction((action) => {
+    toast.success(t(action === 'purchase' ? 'purchased' : 'restored'));
+    goBack();
+  });
+  const reason = isPro ? undefined : LIMIT_REASONS.find((value) => value === params.reason);
+  const topic = isPro ? 'active' : (reason ?? 'general');
+
+  return (
+    <BrandScreen
+      topBar={
+        <>
+          <BackButton kind="close" />
+          {!isPro && (
+            <Button
+              label={t('restore')}
+              accessibilityLabel={t('restorePurchases')}
+              variant="plain"
+              size="compact"
+              isLoading={pendingAction === 'restore'}
+              isDisabled={pendingAction === 'purchase'}
+              onPress={() => runAction('restore')}
+            />
+          )}
+        </>
+      }
+      headline={t(`paywall.${topic}.headline`)}
+      message={t(`paywall.${topic}.message`, { keywordLimit: FREE_LIMITS.keywordsPerSite })}
+      footer={
+        isPro ? (
+          <Button label={t('common:done')} onPress={goBack} />
+        ) : (
+          <PurchaseFooter
+            pendingAction={pendingAction}
+            problem={problem}
+            onPurchase={() => runAction('purchase')}
+          />
+        )
+      }>
+      <PlanComparison reason={reason} />
+    </BrandScreen>
+  );
+}
