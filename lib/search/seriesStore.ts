@@ -15,8 +15,8 @@ export interface SeriesSource {
 export interface SeriesStatus {
   siteId: string;
   engine: Engine;
-  endDay: CalendarDay;
   fetchedAtMs: number;
+  historyFetchedAtMs: number | null;
 }
 
 export interface EngineSeries extends DailySeries {
@@ -27,18 +27,20 @@ export interface EngineSeries extends DailySeries {
   isStale: boolean;
 }
 
-interface SeriesRow extends SeriesStatus {
+interface SeriesRow extends Pick<EngineSeries, 'siteId' | 'engine' | 'fetchedAtMs'> {
+  endDay: CalendarDay;
   isLinked: number;
   daysJson: string;
 }
 
 type DayTuple = [day: CalendarDay, clicks: number, impressions: number, position: number | null];
 
-const STATUS_COLUMNS = `series.site_id AS siteId, series.engine, series.end_day AS endDay,
-  series.fetched_at_ms AS fetchedAtMs`;
-
 export function listSeriesStatuses(reader: SqlReader): Promise<SeriesStatus[]> {
-  return reader.getAll(`SELECT ${STATUS_COLUMNS} FROM search_series AS series`);
+  return reader.getAll(
+    `SELECT site_id AS siteId, engine, fetched_at_ms AS fetchedAtMs,
+       history_fetched_at_ms AS historyFetchedAtMs
+     FROM search_series`
+  );
 }
 
 /**
@@ -50,7 +52,8 @@ export async function listEngineSeries(
   { siteId, dayCount = HISTORY_DAY_COUNT }: { siteId?: string; dayCount?: number }
 ): Promise<EngineSeries[]> {
   const rows = await reader.getAll<SeriesRow>(
-    `SELECT ${STATUS_COLUMNS}, link.site_id IS NOT NULL AS isLinked,
+    `SELECT series.site_id AS siteId, series.engine, end_day AS endDay,
+       fetched_at_ms AS fetchedAtMs, link.site_id IS NOT NULL AS isLinked,
        (SELECT json_group_array(json_array(day, clicks, impressions, position) ORDER BY day)
         FROM daily_figures
         WHERE site_id = series.site_id AND engine = series.engine
@@ -80,7 +83,8 @@ export async function saveSeries(
   transaction: Transaction,
   { siteId, engine, propertyId }: SeriesSource,
   { range, days }: DailySeries,
-  fetchedAtMs: number
+  fetchedAtMs: number,
+  { isFullHistory = true } = {}
 ): Promise<void> {
   const link = await transaction.getFirst(
     'SELECT 1 FROM property_links WHERE site_id = ? AND engine = ? AND property_id = ?',
@@ -93,11 +97,13 @@ export async function saveSeries(
     [siteId, engine, addDays(range.startDay, -1)]
   );
   await transaction.run(
-    `INSERT INTO search_series (site_id, engine, property_id, end_day, fetched_at_ms)
-     VALUES (?, ?, ?, ?, ?)
-     ON CONFLICT (site_id, engine)
-     DO UPDATE SET end_day = excluded.end_day, fetched_at_ms = excluded.fetched_at_ms`,
-    [siteId, engine, propertyId, range.endDay, fetchedAtMs]
+    `INSERT INTO search_series
+       (site_id, engine, property_id, end_day, fetched_at_ms, history_fetched_at_ms)
+     VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT (site_id, engine) DO UPDATE
+     SET end_day = excluded.end_day, fetched_at_ms = excluded.fetched_at_ms,
+       history_fetched_at_ms = coalesce(excluded.history_fetched_at_ms, history_fetched_at_ms)`,
+    [siteId, engine, propertyId, range.endDay, fetchedAtMs, isFullHistory ? fetchedAtMs : null]
   );
   await transaction.run(
     'DELETE FROM daily_figures WHERE site_id = ? AND engine = ? AND (day >= ? OR day <= ?)',

@@ -6,6 +6,8 @@ export default `
     property_id TEXT NOT NULL,
     end_day TEXT NOT NULL,
     fetched_at_ms INTEGER NOT NULL,
+    -- When all of the history was last fetched. Most refreshes fetch only the recent days.
+    history_fetched_at_ms INTEGER,
     PRIMARY KEY (site_id, engine)
   ) WITHOUT ROWID;
 

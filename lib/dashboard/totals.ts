@@ -1,0 +1,37 @@
+import type { DayRange } from '~/contracts/calendarDay';
+import { needsAttention } from '~/lib/insights/nextActions';
+import { filterRecent } from '~/lib/search/searchView';
+
+import type { SiteSummary } from './siteSummary';
+
+export interface SearchTotals {
+  clicks: number;
+  /** Null when the sites' last complete weeks end on different days. */
+  range: DayRange | null;
+  /** Of the counted site that was refreshed longest ago. */
+  fetchedAtMs: number;
+}
+
+export function countSitesNeedingAttention(summaries: readonly SiteSummary[]): number {
+  return summaries.filter(({ actions }) => needsAttention(actions)).length;
+}
+
+/** Null when no site has figures. A site whose figures are far behind the others is not counted. */
+export function getSearchTotals(summaries: readonly SiteSummary[]): SearchTotals | null {
+  const counted = filterRecent(
+    summaries.flatMap(({ figures }) => figures ?? []),
+    ({ week }) => week.current.range.endDay
+  );
+  const weeks = counted.map(({ week }) => week.current);
+  const range = weeks[0]?.range;
+  if (!range) return null;
+
+  const isSharedRange = weeks.every(
+    (week) => week.range.startDay === range.startDay && week.range.endDay === range.endDay
+  );
+  return {
+    clicks: weeks.reduce((sum, { clicks }) => sum + clicks, 0),
+    range: isSharedRange ? range : null,
+    fetchedAtMs: Math.min(...counted.map(({ fetchedAtMs }) => fetchedAtMs)),
+  };
+}

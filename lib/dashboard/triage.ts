@@ -1,0 +1,76 @@
+import type { Language } from '~/contracts/language';
+import type { Setting } from '~/lib/database/settingsStore';
+import { compareByAttention } from '~/lib/insights/nextActions';
+import { getMetricChange } from '~/lib/search/metrics';
+import { getDisplayDomain } from '~/lib/sites/parseDomain';
+import { getSiteName } from '~/lib/sites/siteName';
+
+import type { SiteSummary } from './siteSummary';
+
+/** Fewer sites fit on one screen, and need no search or sorting. */
+export const MIN_TRIAGE_SITE_COUNT = 4;
+
+export const SITE_SORTS = ['attention', 'clicks', 'change', 'name', 'custom'] as const;
+export type SiteSort = (typeof SITE_SORTS)[number];
+
+export const SITE_SORT_SETTING: Setting<SiteSort> = {
+  key: 'dashboardSort',
+  defaultValue: 'attention',
+};
+
+/** Ties keep the order of `summaries`, and sites without the sorted figure come last. */
+export function sortSummaries(
+  summaries: readonly SiteSummary[],
+  sort: SiteSort,
+  language: Language
+): SiteSummary[] {
+  const sorted = [...summaries];
+  switch (sort) {
+    case 'attention':
+      return sorted.sort((a, b) => compareByAttention(a.actions, b.actions));
+    case 'clicks':
+      return sorted.sort((a, b) => getClicks(b) - getClicks(a));
+    case 'change':
+      return sorted.sort((a, b) => getChangeRank(a) - getChangeRank(b));
+    case 'name': {
+      const collator = new Intl.Collator(language);
+      return sorted.sort((a, b) => collator.compare(getSiteName(a.site), getSiteName(b.site)));
+    }
+    case 'custom':
+      return sorted;
+  }
+}
+
+function getClicks({ figures }: SiteSummary): number {
+  return figures?.week.current.clicks ?? -1;
+}
+
+/** The largest drop first, then rises, then "new", then sites with nothing to compare. */
+function getChangeRank({ figures }: SiteSummary): number {
+  const change = figures && getMetricChange('clicks', figures.week.current, figures.week.previous);
+  if (!change) return Number.MAX_SAFE_INTEGER;
+  return change.amount ?? Number.MAX_SAFE_INTEGER - 1;
+}
+
+/** Matches the name or the domain, ignoring case and accents. A pasted URL finds its site. */
+export function filterSummaries(
+  summaries: readonly SiteSummary[],
+  searchText: string
+): readonly SiteSummary[] {
+  const [host = ''] = searchText.trim().match(/^(?:https?:\/\/)[^/?#]*/i) ?? [searchText.trim()];
+  const term = foldText(host).replace(/^(https?:\/\/)?(www\.)?/, '');
+  if (term === '') return summaries;
+  return summaries.filter(({ site }) =>
+    [site.displayName ?? '', site.domain, getDisplayDomain(site.domain)].some((text) =>
+      foldText(text).includes(term)
+    )
+  );
+}
+
+function foldText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replaceAll('ı', 'i');
+}
