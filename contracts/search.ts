@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { calendarDaySchema } from './calendarDay';
 import { defineCallable } from './callable';
 import { credentialsSchema, googleCredentialsSchema } from './credentials';
-import { MAX_KEYWORD_LENGTH } from './keywordMatching';
+import { keywordTextSchema } from './keyword';
 import { searchFiguresSchema } from './searchFigures';
 
 /** Twelve months and the twelve before them. */
@@ -16,9 +16,6 @@ export const MAX_KEYWORD_PAGE_COUNT = 10;
 export const dayRangeSchema = z.object({ startDay: calendarDaySchema, endDay: calendarDaySchema });
 export const propertyIdSchema = z.string().min(1).max(2048);
 
-const keywordSchema = z
-  .string()
-  .refine((text) => text.trim() !== '' && [...text].length <= MAX_KEYWORD_LENGTH);
 const propertyInputSchema = z.object({
   credentials: credentialsSchema,
   propertyId: propertyIdSchema,
@@ -90,7 +87,7 @@ export type KeywordReport = z.infer<typeof keywordReportSchema>;
 export const getKeywordFiguresContract = defineCallable({
   name: 'getKeywordFigures',
   input: propertyInputSchema.extend({
-    keywords: z.array(keywordSchema).min(1).max(MAX_KEYWORDS_PER_CALL),
+    keywords: z.array(keywordTextSchema).min(1).max(MAX_KEYWORDS_PER_CALL),
   }),
   output: keywordReportSchema,
   timeoutMs: 120_000,
@@ -105,7 +102,7 @@ export const getKeywordPagesContract = defineCallable({
   input: z.object({
     credentials: googleCredentialsSchema,
     propertyId: propertyIdSchema,
-    keyword: keywordSchema,
+    keyword: keywordTextSchema,
   }),
   output: z.object({ range: dayRangeSchema, pages: z.array(pageFiguresSchema) }),
   timeoutMs: 45_000,
@@ -120,7 +117,7 @@ export type TopQueries = z.infer<typeof topQueriesSchema>;
 /** The top queries of the current window that contain `searchText`, most clicks first. */
 export const getTopQueriesContract = defineCallable({
   name: 'getTopQueries',
-  input: propertyInputSchema.extend({ searchText: keywordSchema.optional() }),
+  input: propertyInputSchema.extend({ searchText: keywordTextSchema.optional() }),
   output: topQueriesSchema,
   timeoutMs: 60_000,
 });
