@@ -38,6 +38,10 @@ export function getCompetitorKey(domain: string): string {
   return COMPETITOR_KEY_PREFIX + domain;
 }
 
+export function isFieldChange({ key }: Change): boolean {
+  return !key.startsWith(KEYWORD_KEY_PREFIX) && !key.startsWith(COMPETITOR_KEY_PREFIX);
+}
+
 export function createFieldChanges(documentId: DocumentId, fields: object): Change[] {
   return Object.entries(fields).map(([key, value]) => ({ documentId, key, value }));
 }

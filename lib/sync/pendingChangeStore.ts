@@ -1,6 +1,7 @@
 import type { SqlReader, Transaction } from '~/lib/database/database';
 
 import { DELETED_KEY, getSiteDocumentId, type Change, type DocumentId } from './changes';
+import { isLocalOnly } from './serverDocumentStore';
 
 export interface PendingChange extends Change {
   sequence: number;
@@ -25,39 +26,61 @@ export async function recordChanges(
 
 export async function recordSiteDeletion(transaction: Transaction, siteId: string): Promise<void> {
   const documentId = getSiteDocumentId(siteId);
-  await discardChanges(transaction, [documentId]);
+  await discardChanges(transaction, documentId);
   if (await isLocalOnly(transaction, documentId)) return;
   await recordChanges(transaction, [{ documentId, key: DELETED_KEY, value: true }]);
 }
 
+/** Oldest first. */
 export async function listPendingChanges(
   reader: SqlReader,
-  documentIds: readonly DocumentId[]
+  documentId: DocumentId
 ): Promise<PendingChange[]> {
-  const rows = await reader.getAll<Omit<PendingChange, 'value'> & { valueJson: string | null }>(
-    `SELECT sequence, document_id AS documentId, key, value_json AS valueJson FROM pending_changes
-     WHERE document_id IN (SELECT value FROM json_each(?)) ORDER BY sequence`,
-    [JSON.stringify(documentIds)]
+  const rows = await reader.getAll<{ sequence: number; key: string; valueJson: string | null }>(
+    `SELECT sequence, key, value_json AS valueJson FROM pending_changes
+     WHERE document_id = ? ORDER BY sequence`,
+    [documentId]
   );
-  return rows.map(({ valueJson, ...row }) => ({ ...row, value: JSON.parse(valueJson ?? 'null') }));
+  return rows.map(({ sequence, key, valueJson }) => ({
+    sequence,
+    documentId,
+    key,
+    value: JSON.parse(valueJson ?? 'null'),
+  }));
+}
+
+export function listPendingDocuments(
+  reader: SqlReader
+): Promise<{ documentId: DocumentId; lastSequence: number }[]> {
+  return reader.getAll(
+    `SELECT document_id AS documentId, max(sequence) AS lastSequence FROM pending_changes
+     GROUP BY document_id ORDER BY min(sequence)`
+  );
+}
+
+/** As the user counts: each keyword and competitor is one change, and so are a document's fields. */
+export async function countPendingChanges(reader: SqlReader): Promise<number> {
+  const row = await reader.getFirst<{ changeCount: number }>(
+    `SELECT count(DISTINCT document_id || iif(instr(key, ':'), key, '')) AS changeCount
+     FROM pending_changes`
+  );
+  return row?.changeCount ?? 0;
+}
+
+/** Removes by sequence, so that an edit made during the upload stays pending. */
+export async function removeSentChanges(
+  transaction: Transaction,
+  changes: readonly PendingChange[]
+): Promise<void> {
+  await transaction.run(
+    'DELETE FROM pending_changes WHERE sequence IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(changes.map(({ sequence }) => sequence))]
+  );
 }
 
 export async function discardChanges(
   transaction: Transaction,
-  documentIds: readonly DocumentId[]
+  documentId: DocumentId
 ): Promise<void> {
-  await transaction.run(
-    'DELETE FROM pending_changes WHERE document_id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(documentIds)]
-  );
-}
-
-/** True when the server cannot hold the document: it never arrived and no upload was attempted. */
-export async function isLocalOnly(reader: SqlReader, documentId: DocumentId): Promise<boolean> {
-  const row = await reader.getFirst(
-    `SELECT 1 FROM server_documents WHERE document_id = ?
-     UNION ALL SELECT 1 FROM upload_attempts WHERE document_id = ?`,
-    [documentId, documentId]
-  );
-  return row === null;
+  await transaction.run('DELETE FROM pending_changes WHERE document_id = ?', [documentId]);
 }

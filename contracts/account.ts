@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { defineCallable } from './callable';
+
+export const deleteAccountContract = defineCallable({
+  name: 'deleteAccount',
+  input: z.object({}),
+  output: z.object({}),
+  timeoutMs: 120_000,
+});

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { defineCallable } from './callable';
+
+/** The custom claim that `firestore.rules` compares with the request's time. */
+export const PRO_CLAIM = 'proExpiresAtMs';
+
+export const verifyPurchaseContract = defineCallable({
+  name: 'verifyPurchase',
+  input: z.object({ purchaseToken: z.string().min(1).max(20_000) }),
+  output: z.object({ expiresAtMs: z.int() }),
+  timeoutMs: 30_000,
+});
