@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import type { ErrorCode } from '~/contracts/errors';
+import { getErrorCode, type ErrorCode } from '~/contracts/errors';
 import type { Tone } from '~/lib/theme/tone';
 
 import { Banner } from './Banner';
@@ -33,4 +33,11 @@ export function ErrorBanner({ errorCode, onRetry }: ErrorBannerProps) {
       action={onRetry && { label: t('common:retry'), onPress: onRetry }}
     />
   );
+}
+
+/** A mutation's failure, if it needs a message: a limit opens the Paywall, and a cancel needs none. */
+export function MutationErrorBanner({ error }: { error: Error | null }) {
+  const errorCode = error && getErrorCode(error);
+  if (!errorCode || errorCode === 'proRequired' || errorCode === 'cancelled') return null;
+  return <ErrorBanner errorCode={errorCode} />;
 }

@@ -1,10 +1,20 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { queryOptions, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { Database } from './database';
 
 export const DATABASE_QUERY_KEY = 'database';
 
 const MIN_RELOAD_INTERVAL_MS = 100;
+
+/** The options of a query that reads SQLite. Screens use `useDatabaseQuery` instead. */
+export function getDatabaseQueryOptions<Data>(key: QueryKey, read: () => Promise<Data>) {
+  return queryOptions({
+    queryKey: [DATABASE_QUERY_KEY, ...key],
+    queryFn: read,
+    staleTime: Infinity,
+    throwOnError: true,
+  });
+}
 
 /**
  * Reloads the SQLite queries on screen after each commit, so no write has to name what it affects.

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useRuntime } from '~/contexts/RuntimeContext';
 
 import type { Database } from './database';
-import { DATABASE_QUERY_KEY } from './databaseQueries';
+import { getDatabaseQueryOptions } from './databaseQueries';
 
 /**
  * Reads SQLite, and reads again after every commit while the screen is focused. Returns undefined
@@ -17,11 +17,6 @@ export function useDatabaseQuery<Data>(
 ): Data | undefined {
   const { database } = useRuntime();
   const isFocused = useIsFocused();
-  return useQuery({
-    queryKey: [DATABASE_QUERY_KEY, ...key],
-    queryFn: () => read(database),
-    staleTime: Infinity,
-    throwOnError: true,
-    subscribed: isFocused,
-  }).data;
+  const options = getDatabaseQueryOptions(key, () => read(database));
+  return useQuery({ ...options, subscribed: isFocused }).data;
 }

@@ -10,6 +10,7 @@ declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
     resources: typeof en;
+    interpolationFormatTypeMap: { integer: number };
   }
 }
 

@@ -22,6 +22,8 @@ export interface TaskStore {
     execute: (context: TaskContext<Progress>) => Promise<void>
   ): Promise<TaskState>;
   cancel(key: string): void;
+  /** Cancels every task, waits for them to end and forgets their failures. */
+  cancelAll(): Promise<void>;
   getState(key: string): TaskState;
   subscribe: Subscribe;
 }
@@ -66,6 +68,13 @@ export function createTaskStore(): TaskStore {
       return done;
     },
     cancel: (key) => runningTasks.get(key)?.controller.abort(),
+    async cancelAll() {
+      const tasks = [...runningTasks.values()];
+      for (const { controller } of tasks) controller.abort();
+      await Promise.all(tasks.map(({ done }) => done));
+      for (const [key, { status }] of states) if (status === 'failed') states.delete(key);
+      changes.emit();
+    },
     getState: (key) => states.get(key) ?? IDLE_STATE,
     subscribe: changes.subscribe,
   };

@@ -1,1 +1,111 @@
-export default {} as const;
+export default {
+  title: 'Connections',
+  headline_one: '{{count, integer}} account connected',
+  headline_other: '{{count, integer}} accounts connected',
+  caption: 'Sign-ins and keys are kept only on this phone.',
+  add: 'Connect an account',
+  empty: {
+    title: 'No account connected',
+    message: 'Connect Google, Bing or Yandex to see how people find your sites.',
+  },
+  status: {
+    active: 'Active',
+    expired: 'Expired',
+    revoked: 'No permission',
+    error: 'Blocked',
+  },
+  siteCount_zero: 'No linked site',
+  siteCount_one: '{{count, integer}} linked site',
+  siteCount_other: '{{count, integer}} linked sites',
+  services: {
+    google: 'Google Search Console',
+    bing: 'Bing Webmaster Tools',
+    yandex: 'Yandex Webmaster',
+  },
+  access: {
+    google: 'Sign in with read-only access.',
+    bing: 'Paste your API key. Sitepano only reads with it.',
+    yandex: 'Yandex asks for wider rights. Sitepano only reads.',
+  },
+  connect: {
+    google: 'Connect Google',
+    bing: 'Connect Bing',
+    yandex: 'Connect Yandex',
+  },
+  connectAnother: {
+    google: 'Add another Google account',
+    bing: 'Add another Bing account',
+    yandex: 'Add another Yandex account',
+  },
+  chooser: {
+    title: 'Search engines',
+    headline: 'Where should figures come from?',
+    useAccount: 'Choose from this account',
+    linked: 'Linked',
+  },
+  card: {
+    title: 'See how people find you',
+    message:
+      'Connect Search Console to see clicks, impressions and positions. Sitepano only reads.',
+    otherEngines: 'Use Bing or Yandex',
+    setupGuide: 'Setup guide',
+    setupGuideHint: 'Not on Search Console yet? Start here.',
+  },
+  reconnect: {
+    action: 'Reconnect',
+    pending: 'Reconnecting…',
+    message: 'Figures won’t update until you reconnect.',
+    expired: '{{label}}: connection expired',
+    revoked: '{{label}}: permission missing',
+    error: '{{label}}: account blocked',
+  },
+  bing: {
+    headline: 'Paste your Bing API key.',
+    caption: 'It’s stored only on this phone, and Sitepano only reads with it.',
+    key: 'API key',
+    save: 'Check and save',
+    problems: {
+      empty: 'Paste the key from Bing Webmaster Tools.',
+      malformed: 'A key is one run of letters and digits. Copy only the key.',
+    },
+    stepsTitle: 'Where to find it',
+    steps: [
+      'Sign in to **Bing Webmaster Tools**.',
+      'Open **Settings** (the gear), then **API access**.',
+      'Choose **API Key**, generate one if you have none, and copy it.',
+    ],
+    open: 'Open Bing Webmaster Tools',
+  },
+  picker: {
+    title: 'Choose a property',
+    headline: 'Which one is this site?',
+    caption: 'Verified properties in {{label}}',
+    others: 'Other properties',
+    othersHint: 'These belong to other addresses, so their figures aren’t this site’s.',
+    kinds: {
+      domain: 'Domain: every subdomain and page',
+      prefix: 'Pages under this address',
+    },
+    use: 'Use this property',
+    unlink: 'Unlink from this site',
+    noMatch: {
+      title: 'This site isn’t in that account',
+      message: 'Add and verify {{domain}} in {{service}}, or connect the account that has it.',
+      checkAgain: 'Check again',
+    },
+  },
+  detail: {
+    connectedOn: 'Connected {{date}}',
+    label: 'Account name',
+    labelHint: 'Only you see it. It tells your accounts apart.',
+    labelInvalid: 'Enter a name of 1 to {{maximum}} characters.',
+    saveLabel: 'Save name',
+    noSitesHint: 'A site is linked as soon as its address matches a verified property.',
+    importSites: 'Import sites from this account',
+    disconnect: 'Disconnect',
+    disconnectTitle: 'Disconnect this account?',
+    disconnectMessage:
+      'Its sign-in is removed from this phone. Saved figures stay, but no longer update. Your other devices stay connected.',
+    disconnectConfirm: 'Disconnect account',
+  },
+} as const;

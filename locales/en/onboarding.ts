@@ -1,1 +1,6 @@
-export default {} as const;
+export default {
+  headline: 'Know how your site is really doing.',
+  message: 'Search traffic, speed and site health in plain words, with what to fix first.',
+  start: 'Get started',
+  promise: 'It only reads. No tracking. No account needed.',
+} as const;

@@ -1,1 +1,87 @@
-export default {} as const;
+export default {
+  tabs: {
+    overview: 'Overview',
+    keywords: 'Keywords',
+    speed: 'Speed',
+    audit: 'Audit',
+    inspect: 'Inspect',
+  },
+  report: 'Report',
+  menu: {
+    open: 'More about this site',
+    competitors: {
+      title: 'Competitors',
+      subtitle: 'Compare speed and audit scores',
+    },
+    engines: {
+      title: 'Search engines',
+      subtitle: 'Where this site’s figures come from',
+    },
+    setupGuide: {
+      title: 'Setup guide',
+      subtitle: 'Add this site to Search Console',
+    },
+    edit: {
+      title: 'Edit site',
+      subtitle: 'Address, name and platform',
+    },
+  },
+  delete: {
+    action: 'Delete site',
+    title: 'Delete this site?',
+    message:
+      '{{name}} will be removed from Sitepano with its keywords, competitors and saved results, also on devices that you sync with. The website itself isn’t affected.',
+    confirm: 'Delete for good',
+  },
+  form: {
+    addTitle: 'Add a site',
+    editTitle: 'Edit site',
+    addHeadline: 'Which site is yours?',
+    addCaption: 'We’ll check its certificate and find what it’s built with.',
+    add: 'Add site',
+    address: 'Website address',
+    addressPlaceholder: 'example.com',
+    addressHint: 'Type it, or paste a link to any of its pages.',
+    savedAs: 'Saved as {{domain}}',
+    name: 'Name (optional)',
+    namePlaceholder: 'My shop',
+    nameTooLong: 'Shorten the name to {{maximum}} characters or fewer.',
+    duplicate: 'You already added this address: {{name}}.',
+    domainChange: {
+      title: 'A new address starts fresh',
+      message:
+        'The old address’s results and search engine links are cleared. Keywords and competitors stay.',
+    },
+  },
+  domainProblems: {
+    empty: 'Enter the site’s address, such as example.com.',
+    emailAddress: 'That looks like an e-mail address. Enter only the part after the @.',
+    ipAddress: 'That’s an IP address. Enter the site’s domain name instead.',
+    missingDot: 'The ending is missing. Add it, such as .com.',
+    containsSpace: 'An address has no spaces. Enter one address at a time.',
+    unsupportedScheme: 'That isn’t a web address. Remove the part before ://.',
+    tooLong: 'That’s too long for an address. The limit is 253 characters.',
+    invalid: 'An address has only letters, digits and hyphens, with single dots between its parts.',
+  },
+  import: {
+    title: 'Import sites',
+    entryTitle: 'Import from your account',
+    entrySubtitle: 'Pick sites from Google, Bing or Yandex',
+    connectHeadline: 'Bring your sites in at once.',
+    connectCaption: 'Choose the account that has them.',
+    headline_one: '{{count, integer}} site found',
+    headline_other: '{{count, integer}} sites found',
+    caption: 'Each arrives linked to its figures.',
+    freeCaption: 'The free plan has room for one site.',
+    selectAll: 'Select all',
+    selectNone: 'Clear',
+    choose: 'Choose sites to add',
+    add_one: 'Add {{count, integer}} site',
+    add_other: 'Add {{count, integer}} sites',
+    nothingNew: {
+      title: 'Nothing new to add',
+      message: 'This account has no verified site that isn’t in Sitepano yet.',
+      action: 'Type an address',
+    },
+  },
+} as const;

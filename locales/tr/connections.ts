@@ -1,4 +1,116 @@
 import type english from '../en/connections';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  title: 'Bağlantılar',
+  headline_one: '{{count, integer}} hesap bağlı',
+  headline_other: '{{count, integer}} hesap bağlı',
+  caption: 'Girişler ve anahtarlar yalnızca bu telefonda saklanır.',
+  add: 'Hesap bağla',
+  empty: {
+    title: 'Bağlı hesap yok',
+    message:
+      'Sitelerinizin aramada nasıl bulunduğunu görmek için Google, Bing ya da Yandex’i bağlayın.',
+  },
+  status: {
+    active: 'Etkin',
+    expired: 'Süresi doldu',
+    revoked: 'İzin yok',
+    error: 'Engelli',
+  },
+  siteCount_zero: 'Bağlı site yok',
+  siteCount_one: '{{count, integer}} bağlı site',
+  siteCount_other: '{{count, integer}} bağlı site',
+  services: {
+    google: 'Google Search Console',
+    bing: 'Bing Webmaster Tools',
+    yandex: 'Yandex Webmaster',
+  },
+  access: {
+    google: 'Salt okunur erişimle giriş yaparsınız.',
+    bing: 'API anahtarınızı yapıştırırsınız. Sitepano yalnızca okur.',
+    yandex: 'Yandex daha geniş izin ister. Sitepano yalnızca okur.',
+  },
+  connect: {
+    google: 'Google’ı bağla',
+    bing: 'Bing’i bağla',
+    yandex: 'Yandex’i bağla',
+  },
+  connectAnother: {
+    google: 'Başka bir Google hesabı ekle',
+    bing: 'Başka bir Bing hesabı ekle',
+    yandex: 'Başka bir Yandex hesabı ekle',
+  },
+  chooser: {
+    title: 'Arama motorları',
+    headline: 'Veriler nereden gelsin?',
+    useAccount: 'Bu hesaptan seçin',
+    linked: 'Bağlı',
+  },
+  card: {
+    title: 'Sizi nasıl bulduklarını görün',
+    message:
+      'Tıklama, gösterim ve konum verileri için Search Console’u bağlayın. Sitepano yalnızca okur.',
+    otherEngines: 'Bing ya da Yandex kullan',
+    setupGuide: 'Kurulum rehberi',
+    setupGuideHint: 'Search Console’da değil misiniz? Buradan başlayın.',
+  },
+  reconnect: {
+    action: 'Yeniden bağla',
+    pending: 'Yeniden bağlanıyor…',
+    message: 'Yeniden bağlayana kadar veriler güncellenmez.',
+    expired: '{{label}}: bağlantının süresi doldu',
+    revoked: '{{label}}: izin eksik',
+    error: '{{label}}: hesap engellenmiş',
+  },
+  bing: {
+    headline: 'Bing API anahtarınızı yapıştırın.',
+    caption: 'Yalnızca bu telefonda saklanır; Sitepano onunla yalnızca okur.',
+    key: 'API anahtarı',
+    save: 'Kontrol et ve kaydet',
+    problems: {
+      empty: 'Bing Webmaster Tools’taki anahtarı yapıştırın.',
+      malformed: 'Anahtar tek parça harf ve rakamdan oluşur. Yalnızca anahtarı kopyalayın.',
+    },
+    stepsTitle: 'Anahtar nerede?',
+    steps: [
+      '**Bing Webmaster Tools**’a giriş yapın.',
+      '**Ayarlar**’ı (dişli simgesi), ardından **API erişimi**’ni açın.',
+      '**API Anahtarı**’nı seçin, yoksa oluşturun ve kopyalayın.',
+    ],
+    open: 'Bing Webmaster Tools’u aç',
+  },
+  picker: {
+    title: 'Mülk seçin',
+    headline: 'Hangisi bu site?',
+    caption: '{{label}} hesabındaki doğrulanmış mülkler',
+    others: 'Diğer mülkler',
+    othersHint: 'Bunlar başka adreslere ait; verileri bu sitenin değildir.',
+    kinds: {
+      domain: 'Alan adı: tüm alt alan adları ve sayfalar',
+      prefix: 'Bu adresin altındaki sayfalar',
+    },
+    use: 'Bu mülkü kullan',
+    unlink: 'Bu siteyle bağlantıyı kaldır',
+    noMatch: {
+      title: 'Bu site o hesapta yok',
+      message:
+        '{{domain}} adresini {{service}} hesabınıza ekleyip doğrulayın ya da sitenin bulunduğu hesabı bağlayın.',
+      checkAgain: 'Yeniden kontrol et',
+    },
+  },
+  detail: {
+    connectedOn: 'Bağlanma tarihi: {{date}}',
+    label: 'Hesap adı',
+    labelHint: 'Yalnızca siz görürsünüz; hesaplarınızı ayırt etmenizi sağlar.',
+    labelInvalid: '1 ile {{maximum}} karakter arasında bir ad girin.',
+    saveLabel: 'Adı kaydet',
+    noSitesHint: 'Adresi doğrulanmış bir mülkle eşleşen siteler kendiliğinden bağlanır.',
+    importSites: 'Bu hesaptan site içe aktar',
+    disconnect: 'Bağlantıyı kes',
+    disconnectTitle: 'Bu hesabın bağlantısı kesilsin mi?',
+    disconnectMessage:
+      'Giriş bilgisi bu telefondan silinir. Kayıtlı veriler kalır ama artık güncellenmez. Diğer cihazlarınız bağlı kalır.',
+    disconnectConfirm: 'Hesabın bağlantısını kes',
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,44 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { View } from 'react-native';
+
+import { Monitors } from '~/components/shell/Monitors';
+import { Toasts } from '~/components/shell/Toasts';
+import { EntitlementProvider } from '~/contexts/EntitlementContext';
+import { SyncProvider } from '~/contexts/SyncContext';
+import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
+import { useAppliedLanguage } from '~/lib/i18n/useAppliedLanguage';
+import { useStackOptions } from '~/lib/navigation/useStackOptions';
+import { readPreferences } from '~/lib/preferences/preferencesStore';
+
+export { ErrorScreen as ErrorBoundary } from '~/components/shell/ErrorScreen';
+
+export default function RootLayout() {
+  const stackOptions = useStackOptions();
+  const preferences = useDatabaseQuery(['preferences'], readPreferences);
+  useAppliedLanguage(preferences?.language);
+  if (!preferences) return null;
+
+  return (
+    <EntitlementProvider>
+      <SyncProvider>
+        <View className="flex-1" onLayout={() => hideSplashScreen()}>
+          <BottomSheetModalProvider>
+            <Stack screenOptions={stackOptions}>
+              <Stack.Protected guard={!preferences.hasCompletedOnboarding}>
+                <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
+              </Stack.Protected>
+              <Stack.Protected guard={preferences.hasCompletedOnboarding}>
+                <Stack.Screen name="index" options={{ animation: 'fade' }} />
+              </Stack.Protected>
+              <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+            </Stack>
+          </BottomSheetModalProvider>
+          <Toasts />
+          <Monitors />
+        </View>
+      </SyncProvider>
+    </EntitlementProvider>
+  );
+}

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EngineChooser } from '~/components/connections/EngineChooser';
+import { Hero } from '~/components/ui/Hero';
+import { OfflineBanner } from '~/components/ui/OfflineBanner';
+import { Screen } from '~/components/ui/Screen';
+import { engineSchema } from '~/contracts/engine';
+
+export default function ConnectScreen() {
+  const { t } = useTranslation('connections');
+  const { siteId, engine } = useLocalSearchParams<{ siteId?: string; engine?: string }>();
+  const onlyEngine = engineSchema.safeParse(engine).data;
+  return (
+    <Screen
+      title={t('chooser.title')}
+      hero={<Hero headline={t('chooser.headline')} caption={t('caption')} />}>
+      <OfflineBanner />
+      <EngineChooser purpose={siteId ? { siteId } : {}} engines={onlyEngine && [onlyEngine]} />
+    </Screen>
+  );
+}

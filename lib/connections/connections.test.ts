@@ -1,0 +1,131 @@
+import { createProviderAccount } from '~/dev/providers/client';
+import { connectStandInAccount } from '~/dev/samples/connectStandIn';
+import { createSite, listSites, updateSite } from '~/lib/sites/siteStore';
+import { createTestRuntime } from '~/tests/support/testRuntime';
+
+import { readSecret } from './connectionSecrets';
+import { findConnection, listConnections, listPropertyLinks } from './connectionStore';
+import { importSites } from './importSites';
+import { disconnectAccount } from './manageConnections';
+import { fetchProperties, linkMatchingProperties, unlinkProperty } from './propertyLinks';
+
+const DOMAINS = ['first.example', 'second.example'];
+
+async function setUpConnection({ engine = 'google', tier = 'pro' } = {}) {
+  const runtime = await createTestRuntime({ tier });
+  const account = await createProviderAccount({ domains: DOMAINS });
+  const connectionId = await connectStandInAccount(runtime, account, engine);
+  return { runtime, account, connectionId };
+}
+
+async function setUpLinkedSite() {
+  const context = await setUpConnection();
+  const site = await createSite(context.runtime, { domain: DOMAINS[0], displayName: null });
+  await linkMatchingProperties(context.runtime);
+  return { ...context, site };
+}
+
+describe('credentials', () => {
+  it('shares one refresh between concurrent calls', async () => {
+    const { runtime, account, connectionId } = await setUpConnection();
+    await account.setFault('expiredToken');
+    await Promise.all([1, 2, 3].map(() => fetchProperties(runtime, connectionId)));
+    expect(await account.getRefreshCount()).toBe(1);
+  });
+
+  it('refreshes a Yandex token before it expires and stores the new refresh token', async () => {
+    const { runtime, connectionId } = await setUpConnection({ engine: 'yandex' });
+    const oldSecret = await readSecret(runtime.secrets, connectionId);
+    runtime.clock.setTimeMs(oldSecret.refreshAtMs + 1);
+    await fetchProperties(runtime, connectionId);
+    const newSecret = await readSecret(runtime.secrets, connectionId);
+    expect(newSecret.refreshToken).not.toBe(oldSecret.refreshToken);
+  });
+
+  it.each(['google', 'bing', 'yandex'])('marks a refused %s connection expired', async (engine) => {
+    const { runtime, account, connectionId } = await setUpConnection({ engine });
+    await account.setFault('revoked');
+    await fetchProperties(runtime, connectionId).catch(() => undefined);
+    expect(await findConnection(runtime.database, connectionId)).toMatchObject({
+      status: 'expired',
+    });
+  });
+
+  it('keeps the connection active when the phone is offline', async () => {
+    const { runtime, connectionId } = await setUpConnection();
+    runtime.clock.advanceTime(86_400_000);
+    runtime.network.setOnline(false);
+    await expect(fetchProperties(runtime, connectionId)).rejects.toMatchObject({ code: 'offline' });
+    expect(await findConnection(runtime.database, connectionId)).toMatchObject({
+      status: 'active',
+    });
+  });
+
+  it('stores no secret when the account is disconnected during a refresh', async () => {
+    const { runtime, connectionId } = await setUpConnection();
+    runtime.clock.advanceTime(86_400_000);
+    const call = async (...parameters) => {
+      await disconnectAccount(runtime, connectionId);
+      return runtime.backend.call(...parameters);
+    };
+    await fetchProperties({ ...runtime, backend: { call } }, connectionId).catch(() => undefined);
+    expect(await readSecret(runtime.secrets, connectionId)).toBeNull();
+  });
+});
+
+describe('accounts', () => {
+  it("stores nothing of a free user's second connection", async () => {
+    const { runtime, account } = await setUpConnection({ tier: 'free' });
+    await expect(connectStandInAccount(runtime, account, 'bing')).rejects.toMatchObject({
+      reason: 'connections',
+    });
+    expect([...runtime.secretValues.values()].join()).not.toContain(account.bingApiKey);
+  });
+
+  it('numbers a second account of one engine', async () => {
+    const { runtime, account } = await setUpConnection();
+    await connectStandInAccount(runtime, account);
+    const connections = await listConnections(runtime.database);
+    expect(connections.map(({ accountLabel }) => accountLabel)).toEqual(['Google', 'Google 2']);
+  });
+});
+
+describe('property links', () => {
+  it('links a new site to its property', async () => {
+    const { runtime, site } = await setUpLinkedSite();
+    expect(await listPropertyLinks(runtime.database, site.id)).toMatchObject([
+      { propertyId: 'sc-domain:first.example' },
+    ]);
+  });
+
+  it('does not restore a link that the user removed', async () => {
+    const { runtime, site } = await setUpLinkedSite();
+    await unlinkProperty(runtime, site.id, 'google');
+    await linkMatchingProperties(runtime);
+    expect(await listPropertyLinks(runtime.database)).toEqual([]);
+  });
+
+  it("replaces the link when the site's domain changes", async () => {
+    const { runtime, site } = await setUpLinkedSite();
+    await updateSite(runtime, site.id, { domain: DOMAINS[1] });
+    await linkMatchingProperties(runtime);
+    expect(await listPropertyLinks(runtime.database)).toMatchObject([
+      { propertyId: 'sc-domain:second.example' },
+    ]);
+  });
+
+  it('removes the links of a disconnected account', async () => {
+    const { runtime, connectionId } = await setUpLinkedSite();
+    await disconnectAccount(runtime, connectionId);
+    expect(await listPropertyLinks(runtime.database)).toEqual([]);
+  });
+
+  it('imports no site when the selection passes the free limit', async () => {
+    const { runtime, connectionId } = await setUpConnection({ tier: 'free' });
+    const properties = await fetchProperties(runtime, connectionId);
+    await expect(
+      importSites(runtime, { id: connectionId, engine: 'google' }, properties)
+    ).rejects.toMatchObject({ reason: 'sites' });
+    expect(await listSites(runtime.database)).toEqual([]);
+  });
+});
