@@ -1,4 +1,5 @@
 import { FIELD_METRICS, type FieldMetrics, type SpeedMetric } from '~/contracts/speed';
+import { getScoreTone } from '~/lib/theme/tone';
 
 export const RATINGS = ['good', 'needsWork', 'poor'] as const;
 export type Rating = (typeof RATINGS)[number];
@@ -22,8 +23,7 @@ export function rateMetric(metric: SpeedMetric, value: number): Rating {
 }
 
 export function rateScore(score: number): Rating {
-  if (score >= 90) return 'good';
-  return score >= 50 ? 'needsWork' : 'poor';
+  return ({ success: 'good', warning: 'needsWork', danger: 'poor' } as const)[getScoreTone(score)];
 }
 
 /** CrUX has no overall category, so it is the worst rating of the metrics that it reports. */

@@ -1,4 +1,107 @@
 import type english from '../en/competitors';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  title: 'Rakipler',
+  you: 'Siz',
+  leader: 'Lider',
+  headline: {
+    lead: 'Lider sizsiniz.',
+    sharedLead: 'Liderliği paylaşıyorsunuz.',
+    rank: '{{total, integer}} site içinde {{rank, integer}}. sıradasınız.',
+    unranked: 'Yerinizi görün.',
+  },
+  count_one: '{{count, integer}} rakip',
+  count_other: '{{count, integer}} rakip',
+  entry: {
+    title: 'Rakiplerle karşılaştırın',
+    subtitle: 'Hız ve SEO kontrolleri yan yana',
+    pro: 'Pro',
+  },
+  locked: {
+    headline: 'Nerede durduğunuzu görün.',
+    message: 'Sitenizi rakiplerinizin yanına koyun. Adreslerini bilmeniz yeterli.',
+    scores: { title: 'Hız ve denetim puanları', subtitle: 'Lideri gösteren tek bir tablo' },
+    checks: { title: 'Dokuz SEO kontrolü yan yana', subtitle: 'Nerede önde, nerede geridesiniz' },
+    report: {
+      title: 'Dilediğiniz kadar rakip',
+      subtitle: 'Hepsini birden test edin, raporlara ekleyin',
+    },
+    action: 'Pro ile açın',
+  },
+  lapsed: {
+    title: 'Rakipler salt okunur',
+    message: 'Görüntüleyebilir ve kaldırabilirsiniz. Eklemek ve test etmek için Pro gerekir.',
+    action: 'Pro’yu inceleyin',
+  },
+  empty: {
+    headline: 'Rakipleriniz kim?',
+    caption: 'Sizinle aynı aramalarda çıkan bir site ekleyin.',
+  },
+  add: {
+    open: 'Rakip ekle',
+    label: 'Rakibin adresi',
+    placeholder: 'rakip.com',
+    hint: 'Yalnızca herkese açık sayfaları, bir ziyaretçinin gördüğü gibi okunur.',
+    submit: 'Ekle ve karşılaştır',
+    ownSite: 'Bu sizin siteniz. Karşılaştırmada zaten yer alıyor.',
+    duplicate: 'Bu rakibi zaten eklediniz.',
+  },
+  run: {
+    all: 'Tümünü test et',
+    progress: '{{totalCount, integer}} siteden {{completedCount, integer}} tanesi bitti',
+    hint: 'Bu ekrandan ayrılabilirsiniz.',
+    queued: 'Sırada…',
+    audit: 'Denetleniyor…',
+    speed: 'Hız ölçülüyor…',
+    notRun: 'Henüz test edilmedi',
+    retry: '{{domain}} için yeniden dene',
+    one: 'Bu siteyi test et',
+    cancelOne: 'Testi iptal et',
+  },
+  table: {
+    rank: 'Sıra',
+    speed: 'Hız',
+    audit: 'Denetim',
+    sortBy: 'Sıralama ölçütü: {{column}}',
+    bestFirst: 'En iyi başta',
+    worstFirst: 'En kötü başta',
+    note: 'Sıralama, mobil hız puanı ile denetim puanının ortalamasına göredir.',
+  },
+  details: {
+    speed: 'Mobil hız',
+    audit: 'SEO denetimi',
+    remove: 'Rakibi kaldır',
+    removeTitle: 'Bu rakip kaldırılsın mı?',
+    removeMessage:
+      '{{domain}} ve puanları karşılaştırmadan çıkarılır. Daha sonra yeniden ekleyebilirsiniz.',
+    removeConfirm: 'Kaldır',
+  },
+  checks: {
+    title: 'Kontroller yan yana',
+    scrollHint: 'Diğer rakipler için yana kaydırın.',
+    notAudited: 'Denetlenmedi',
+  },
+  summary: {
+    leadsAndTrails:
+      'Rakiplerinize göre {{leads}} konusunda önde, {{trails}} konusunda geridesiniz.',
+    leads: 'Rakiplerinize göre {{leads}} konusunda önde, diğerlerinde başa başsınız.',
+    trails: 'Rakiplerinize göre {{trails}} konusunda geride, diğerlerinde başa başsınız.',
+    level: 'Rakiplerinizle başa başsınız.',
+    list: '{{others}} ve {{last}}',
+    otherTopics_one: '{{count, integer}} başka kontrol',
+    otherTopics_other: '{{count, integer}} başka kontrol',
+  },
+  topic: {
+    speed: 'hız',
+    title: 'sayfa başlıkları',
+    meta: 'meta tanımlar',
+    headings: 'ana başlıklar',
+    alt: 'alternatif metinler',
+    canonical: 'standart URL',
+    robots: 'robots.txt',
+    sitemap: 'site haritası',
+    brokenLinks: 'bağlantılar',
+    https: 'HTTPS',
+  },
+} satisfies Translation<typeof english>;

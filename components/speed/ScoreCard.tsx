@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '~/components/ui/Card';
+import { ChangeChip } from '~/components/ui/ChangeChip';
+import { ScoreRing } from '~/components/ui/ScoreRing';
+import { Sheet } from '~/components/ui/Sheet';
+import { Text } from '~/components/ui/Text';
+import { useFormatter } from '~/lib/i18n/useFormatter';
+import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
+import type { ScoreChange } from '~/lib/speed/scoreHistory';
+import type { SpeedRun } from '~/lib/speed/speedRunStore';
+import { useSpeedText } from '~/lib/speed/useSpeedText';
+
+import { RatingLegend } from './RatingLegend';
+
+const SCORE_RANGES = { good: '90–100', needsWork: '50–89', poor: '0–49' };
+
+interface ScoreCardProps {
+  run: SpeedRun;
+  change: ScoreChange | null;
+  /** The Run button or the progress of a run. */
+  children: ReactNode;
+}
+
+export function ScoreCard({ run, change, children }: ScoreCardProps) {
+  const { t } = useTranslation('speed');
+  const { formatDay, formatSigned } = useFormatter();
+  const { verdict, sentence } = useSpeedText().describeScore(run);
+  const lastUpdatedText = useLastUpdatedText(run.ranAtMs);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <Card className="gap-4">
+      <Pressable
+        role="button"
+        accessibilityHint={t('sheet.hint')}
+        onPress={() => setIsSheetOpen(true)}
+        className="flex-row items-center gap-4 active:opacity-60">
+        <ScoreRing score={run.score} />
+        <View className="flex-1 items-start gap-1">
+          <Text variant="subheadline">{verdict}</Text>
+          <Text variant="caption">{sentence}</Text>
+          <Text variant="caption" color="muted">
+            {lastUpdatedText}
+          </Text>
+          {change && change.difference !== 0 && (
+            <ChangeChip
+              trend={change.difference > 0 ? 'better' : 'worse'}
+              label={t('score.change', {
+                change: formatSigned(change.difference),
+                date: formatDay(change.sinceMs),
+              })}
+            />
+          )}
+        </View>
+      </Pressable>
+      {children}
+      <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('score.label')}>
+        <Text color="muted">{t('score.explanation')}</Text>
+        <RatingLegend ranges={SCORE_RANGES} />
+        <Text variant="caption" color="muted">
+          {t('score.variance')}
+        </Text>
+      </Sheet>
+    </Card>
+  );
+}

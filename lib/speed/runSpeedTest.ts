@@ -1,0 +1,44 @@
+import { measureSpeedContract, type Strategy } from '~/contracts/speed';
+import { assertTargetAllowed, isTargetCurrent, type RunTarget } from '~/lib/competitors/runTarget';
+import type { Runtime } from '~/lib/services/runtime';
+import type { TaskState } from '~/lib/tasks/taskStore';
+
+import { insertSpeedRun } from './speedRunStore';
+
+/** PageSpeed reports no progress, so the screen estimates it from the elapsed time. */
+export interface SpeedProgress {
+  startedAtMs: number;
+}
+
+export function getSpeedTaskKey({ site, competitor }: RunTarget, strategy: Strategy): string {
+  const { id, domain } = competitor ?? site;
+  return `speed:${id}:${domain}:${strategy}`;
+}
+
+/** Tests the target as a task whose progress is `SpeedProgress`. A failure stores nothing. */
+export function runSpeedTest(
+  { backend, clock, database, tasks }: Pick<Runtime, 'backend' | 'clock' | 'database' | 'tasks'>,
+  target: RunTarget,
+  strategy: Strategy
+): Promise<TaskState> {
+  const { site, competitor } = target;
+  const taskKey = getSpeedTaskKey(target, strategy);
+
+  return tasks.run<SpeedProgress>(taskKey, async ({ signal, reportProgress }) => {
+    reportProgress({ startedAtMs: clock.getTimeMs() });
+    await assertTargetAllowed(database, target);
+    const { domain } = competitor ?? site;
+    const result = await backend.call(measureSpeedContract, { domain, strategy }, { signal });
+
+    await database.runTransaction(async (transaction) => {
+      if (!(await isTargetCurrent(transaction, target))) return;
+      await insertSpeedRun(transaction, {
+        ...result,
+        siteId: site.id,
+        competitorId: competitor?.id ?? null,
+        strategy,
+        ranAtMs: clock.getTimeMs(),
+      });
+    });
+  });
+}
