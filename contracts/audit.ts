@@ -79,9 +79,9 @@ export const auditFindingSchema = z.object({
   severity: severitySchema,
   /** In the order of AUDIT_REASONS; empty for a pass. */
   issues: z.array(auditIssueSchema),
-  /** The `url` of every issue's evidence, failures first. For brokenLinks, the broken targets. */
+  /** The pages or files with the worst result. For brokenLinks, the links' targets. */
   affectedUrls: z.array(url),
-  /** What was examined: images for alt, links for brokenLinks, 1 for a site-wide check, else pages. */
+  /** Images for alt, links for brokenLinks, 1 for the other site-wide checks, else pages. */
   checkedCount: z.int(),
 });
 export type AuditFinding = z.infer<typeof auditFindingSchema>;

@@ -13,6 +13,8 @@ export const AUDIT_REASONS = {
   titleMultiple: { check: 'title', severity: 'warn', evidence: 'count' },
   // Absent from a page that scripts fill in.
   titleNeedsJavaScript: { check: 'title', severity: 'warn', evidence: 'page' },
+  // Not found in a page that could only be read in part.
+  titleUnverified: { check: 'title', severity: 'warn', evidence: 'page' },
 
   // No description tag, or the first one is blank.
   metaMissing: { check: 'meta', severity: 'fail', evidence: 'page' },
@@ -26,6 +28,8 @@ export const AUDIT_REASONS = {
   metaOutsideHead: { check: 'meta', severity: 'warn', evidence: 'page' },
   // Absent from a page that scripts fill in.
   metaNeedsJavaScript: { check: 'meta', severity: 'warn', evidence: 'page' },
+  // Not found in a page that could only be read in part.
+  metaUnverified: { check: 'meta', severity: 'warn', evidence: 'page' },
 
   // No H1.
   h1Missing: { check: 'headings', severity: 'fail', evidence: 'page' },
@@ -35,6 +39,8 @@ export const AUDIT_REASONS = {
   h1Empty: { check: 'headings', severity: 'warn', evidence: 'page' },
   // Absent from a page that scripts fill in.
   h1NeedsJavaScript: { check: 'headings', severity: 'warn', evidence: 'page' },
+  // Not found in a page that could only be read in part.
+  h1Unverified: { check: 'headings', severity: 'warn', evidence: 'page' },
 
   // More than half of a page's images have no alt text.
   altMostMissing: { check: 'alt', severity: 'fail', evidence: 'images' },
@@ -65,6 +71,8 @@ export const AUDIT_REASONS = {
   canonicalInsecure: { check: 'canonical', severity: 'warn', evidence: 'value' },
   // Absent from a page that scripts fill in.
   canonicalNeedsJavaScript: { check: 'canonical', severity: 'warn', evidence: 'page' },
+  // Not found in a page that could only be read in part.
+  canonicalUnverified: { check: 'canonical', severity: 'warn', evidence: 'page' },
 
   // The home page forbids indexing. `value` is the meta tag or header.
   homeNoindex: { check: 'robots', severity: 'fail', evidence: 'value' },
@@ -108,6 +116,8 @@ export const AUDIT_REASONS = {
   linkNoResponse: { check: 'brokenLinks', severity: 'warn', evidence: 'link' },
   // Bot protection or throttling kept the audit from the link.
   linkBlocked: { check: 'brokenLinks', severity: 'warn', evidence: 'link' },
+  // robots.txt closes the whole site to crawlers, so no link was requested.
+  linksDisallowed: { check: 'brokenLinks', severity: 'warn', evidence: 'page' },
 
   // The site answers over plain HTTP only.
   httpsUnavailable: { check: 'https', severity: 'fail', evidence: 'response' },
@@ -126,7 +136,7 @@ export const AUDIT_REASONS = {
   certificateIncompleteChain: { check: 'https', severity: 'warn', evidence: 'certificate' },
   // Port 80 does not answer: no redirect, but nothing insecure.
   httpPortClosed: { check: 'https', severity: 'warn', evidence: 'response' },
-  // Bot protection or throttling hid what http:// does.
+  // Bot protection, throttling or a custom port hid what http:// does.
   httpsUnverified: { check: 'https', severity: 'warn', evidence: 'response' },
 } as const;
 

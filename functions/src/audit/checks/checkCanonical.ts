@@ -1,0 +1,92 @@
+import { parseLinkHeader } from '../../http/headers';
+import { getPageKey, getSiteName, getUrlKey, isSecure, parseHttpUrl } from '../../http/url';
+import type { PageResource } from '../../website/resource';
+import type { Crawl } from '../crawlSite';
+import {
+  createAbsenceProblem,
+  createCountEvidence,
+  createPageEvidence,
+  createValueEvidence,
+  type Problem,
+} from '../problem';
+
+type Site = Pick<Crawl, 'home' | 'links'>;
+
+const HOME_ALIAS_SEGMENT = /\/(?:index|default|home(?:page)?|ana-?sayfa)(?:\.\w+)?\/?$/i;
+
+/** The canonical hrefs that search engines honour, as written. */
+function listValidPlacementHrefs({ headers, page }: PageResource): string[] {
+  return [
+    ...page.canonicals.filter((link) => link.isInHead),
+    ...parseLinkHeader(headers).filter((link) => link.relations.includes('canonical')),
+  ].map((link) => link.href);
+}
+
+export function getCanonicalHref(resource: PageResource): string | null {
+  return resource.page.canonicals[0]?.href ?? listValidPlacementHrefs(resource)[0] ?? null;
+}
+
+function checkPlacement(resource: PageResource): Problem {
+  const { url, page } = resource;
+  const [bodyLink] = page.canonicals;
+  if (!bodyLink) return createAbsenceProblem(resource, 'canonical');
+  return page.headEndingTag
+    ? { reason: 'canonicalAfterHeadEnded', evidence: createValueEvidence(url, page.headEndingTag) }
+    : { reason: 'canonicalInBody', evidence: createValueEvidence(url, bodyLink.href) };
+}
+
+/** The URL parser repairs `https:page` and `https:///host`, so the raw text is tested too. */
+function parseAbsoluteUrl(href: string): URL | null {
+  const isWellFormed = /^https?:\/\/[^/]/i.test(href) && !/^https?:\/\/https?[:/]/i.test(href);
+  return isWellFormed ? parseHttpUrl(href) : null;
+}
+
+function describeBadHref(url: URL, href: string): Problem {
+  if (href === '') return { reason: 'canonicalEmpty', evidence: createPageEvidence(url) };
+  const hasScheme = /^[a-z][a-z0-9+-]*:/i.test(href);
+  const reason = hasScheme ? 'canonicalInvalid' : 'canonicalRelative';
+  return { reason, evidence: createValueEvidence(url, href) };
+}
+
+function isHomePath(url: URL, home: PageResource): boolean {
+  const toDirectory = ({ pathname }: URL) =>
+    pathname.replace(HOME_ALIAS_SEGMENT, '/').replace(/\/$/, '');
+  return ['', toDirectory(home.url)].includes(toDirectory(url));
+}
+
+/** `/?ref=menu` is the home page again and `/?p=7` is not; the title tells them apart. */
+function isHomeAlias({ url, page }: PageResource, home: PageResource): boolean {
+  return isHomePath(url, home) && (url.search === '' || page.titles[0] === home.page.titles[0]);
+}
+
+function findTargetReason(resource: PageResource, target: URL, { home, links }: Site) {
+  const isBroken = links.some(
+    ({ state, visit }) =>
+      state === 'broken' && visit.chain.some(({ url }) => getPageKey(url) === getPageKey(target))
+  );
+  if (isBroken) return 'canonicalTargetBroken';
+  if (getSiteName(target) !== getSiteName(resource.url)) return 'canonicalOtherDomain';
+  if (isHomePath(target, home) && target.search === '' && !isHomeAlias(resource, home)) {
+    return 'canonicalPointsToHome';
+  }
+  return isSecure(resource.url) && !isSecure(target) ? 'canonicalInsecure' : null;
+}
+
+export function checkCanonical(resource: PageResource, site: Site): Problem[] {
+  const { url } = resource;
+  const targetsByKey = new Map<string, URL>();
+  for (const href of listValidPlacementHrefs(resource).map((rawHref) => rawHref.trim())) {
+    const target = parseAbsoluteUrl(href);
+    if (!target) return [describeBadHref(url, href)];
+    targetsByKey.set(getUrlKey(target), target);
+  }
+
+  const [target, conflictingTarget] = targetsByKey.values();
+  if (!target) return [checkPlacement(resource)];
+  if (conflictingTarget) {
+    const hrefs = [...targetsByKey.values()].map(({ href }) => href);
+    return [{ reason: 'canonicalConflicting', evidence: createCountEvidence(url, hrefs) }];
+  }
+  const reason = findTargetReason(resource, target, site);
+  return reason ? [{ reason, evidence: createValueEvidence(url, target.href) }] : [];
+}

@@ -1,0 +1,62 @@
+import { parseHttpUrl } from '../http/url';
+import { getAttribute, getKeyword, type IndexedElement } from './indexDocument';
+
+const MAX_IMAGE_URL_COUNT = 5;
+const LAZY_SOURCE_ATTRIBUTES = ['data-src', 'data-lazy-src', 'data-original', 'data-srcset'];
+
+export interface ImageSummary {
+  imageCount: number;
+  missingCount: number;
+  /** The first few images that lack alt text. */
+  imageUrls: string[];
+}
+
+function getStyleValue(image: IndexedElement, property: string): string | undefined {
+  const declarations = getKeyword(image, 'style').replace(/\s|!important/g, '');
+  return new RegExp(`(?:^|;)${property}:([^;]*)`).exec(declarations)?.[1];
+}
+
+function isTrackingPixel(image: IndexedElement): boolean {
+  // Lazy loaders give real images a 1×1 placeholder, and Next.js sizes fluid images as 0×0.
+  const sourceAttributes = [...LAZY_SOURCE_ATTRIBUTES, 'srcset'];
+  if (sourceAttributes.some((name) => getAttribute(image, name))) return false;
+  return ['width', 'height'].every((dimension) =>
+    /^[01](?:px)?$/.test(getStyleValue(image, dimension) ?? getKeyword(image, dimension))
+  );
+}
+
+/** An empty alt marks decoration; one of only spaces does not. */
+function hasAltText(image: IndexedElement): boolean {
+  const alt = getAttribute(image, 'alt');
+  return alt !== null && (alt === '' || alt.trim() !== '');
+}
+
+function needsAltText(image: IndexedElement): boolean {
+  const isDecorative = ['presentation', 'none'].includes(getKeyword(image, 'role'));
+  return !isDecorative && !image.isHidden && getStyleValue(image, 'display') !== 'none';
+}
+
+function getImageUrl(image: IndexedElement, baseUrl: URL): string | undefined {
+  return [...LAZY_SOURCE_ATTRIBUTES, 'src', 'srcset']
+    .map((name) => {
+      const value = getAttribute(image, name)?.trim();
+      const source = name.endsWith('srcset') ? value?.split(/,?\s/, 1)[0] : value;
+      return source ? parseHttpUrl(source, baseUrl)?.href : undefined;
+    })
+    .find(Boolean);
+}
+
+export function extractImages(images: IndexedElement[], baseUrl: URL): ImageSummary {
+  const countedImages = images.filter(
+    (image) => (hasAltText(image) || needsAltText(image)) && !isTrackingPixel(image)
+  );
+  const imagesWithoutAlt = countedImages.filter((image) => !hasAltText(image));
+  const imageUrls = imagesWithoutAlt
+    .slice(0, MAX_IMAGE_URL_COUNT)
+    .flatMap((image) => getImageUrl(image, baseUrl) ?? []);
+  return {
+    imageCount: countedImages.length,
+    missingCount: imagesWithoutAlt.length,
+    imageUrls: [...new Set(imageUrls)],
+  };
+}

@@ -1,0 +1,107 @@
+import { parseHttpUrl } from '../http/url';
+import { extractImages, type ImageSummary } from './extractImages';
+import {
+  getAttribute,
+  getChildText,
+  getKeyword,
+  hasRelation,
+  type DocumentIndex,
+  type IndexedElement,
+} from './indexDocument';
+import { normalizeText } from './text';
+
+const MAX_LINK_COUNT_PER_PAGE = 2000;
+const MAX_SPARSE_TEXT_LENGTH = 200;
+/** Room for a placeholder such as "Loading…". */
+const MAX_EMPTY_MOUNT_TEXT_LENGTH = 30;
+const ROBOTS_META_NAMES = ['robots', 'googlebot', 'bingbot', 'yandex'];
+
+export interface PageLink {
+  href: string;
+  text: string;
+}
+
+/** What the checks need from one page's markup. Texts are normalized; hrefs are as written. */
+export interface PageContent {
+  titles: string[];
+  descriptions: { text: string; isInHead: boolean }[];
+  h1Texts: string[];
+  images: ImageSummary;
+  canonicals: { href: string; isInHead: boolean }[];
+  /** The node that ended the head early, when a canonical link is written after it. */
+  headEndingTag: string | null;
+  robotsTags: { name: string; content: string }[];
+  refresh: string | null;
+  baseUrl: URL;
+  links: PageLink[];
+  hasSparseText: boolean;
+  /** An empty shell that scripts fill in. */
+  needsJavaScript: boolean;
+}
+
+function extractLinks(elements: IndexedElement[]): PageLink[] {
+  const linksByHref = new Map<string, PageLink>();
+  for (const element of elements) {
+    const href = getAttribute(element, 'href')?.trim();
+    // A script sends these links with another method, so a GET says nothing about them.
+    const isScripted = !['', 'get'].includes(getKeyword(element, 'data-method'));
+    if (!href || href.startsWith('#') || isScripted || linksByHref.has(href)) continue;
+    const label = getAttribute(element, 'aria-label') ?? getAttribute(element, 'alt') ?? '';
+    linksByHref.set(href, { href, text: element.text.trim() || label });
+    if (linksByHref.size === MAX_LINK_COUNT_PER_PAGE) break;
+  }
+  return [...linksByHref.values()];
+}
+
+/** The tree keeps no trace of `</head>`, so the order of the two tags comes from the source. */
+function findHeadEndingTag(index: DocumentIndex, source: string): string | null {
+  const canonicalOffset = source.search(/\brel ?= ?["']?canonical/i);
+  if (canonicalOffset < 0 || canonicalOffset > source.search(/<\/head>/i)) return null;
+  return index.getElements('body')[0]?.node.childNodes[0]?.nodeName.replace('#', '') ?? null;
+}
+
+function hasEmptyMount(index: DocumentIndex): boolean {
+  const hasScript = index
+    .getElements('script')
+    .some((s) => !getKeyword(s, 'type').includes('json'));
+  const isEmpty = (mount: IndexedElement) => mount.text.length <= MAX_EMPTY_MOUNT_TEXT_LENGTH;
+  return hasScript && index.mounts.length > 0 && index.mounts.every(isEmpty);
+}
+
+export function extractPage(index: DocumentIndex, source: string, url: URL): PageContent {
+  // Metadata inside a shadow tree does not belong to the document.
+  const getMetadata = (tagName: string) =>
+    index.getElements(tagName).filter((element) => !element.isInShadowTree);
+  const getContent = (meta: IndexedElement) => normalizeText(getAttribute(meta, 'content') ?? '');
+
+  const metas = getMetadata('meta');
+  const refreshMeta = metas.find((meta) => getKeyword(meta, 'http-equiv') === 'refresh');
+  const baseHref = getMetadata('base')
+    .map((base) => getAttribute(base, 'href'))
+    .find((href) => href !== null);
+  const baseUrl = parseHttpUrl(baseHref ?? '', url) ?? url;
+  const canonicals = getMetadata('link')
+    .filter((link) => hasRelation(link, 'canonical'))
+    .map((link) => ({ href: getAttribute(link, 'href') ?? '', isInHead: link.isInHead }));
+  const bodyText = index.getElements('body')[0]?.text ?? '';
+  const hasSparseText = bodyText.length <= MAX_SPARSE_TEXT_LENGTH;
+
+  return {
+    titles: getMetadata('title').map((title) => normalizeText(getChildText(title))),
+    descriptions: metas
+      .filter((meta) => getKeyword(meta, 'name') === 'description')
+      .map((meta) => ({ text: getContent(meta), isInHead: meta.isInHead })),
+    h1Texts: index.getElements('h1').map((heading) => normalizeText(heading.text)),
+    images: extractImages(index.getElements('img'), baseUrl),
+    canonicals,
+    headEndingTag: canonicals[0]?.isInHead === false ? findHeadEndingTag(index, source) : null,
+    robotsTags: metas
+      .filter((meta) => ROBOTS_META_NAMES.includes(getKeyword(meta, 'name')))
+      .map((meta) => ({ name: getKeyword(meta, 'name'), content: getContent(meta) })),
+    refresh: refreshMeta ? getContent(refreshMeta) : null,
+    baseUrl,
+    links: extractLinks(index.links),
+    hasSparseText,
+    needsJavaScript: hasSparseText && hasEmptyMount(index),
+  };
+}

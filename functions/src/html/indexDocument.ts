@@ -1,0 +1,125 @@
+import { defaultTreeAdapter, html, type DefaultTreeAdapterTypes as Tree } from 'parse5';
+
+/** Enough for evidence, and to tell an empty element or page from a filled one. */
+const MAX_TEXT_LENGTH = 500;
+const RAW_TEXT_TAGS = new Set(['script', 'style', 'noscript', 'iframe', 'noframes', 'noembed']);
+const MOUNT_ID = /^(?:_*(?:root|app|next|nuxt|gatsby|svelte)|\w+[-_](?:root|app)|application)$/i;
+
+export interface IndexedElement {
+  node: Tree.Element;
+  isInHead: boolean;
+  isInShadowTree: boolean;
+  /** The element or an ancestor is hidden from screen readers. */
+  isHidden: boolean;
+  /** The beginning of the content's text, image alts included. Only for body, h1, a and mounts. */
+  text: string;
+}
+
+export interface DocumentIndex {
+  /** The HTML elements that a visitor's browser builds, in document order. */
+  getElements(tagName: string): IndexedElement[];
+  /** `a` and `area` elements. */
+  links: IndexedElement[];
+  /** Elements that a JavaScript framework renders into. */
+  mounts: IndexedElement[];
+  comments: string[];
+}
+
+interface Scope extends Pick<IndexedElement, 'isInHead' | 'isInShadowTree' | 'isHidden'> {
+  /** The innermost open element of each kind that collects text. */
+  collectors: Partial<Record<'body' | 'h1' | 'a' | 'mount', IndexedElement>>;
+}
+
+export function getAttribute({ node }: Pick<IndexedElement, 'node'>, name: string): string | null {
+  return node.attrs.find((attribute) => attribute.name === name)?.value ?? null;
+}
+
+/** An attribute that holds a case-insensitive keyword; empty when absent. */
+export function getKeyword(element: Pick<IndexedElement, 'node'>, name: string): string {
+  return getAttribute(element, name)?.trim().toLowerCase() ?? '';
+}
+
+export function hasRelation(element: IndexedElement, relation: string): boolean {
+  return getKeyword(element, 'rel').split(/\s+/).includes(relation);
+}
+
+export function getChildText({ node }: IndexedElement): string {
+  return node.childNodes.map((child) => ('value' in child ? child.value : '')).join('');
+}
+
+function isHiddenElement(node: Tree.Element): boolean {
+  if (getKeyword({ node }, 'aria-hidden') === 'true') return true;
+  // React streams visible content in hidden elements with an id such as "S:0", then moves it.
+  return getAttribute({ node }, 'hidden') !== null && !getKeyword({ node }, 'id').startsWith('s:');
+}
+
+function isMountElement(node: Tree.Element): boolean {
+  return MOUNT_ID.test(node.tagName) || MOUNT_ID.test(getAttribute({ node }, 'id') ?? '');
+}
+
+function collectText({ collectors }: Scope, text: string) {
+  for (const collector of Object.values(collectors)) {
+    if (collector.text.length >= MAX_TEXT_LENGTH) continue;
+    const joinedText = (collector.text + text).replace(/\s+/g, ' ');
+    collector.text = joinedText.slice(0, MAX_TEXT_LENGTH);
+  }
+}
+
+function isTemplate(node: Tree.Element): node is Tree.Template {
+  return 'content' in node;
+}
+
+/** Walks the tree once. The parser's depth limit bounds the recursion. */
+export function indexDocument(document: Tree.Document): DocumentIndex {
+  const elementsByTagName = new Map<string, IndexedElement[]>();
+  const links: IndexedElement[] = [];
+  const mounts: IndexedElement[] = [];
+  const comments: string[] = [];
+
+  function addElement(node: Tree.Element, parentScope: Scope): Scope {
+    const { tagName } = node;
+    const isInHead = parentScope.isInHead || tagName === 'head';
+    const isHidden = parentScope.isHidden || isHiddenElement(node);
+    const isInShadowTree = parentScope.isInShadowTree || isTemplate(node);
+    const element = { node, isInHead, isHidden, isInShadowTree, text: '' };
+    if (node.namespaceURI === html.NS.HTML) {
+      const elements = elementsByTagName.get(tagName) ?? [];
+      elementsByTagName.set(tagName, elements);
+      elements.push(element);
+    }
+    let { collectors } = parentScope;
+    if (tagName === 'a' || tagName === 'area') links.push(element);
+    if (tagName === 'body' || tagName === 'h1' || tagName === 'a') {
+      collectors = { ...collectors, [tagName]: element };
+    } else if (isMountElement(node)) {
+      mounts.push(element);
+      collectors = { ...collectors, mount: element };
+    }
+    const scope = { isInHead, isHidden, isInShadowTree, collectors };
+    // These attributes stand in for the text of an image or an inline logo.
+    if (tagName === 'img') collectText(scope, getAttribute(element, 'alt') ?? '');
+    if (tagName === 'svg') collectText(scope, getAttribute(element, 'aria-label') ?? '');
+    if (tagName === 'br') collectText(scope, ' ');
+    return scope;
+  }
+
+  function visitChildren(parent: Tree.ParentNode, scope: Scope) {
+    for (const node of parent.childNodes) {
+      if (defaultTreeAdapter.isTextNode(node)) {
+        if (!RAW_TEXT_TAGS.has(parent.nodeName)) collectText(scope, node.value);
+      } else if (defaultTreeAdapter.isCommentNode(node)) {
+        comments.push(node.data);
+      } else if (defaultTreeAdapter.isElementNode(node)) {
+        // A template is inert, unless it declares a shadow root, which browsers render.
+        if (isTemplate(node) && !/^(open|closed)$/.test(getKeyword({ node }, 'shadowrootmode'))) {
+          continue;
+        }
+        visitChildren(isTemplate(node) ? node.content : node, addElement(node, scope));
+      }
+    }
+  }
+
+  const rootScope = { isInHead: false, isInShadowTree: false, isHidden: false, collectors: {} };
+  visitChildren(document, rootScope);
+  return { getElements: (name) => elementsByTagName.get(name) ?? [], links, mounts, comments };
+}

@@ -1,0 +1,57 @@
+import { decodeBuffer } from 'encoding-sniffer';
+
+import type { Platform } from '~/contracts/platform';
+
+import { extractPage, type PageContent } from '../html/extractPage';
+import { indexDocument } from '../html/indexDocument';
+import { expandSelfClosingTags, parseHtml } from '../html/parseHtml';
+import { parseContentType } from '../http/headers';
+import type { HttpResponse } from '../http/httpSession';
+import { matchPlatformMarkup } from '../platform/matchPlatform';
+
+const XHTML_MEDIA_TYPE = 'application/xhtml+xml';
+const HTML_START =
+  /^(?:\xef\xbb\xbf)?\s*(?:<\?xml[^>]*>\s*)?<(?:!--|(?:!doctype html|html|head|body|title|meta|script|style|iframe|div|table|font|h1|br|a|b|p)[\s>])/i;
+
+export interface Page extends PageContent {
+  markupPlatform: Platform;
+  /** Only the beginning was read. */
+  isTruncated: boolean;
+}
+
+export function isHtmlMediaType(mediaType: string | null): boolean {
+  return mediaType === 'text/html' || mediaType === XHTML_MEDIA_TYPE;
+}
+
+export function startsWithHtml(bytes: Buffer): boolean {
+  return HTML_START.test(bytes.toString('latin1', 0, 1024));
+}
+
+/** Whether a browser would render the response as a document. */
+export function isHtmlResponse({ status, headers, body }: HttpResponse): boolean {
+  const isDownload = /^attachment/i.test(headers['content-disposition']?.[0] ?? '');
+  if (isDownload || status === 204 || status === 205) return false;
+  const { mediaType } = parseContentType(headers);
+  return mediaType === null ? startsWithHtml(body.bytes) : isHtmlMediaType(mediaType);
+}
+
+export function readPage(
+  { url, headers, body }: Pick<HttpResponse, 'url' | 'headers' | 'body'>,
+  parseTimeoutMs: number
+): Page {
+  const { mediaType, charset } = parseContentType(headers);
+  const isXhtml = mediaType === XHTML_MEDIA_TYPE;
+  const text = decodeBuffer(body.bytes, {
+    transportLayerEncodingLabel: charset,
+    defaultEncoding: isXhtml ? 'utf-8' : 'windows-1252',
+    maxBytes: 65_536,
+  });
+  const source = isXhtml ? expandSelfClosingTags(text) : text;
+  const { document, isTruncated } = parseHtml(source, parseTimeoutMs);
+  const index = indexDocument(document);
+  return {
+    ...extractPage(index, source, url),
+    markupPlatform: matchPlatformMarkup(index, url),
+    isTruncated: isTruncated || body.isTruncated,
+  };
+}

@@ -1,0 +1,85 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
+
+import pLimit from 'p-limit';
+
+import type { FetchError } from '~/contracts/ssl';
+
+import { parseRetryAfterMs } from '../http/headers';
+import { createHttpSession, type HttpResponse } from '../http/httpSession';
+import type { Network } from '../http/network';
+import { classifyRequestError } from '../http/requestError';
+import { getUrlKey } from '../http/url';
+import { isBlockedResponse } from './botProtection';
+import { MAX_CONCURRENCY, THROTTLED_CONCURRENCY, type Timeouts } from './limits';
+import { getMaxBodyBytes, readResource, type Resource } from './resource';
+
+export interface LoaderOptions {
+  network: Network;
+  timeouts: Timeouts;
+  /** Read only the status, the headers and the certificate. */
+  skipsBodies?: boolean;
+}
+
+interface Load {
+  outcome: Resource | FetchError;
+  /** Time on the network, without the time spent queued or parsing. */
+  durationMs: number;
+}
+
+/** Loads single URLs for one visitor: each URL once, a few at a time, slower when throttled. */
+export function createResourceLoader(options: LoaderOptions, signal: AbortSignal) {
+  const { network, timeouts, skipsBodies } = options;
+  const session = createHttpSession(network, signal);
+  const limitRequests = pLimit(MAX_CONCURRENCY);
+  const limitParsing = pLimit(1);
+  const cache = new Map<string, { cookieHeader: string; load: Promise<Load> }>();
+
+  async function sendRequest(url: URL, timeoutMs: number) {
+    const startMs = performance.now();
+    const outcome = await session
+      .sendRequest(url, { timeoutMs, getMaxBodyBytes: skipsBodies ? () => 0 : getMaxBodyBytes })
+      .catch(classifyRequestError);
+    return { outcome, durationMs: performance.now() - startMs };
+  }
+
+  async function parseResponse(response: HttpResponse): Promise<Resource | FetchError> {
+    // Parsing blocks the thread. Yielding first lets the next requests leave and timers fire.
+    await setImmediate();
+    return signal.aborted ? 'timeout' : readResource(response, timeouts.parseTimeoutMs);
+  }
+
+  async function loadOnce(url: URL, timeoutMs: number): Promise<Load> {
+    const { outcome, durationMs } = await limitRequests(sendRequest, url, timeoutMs);
+    if (typeof outcome === 'string') return { outcome, durationMs };
+    if (isBlockedResponse(outcome, null)) limitRequests.concurrency = THROTTLED_CONCURRENCY;
+    return { outcome: await limitParsing(parseResponse, outcome), durationMs };
+  }
+
+  async function loadWithRetry(url: URL, timeoutMs: number): Promise<Load> {
+    const load = await loadOnce(url, timeoutMs);
+    if (typeof load.outcome === 'string' || !load.outcome.isBlocked || skipsBodies) return load;
+    limitRequests.concurrency = THROTTLED_CONCURRENCY;
+    const delayMs = parseRetryAfterMs(load.outcome.headers) ?? timeouts.retryDelayMs;
+    const spentMs = load.durationMs + delayMs;
+    if (spentMs >= timeoutMs) return load;
+    const hasWaited = await setTimeout(delayMs, true, { signal }).catch(() => false);
+    if (!hasWaited) return load;
+    const retry = await loadOnce(url, timeoutMs - spentMs);
+    const outcome = typeof retry.outcome === 'string' ? load.outcome : retry.outcome;
+    return { outcome, durationMs: spentMs + retry.durationMs };
+  }
+
+  /**
+   * `isRevisit` means that a redirect chain came back to `url`. With new cookies that is a cookie
+   * check and the URL is requested again; with the same ones it is a loop.
+   */
+  return function loadResource(url: URL, timeoutMs: number, isRevisit: boolean): Promise<Load> {
+    const key = getUrlKey(url);
+    const cookieHeader = session.getCookieHeader(url);
+    const entry = cache.get(key);
+    if (entry && (!isRevisit || entry.cookieHeader === cookieHeader)) return entry.load;
+    const load = loadWithRetry(url, timeoutMs);
+    cache.set(key, { cookieHeader, load });
+    return load;
+  };
+}

@@ -1,0 +1,88 @@
+import { setMaxListeners } from 'node:events';
+
+import type { FetchError } from '~/contracts/ssl';
+
+import { getUrlKey } from '../http/url';
+import { MAX_REDIRECT_COUNT } from './limits';
+import { getRedirectUrl, getRefreshUrl } from './redirects';
+import type { Resource } from './resource';
+import { createResourceLoader, type LoaderOptions } from './resourceLoader';
+
+export type WebsiteDependencies = Omit<LoaderOptions, 'skipsBodies'>;
+
+/** A URL followed through its redirects. */
+export interface Visit {
+  url: URL;
+  /** Every response, in order. */
+  chain: Resource[];
+  /** The response that the visit ended on; null after an error or a declined redirect. */
+  resource: Resource | null;
+  error: FetchError | null;
+}
+
+interface VisitOptions {
+  maxRedirectCount?: number;
+  /** Follow HTTP redirects only, as a crawler does for robots.txt and sitemaps. */
+  ignoresRefresh?: boolean;
+  canFollow?: (url: URL) => boolean;
+}
+
+export interface WebsiteClient {
+  /** Network failures are part of the result, never a rejection. */
+  visitUrl(url: URL, options?: VisitOptions): Promise<Visit>;
+  /** After the deadline every new request ends in a timeout at once. */
+  isPastDeadline(): boolean;
+}
+
+function createWebsiteClient(options: LoaderOptions, signal: AbortSignal): WebsiteClient {
+  const loadResource = createResourceLoader(options, signal);
+
+  async function visitUrl(url: URL, visitOptions: VisitOptions = {}): Promise<Visit> {
+    const { maxRedirectCount = MAX_REDIRECT_COUNT, ignoresRefresh, canFollow } = visitOptions;
+    const chain: Resource[] = [];
+    const endVisit = (error: FetchError | null) => ({ url, chain, resource: null, error });
+    let remainingMs = options.timeouts.pageTimeoutMs;
+    let currentUrl = url;
+
+    while (chain.length <= maxRedirectCount) {
+      if (remainingMs <= 0) return endVisit('timeout');
+      const isRevisit = chain.some((hop) => getUrlKey(hop.url) === getUrlKey(currentUrl));
+      const { outcome, durationMs } = await loadResource(currentUrl, remainingMs, isRevisit);
+      if (typeof outcome === 'string') return endVisit(outcome);
+      chain.push(outcome);
+      remainingMs -= durationMs;
+
+      const nextUrl = getRedirectUrl(outcome) ?? (ignoresRefresh ? null : getRefreshUrl(outcome));
+      if (nextUrl === null) return { url, chain, resource: outcome, error: null };
+      if (nextUrl === 'invalid') return endVisit('invalidRedirect');
+      if (canFollow && !canFollow(nextUrl)) return endVisit(null);
+      currentUrl = nextUrl;
+    }
+    return endVisit('redirectLoop');
+  }
+
+  return { visitUrl, isPastDeadline: () => signal.aborted };
+}
+
+/** Runs `run` with a client whose connections close when it ends, or after `timeoutMs`. */
+export async function runWithClient<Result>(
+  options: LoaderOptions,
+  timeoutMs: number,
+  run: (client: WebsiteClient) => Promise<Result>
+): Promise<Result> {
+  const controller = new AbortController();
+  // Every pending request and retry listens to this signal.
+  setMaxListeners(100, controller.signal);
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    return await run(createWebsiteClient(options, controller.signal));
+  } finally {
+    clearTimeout(timer);
+    controller.abort();
+  }
+}
+
+/** The last status that was seen, and the error that ended the visit. */
+export function getVisitOutcome({ chain, resource, error }: Visit) {
+  return { httpStatus: chain.at(-1)?.status ?? null, error: error ?? resource?.bodyError ?? null };
+}
