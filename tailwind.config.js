@@ -11,6 +11,8 @@ const fontFamily = Object.fromEntries(
 module.exports = {
   content: { relative: true, files: ['./{app,components}/**/*.{ts,tsx}', './dev/panel/**/*.tsx'] },
   presets: [require('nativewind/preset')],
+  // ThemeRoot sets the colours. With the default, 'media', NativeWind throws in the browser preview.
+  darkMode: 'class',
   theme: {
     colors: { transparent: 'transparent', ...colors },
     extend: { fontFamily, borderRadius: { card: '20px', button: '18px', tile: '12px' } },
