@@ -4,7 +4,8 @@ import { createContext, use, type ReactNode } from 'react';
 import { readTierState } from '~/lib/billing/assertAllowed';
 import type { Entitlement } from '~/lib/billing/entitlementStore';
 import { isSiteReadOnly, type TierState } from '~/lib/billing/limits';
-import { DATABASE_QUERY_KEY } from '~/lib/database/databaseQueries';
+import { useEntitlementVerification } from '~/lib/billing/useStore';
+import { getDatabaseQueryOptions } from '~/lib/database/databaseQueries';
 
 import { useRuntime } from './RuntimeContext';
 
@@ -13,12 +14,10 @@ const EntitlementContext = createContext<(Entitlement & TierState) | null>(null)
 /** Renders its children once the stored entitlement is read, so no screen shows the wrong tier. */
 export function EntitlementProvider({ children }: { children: ReactNode }) {
   const { database } = useRuntime();
-  const { data: tierState } = useQuery({
-    queryKey: [DATABASE_QUERY_KEY, 'tierState'],
-    queryFn: () => readTierState(database),
-    staleTime: Infinity,
-    throwOnError: true,
-  });
+  const { data: tierState } = useQuery(
+    getDatabaseQueryOptions(['tierState'], () => readTierState(database))
+  );
+  useEntitlementVerification();
 
   if (!tierState) return null;
   return <EntitlementContext value={tierState}>{children}</EntitlementContext>;

@@ -60,14 +60,12 @@ export function getLimitReason(usage: Usage, action: LimitedAction): LimitReason
 
   switch (action.type) {
     case 'addSites':
-      return exceedsLimit(usage.siteCount, action.count, FREE_LIMITS.siteCount) ? 'sites' : null;
+      return action.count > Math.max(0, FREE_LIMITS.siteCount - usage.siteCount) ? 'sites' : null;
     case 'addConnection':
       return usage.connectionCount >= FREE_LIMITS.connectionCount ? 'connections' : null;
     case 'addKeywords':
       if (isSiteReadOnly(usage, action.siteId)) return 'readOnlySite';
-      return exceedsLimit(usage.keywordCount, action.count, FREE_LIMITS.keywordsPerSite)
-        ? 'keywords'
-        : null;
+      return action.count > getRemainingKeywordCount(usage.keywordCount) ? 'keywords' : null;
     case 'restoreKeyword': {
       const maxCount = Math.max(FREE_LIMITS.keywordsPerSite, action.previousCount);
       return usage.keywordCount >= maxCount ? 'keywords' : null;
@@ -81,6 +79,7 @@ export function getLimitReason(usage: Usage, action: LimitedAction): LimitReason
   }
 }
 
-function exceedsLimit(currentCount: number, addedCount: number, maxCount: number): boolean {
-  return addedCount > 0 && currentCount + addedCount > maxCount;
+/** How many more keywords the free tier allows on a site that has `keywordCount`. */
+export function getRemainingKeywordCount(keywordCount: number): number {
+  return Math.max(0, FREE_LIMITS.keywordsPerSite - keywordCount);
 }

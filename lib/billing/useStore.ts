@@ -1,11 +1,20 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { getErrorCode, type ErrorCode } from '~/contracts/errors';
 import { useIsOnline } from '~/lib/network/useIsOnline';
+import { useForegroundEffect } from '~/lib/tasks/useForegroundEffect';
 
-import { fetchProduct, purchasePro, restorePurchases } from './subscription';
+import { fetchProduct, purchasePro, restorePurchases, verifyEntitlement } from './subscription';
+
+/** A failure is not shown: the stored entitlement stays until the store answers. */
+export function useEntitlementVerification(): void {
+  const runtime = useRuntime();
+  useForegroundEffect(
+    useCallback(() => runtime.tasks.run('entitlement', () => verifyEntitlement(runtime)), [runtime])
+  );
+}
 
 export function useProduct() {
   const runtime = useRuntime();
@@ -13,7 +22,6 @@ export function useProduct() {
   return useQuery({
     queryKey: ['product', isOnline],
     queryFn: () => fetchProduct(runtime),
-    retry: false,
   });
 }
 

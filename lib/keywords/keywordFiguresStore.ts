@@ -47,15 +47,18 @@ export async function readKeywordList(
   const [keywords, windows, rows] = await Promise.all([
     listKeywords(reader, siteId),
     listKeywordWindows(reader, siteId),
-    reader.getAll<{ keywordId: string; figuresJson: string }>(
-      `SELECT keywords.id AS keywordId, figures_json AS figuresJson
+    reader.getAll<{ keywordId: string; figuresJson: string; positionsJson: string }>(
+      `SELECT keywords.id AS keywordId, figures_json AS figuresJson, positions_json AS positionsJson
        FROM keyword_snapshots JOIN keywords USING (site_id, normalized_text)
        WHERE site_id = ? AND engine = ?`,
       [siteId, engine]
     ),
   ]);
   const snapshots = new Map(
-    rows.map((row) => [row.keywordId, JSON.parse(row.figuresJson) as KeywordSnapshot])
+    rows.map(({ keywordId, figuresJson, positionsJson }) => [
+      keywordId,
+      { ...(JSON.parse(figuresJson) as Omit<KeywordSnapshot, 'positionsJson'>), positionsJson },
+    ])
   );
   return {
     keywordWindow: windows.find((keywordWindow) => keywordWindow.engine === engine) ?? null,
@@ -98,13 +101,15 @@ export async function saveKeywordReport(
       fetchedAtMs,
     ]
   );
-  const entries = report.keywords.map(({ keyword, ...snapshot }) => [
+  const entries = report.keywords.map(({ keyword, current, previous, positions }) => [
     normalizeKeyword(keyword),
-    snapshot,
+    { current, previous },
+    positions,
   ]);
   await transaction.run(
-    `INSERT OR REPLACE INTO keyword_snapshots (site_id, engine, normalized_text, figures_json)
-     SELECT ?, ?, value ->> 0, value -> 1 FROM json_each(?)`,
+    `INSERT OR REPLACE INTO keyword_snapshots
+       (site_id, engine, normalized_text, figures_json, positions_json)
+     SELECT ?, ?, value ->> 0, value -> 1, value -> 2 FROM json_each(?)`,
     [siteId, engine, JSON.stringify(entries)]
   );
 }

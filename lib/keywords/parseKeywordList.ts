@@ -31,10 +31,17 @@ const LIST_MARKER_PATTERN = /^([-*•–]|\d+[.)]) /;
 const QUOTED_CELL_PATTERN = /^"([^"\t]*)"(?=\t|$)/gm;
 const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/g;
 
-/** Reads typed or pasted text with one keyword a line. `trackedTexts` are the site's keywords. */
+interface ParseOptions {
+  /** The site's keywords. */
+  trackedTexts?: readonly string[];
+  /** Queries picked from the engine's list. They follow the input's keywords, unparsed. */
+  selectedQueries?: readonly string[];
+}
+
+/** Reads typed or pasted text with one keyword a line. */
 export function parseKeywordList(
   input: string,
-  trackedTexts: readonly string[]
+  { trackedTexts = [], selectedQueries = [] }: ParseOptions = {}
 ): ParsedKeywordList {
   const rows = splitRows(input);
   const texts = removeListMarkers(rows.map(selectKeywordCell));
@@ -43,9 +50,8 @@ export function parseKeywordList(
 
   const keywords: string[] = [];
   const skippedLines: SkippedLine[] = [];
-  for (const [index, text] of texts.entries()) {
-    const isHeader = index === 0 && texts.length > 1 && HEADER_PATTERN.test(normalizeKeyword(text));
-    const reason = isHeader ? 'header' : (findTextError(text) ?? seenKeywords.findMatches(text)[0]);
+  for (const [index, text] of [...texts, ...selectedQueries].entries()) {
+    const reason = findLineError(texts, index) ?? seenKeywords.findMatches(text)[0];
     if (reason) {
       skippedLines.push({ text, reason });
     } else {
@@ -87,7 +93,11 @@ function removeListMarkers(texts: string[]): string[] {
     : texts;
 }
 
-function findTextError(text: string): SkipReason | null {
+function findLineError(texts: readonly string[], index: number): SkipReason | null {
+  const text = texts[index];
+  if (text === undefined) return null;
+  if (index === 0 && texts.length > 1 && HEADER_PATTERN.test(normalizeKeyword(text)))
+    return 'header';
   if (isKeywordTooLong(text)) return 'tooLong';
   return CSV_ROW_PATTERN.test(text) ? 'csvRow' : null;
 }

@@ -13,7 +13,10 @@ export interface KeywordWindow extends Pick<KeywordReport, 'isApproximate' | 'po
   fetchedAtMs: number;
 }
 
-export type KeywordSnapshot = Omit<KeywordFigures, 'keyword'>;
+export interface KeywordSnapshot extends Pick<KeywordFigures, 'current' | 'previous'> {
+  /** Left unparsed, because a long list draws only its visible rows. See `listPositionPoints`. */
+  positionsJson: string;
+}
 
 export interface TrackedKeyword extends Keyword {
   /** Null until the engine has been asked about this keyword. */

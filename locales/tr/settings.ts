@@ -1,4 +1,18 @@
 import type english from '../en/settings';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  title: 'Ayarlar',
+  general: 'Genel',
+  connections: {
+    title: 'Bağlantılar',
+    none: 'Henüz arama motoru yok',
+    needsAttention: 'Yeniden bağlanması gerekiyor',
+  },
+  about: 'Hakkında',
+  privacySummary: 'İzleme yok, reklam yok',
+  notAffiliated:
+    'Sitepano bağımsız bir uygulamadır. Google, Microsoft Bing veya Yandex ile ilişkili değildir ve bu şirketlerce onaylanmamıştır.',
+  noRankingPromise: 'Sitenizin durumunu gösterir; sıralamada yükselme vaat etmez.',
+  version: 'Sitepano {{version}}',
+} satisfies Translation<typeof english>;

@@ -19,6 +19,7 @@ export default `
     engine TEXT NOT NULL,
     normalized_text TEXT NOT NULL,
     figures_json TEXT NOT NULL,
+    positions_json TEXT NOT NULL,
     PRIMARY KEY (site_id, engine, normalized_text),
     FOREIGN KEY (site_id, engine) REFERENCES keyword_windows (site_id, engine)
       ON DELETE CASCADE ON UPDATE CASCADE

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SeparatedRows, Separator } from '~/components/ui/Card';
+import { ErrorBanner } from '~/components/ui/ErrorBanner';
+import { ListRow } from '~/components/ui/ListRow';
+import { ListSkeleton } from '~/components/ui/Skeleton';
+import { Text } from '~/components/ui/Text';
+import { getErrorCode } from '~/contracts/errors';
+import type { PropertyLink } from '~/lib/connections/connectionStore';
+import { useKeywordPages } from '~/lib/keywords/useKeywordLookups';
+import { useKeywordText } from '~/lib/keywords/useKeywordText';
+import { useSearchText } from '~/lib/search/useSearchText';
+
+export function KeywordPages({ link, keyword }: { link: PropertyLink; keyword: string }) {
+  const { t } = useTranslation('keywords');
+  const { formatMetric } = useSearchText();
+  const { describeTraffic, describePosition } = useKeywordText();
+  const { data: pages, error, refetch } = useKeywordPages(link, keyword);
+
+  return (
+    <View>
+      <Separator />
+      <Text variant="title" role="heading" className="mt-3">
+        {t('detail.pages')}
+      </Text>
+      {!pages && (
+        <View className="-mx-4">
+          {error ? (
+            <ErrorBanner errorCode={getErrorCode(error)} onRetry={() => void refetch()} />
+          ) : (
+            <ListSkeleton rowCount={2} />
+          )}
+        </View>
+      )}
+      {pages?.length === 0 && <Text color="muted">{t('detail.noPages')}</Text>}
+      <SeparatedRows>
+        {pages?.map((page) => (
+          <ListRow
+            key={page.url}
+            title={page.url}
+            subtitle={describeTraffic(page)}
+            trailing={
+              <Text variant="strong" aria-label={describePosition(page.position)}>
+                {formatMetric('position', page.position)}
+              </Text>
+            }
+          />
+        ))}
+      </SeparatedRows>
+    </View>
+  );
+}

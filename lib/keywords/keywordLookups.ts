@@ -1,0 +1,43 @@
+import { AppError } from '~/contracts/errors';
+import {
+  getKeywordPagesContract,
+  getTopQueriesContract,
+  type PageFigures,
+  type TopQueries,
+} from '~/contracts/search';
+import { assertAllowed } from '~/lib/billing/assertAllowed';
+import { callWithCredentials } from '~/lib/connections/callWithCredentials';
+import type { PropertyLink } from '~/lib/connections/connectionStore';
+import type { Runtime } from '~/lib/services/runtime';
+
+export async function fetchKeywordPages(
+  runtime: Runtime,
+  link: PropertyLink,
+  keyword: string
+): Promise<PageFigures[]> {
+  await assertAllowed(runtime.database, { type: 'useSite', siteId: link.siteId });
+  const { pages } = await callWithCredentials(runtime, link, (credentials) => {
+    if (credentials.engine !== 'google') {
+      throw new AppError('invalidInput', `Ranking pages need Google, not ${credentials.engine}.`);
+    }
+    const input = { credentials, propertyId: link.propertyId, keyword };
+    return runtime.backend.call(getKeywordPagesContract, input);
+  });
+  return pages;
+}
+
+/** The engine searches all of the site's queries for `searchText`, not only the top hundred. */
+export async function fetchTopQueries(
+  runtime: Runtime,
+  link: PropertyLink,
+  searchText: string
+): Promise<TopQueries> {
+  await assertAllowed(runtime.database, { type: 'useSite', siteId: link.siteId });
+  return callWithCredentials(runtime, link, (credentials) =>
+    runtime.backend.call(getTopQueriesContract, {
+      credentials,
+      propertyId: link.propertyId,
+      ...(searchText === '' ? {} : { searchText }),
+    })
+  );
+}

@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { useRuntime } from '~/contexts/RuntimeContext';
+
+import { addKeywords, deleteKeyword, restoreKeyword, type Keyword } from './keywordStore';
+
+/** One id, so that only the latest deletion offers its undo. */
+const UNDO_TOAST_ID = 'keywordDeleted';
+const UNDO_DURATION_MS = 8000;
+
+/** A list past the free limit adds nothing and opens the Paywall. */
+export function useAddKeywords(siteId: string) {
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: (texts: readonly string[]) => addKeywords(runtime, siteId, texts),
+  });
+}
+
+interface Deletion {
+  keyword: Keyword;
+  /** The site's keyword count before the deletion. */
+  previousCount: number;
+}
+
+/** The returned function resolves to false after a failure, which a toast has reported. */
+export function useDeleteKeyword(): (deletion: Deletion) => Promise<boolean> {
+  const { t } = useTranslation(['keywords', 'common']);
+  const runtime = useRuntime();
+  const restore = useMutation({
+    mutationFn: ({ keyword, previousCount }: Deletion) =>
+      restoreKeyword(runtime, keyword, previousCount),
+  });
+
+  function undoDeletion(deletion: Deletion) {
+    toast.dismiss(UNDO_TOAST_ID);
+    restore.mutate(deletion);
+  }
+
+  const remove = useMutation({
+    mutationFn: ({ keyword }: Deletion) => deleteKeyword(runtime, keyword.id),
+    onSuccess(_, deletion) {
+      toast(t('deleted'), {
+        id: UNDO_TOAST_ID,
+        description: deletion.keyword.text,
+        duration: UNDO_DURATION_MS,
+        action: { label: t('common:undo'), onClick: () => undoDeletion(deletion) },
+      });
+    },
+  });
+
+  return (deletion) =>
+    remove.mutateAsync(deletion).then(
+      () => true,
+      () => false
+    );
+}
