@@ -1,18 +1,9 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const config = require('../createMetroConfig')(__dirname);
 
-const rootDirectory = path.dirname(__dirname);
-const config = getDefaultConfig(__dirname);
-
-config.watchFolders = [rootDirectory];
+config.watchFolders = [path.dirname(__dirname)];
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 
-module.exports = withNativeWind(config, {
-  input: path.join(rootDirectory, 'global.css'),
-  configPath: path.join(rootDirectory, 'tailwind.config.js'),
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = config;

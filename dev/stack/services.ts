@@ -1,4 +1,7 @@
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '~/dev/ports';
+import { startProviderServer } from '~/dev/providers/server';
+import { startSpeedServer } from '~/dev/speed/server';
+import { startFixtureWebsites } from '~/dev/websites/server';
 
 import { startInBackground } from './childProcess';
 import type { DevService } from './devService';
@@ -39,9 +42,6 @@ const standIns: DevService = {
   name: 'the stand-in servers',
   ports: [PORTS.oauthRelay, PORTS.providers, PORTS.speed, PORTS.websitesHttp, PORTS.websitesHttps],
   async start() {
-    const { startProviderServer } = await import('~/dev/providers/server');
-    const { startSpeedServer } = await import('~/dev/speed/server');
-    const { startFixtureWebsites } = await import('~/dev/websites/server');
     closeOnExit(await startProviderServer({ port: PORTS.providers, host: LOOPBACK_HOST }));
     closeOnExit(await startSpeedServer({ port: PORTS.speed, host: LOOPBACK_HOST }));
     closeOnExit(await startOAuthRelay());

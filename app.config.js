@@ -1,7 +1,0 @@
-module.exports = {
-  name: 'Sitepano',
-  slug: 'sitepano',
-  scheme: 'sitepano',
-  userInterfaceStyle: 'automatic',
-  plugins: ['expo-router'],
-};

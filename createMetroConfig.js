@@ -1,0 +1,22 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The Metro settings that the production entry and the dev entry share. */
+module.exports = function createMetroConfig(projectDirectory) {
+  const config = getDefaultConfig(projectDirectory);
+
+  // A module is evaluated on first use, which keeps Firestore out of a launch with sync off.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.js'),
+    // NativeWind's default on a phone is 14, which would shrink every spacing class.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

@@ -1,0 +1,74 @@
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+
+import type { Language } from '~/contracts/language';
+import { getServiceUrl } from '~/dev/ports';
+import type { LaunchOptions } from '~/dev/services/launchOptions';
+import { SetupError } from '~/dev/stack/devService';
+import { findProgram } from '~/dev/stack/prerequisites';
+
+const PREVIEW_URL = getServiceUrl('metro');
+const LOAD_TIMEOUT_MS = 120_000;
+const ACTION_TIMEOUT_MS = 30_000;
+const LOCALES: Record<Language, string> = { en: 'en-US', tr: 'tr-TR' };
+
+export interface DeviceOptions {
+  language?: Language;
+  launchOptions?: LaunchOptions;
+  localStorage?: Record<string, string>;
+  contextOptions?: BrowserContextOptions;
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium'),
+    args: ['--disable-gpu', '--disable-quic', '--disable-background-networking'],
+  });
+}
+
+let bundle: Promise<Buffer> | undefined;
+
+/** Fetches the bundle once, so that an edit during a run does not change the app halfway. */
+async function fetchBundle(): Promise<Buffer> {
+  const html = await (await fetch(PREVIEW_URL)).text();
+  const bundlePath = /<script src="([^"]+\.bundle[^"]*)"/.exec(html)?.[1] ?? '';
+  const response = await fetch(new URL(bundlePath.replaceAll('&amp;', '&'), PREVIEW_URL));
+  if (!response.ok) {
+    const { message }: { message: string } = await response.json();
+    throw new SetupError(`Metro cannot bundle the app:\n${message}`);
+  }
+  return Buffer.from(await response.arrayBuffer());
+}
+
+/** A blank page in a browser context of its own: one simulated phone with its own storage. */
+export async function createDevice(browser: Browser, options: DeviceOptions = {}): Promise<Page> {
+  const { language = 'en', launchOptions, localStorage = {}, contextOptions } = options;
+  const body = await (bundle ??= fetchBundle());
+  const entries = Object.entries(localStorage).map(([name, value]) => ({ name, value }));
+
+  const context = await browser.newContext({
+    baseURL: PREVIEW_URL,
+    locale: LOCALES[language],
+    viewport: { width: 390, height: 844 },
+    reducedMotion: 'reduce',
+    storageState: { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage: entries }] },
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
+  const optionsJson = JSON.stringify({ isPanelHidden: true, ...launchOptions });
+  await context.addInitScript(`globalThis.sitepanoLaunchOptions = ${optionsJson};`);
+
+  const page = await context.newPage();
+  await page.route(/\/index\.tsx\.bundle|\/index\.bundle/, (route) =>
+    route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' })
+  );
+  // Leaves Fast Refresh unconnected.
+  await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  return page;
+}
+
+/** Loads the app at the route `url` and waits for its first text. */
+export async function openApp(page: Page, url = '/'): Promise<void> {
+  await page.goto(url);
+  await page.getByText(/\S/).first().waitFor({ state: 'attached', timeout: LOAD_TIMEOUT_MS });
+}
