@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
-import type { Engine } from '~/contracts/engine';
-
-export type EngineOption = Engine | 'all';
+import type { EngineOption } from '~/lib/search/searchView';
 
 interface EngineSwitchProps<Option> {
   options: readonly Option[];

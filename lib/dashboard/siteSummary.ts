@@ -1,7 +1,7 @@
 import type { Engine } from '~/contracts/engine';
-import { listSiteAuditSummaries } from '~/lib/audit/auditRunStore';
 import { listPropertyLinks, type PropertyLinkWithStatus } from '~/lib/connections/connectionStore';
 import type { SqlReader } from '~/lib/database/database';
+import { hasLittlePositionData } from '~/lib/insights/headline';
 import { listNextActions, type NextAction } from '~/lib/insights/nextActions';
 import { CHART_PERIODS } from '~/lib/search/chartPeriods';
 import { createSearchView, type SearchView } from '~/lib/search/searchView';
@@ -9,15 +9,15 @@ import { sumRange } from '~/lib/search/series';
 import { listEngineSeries, type EngineSeries } from '~/lib/search/seriesStore';
 import type { Site } from '~/lib/sites/site';
 import { listSites } from '~/lib/sites/siteStore';
-import { listLatestSpeedScores } from '~/lib/speed/speedRunStore';
-import { listSslChecks, type SslCheck } from '~/lib/ssl/sslCheckStore';
-import { getSslStatus } from '~/lib/ssl/sslStatus';
+import type { SslCheck } from '~/lib/ssl/sslCheckStore';
+
+import { readSiteChecks } from './siteChecks';
 
 export interface CardFigures extends Omit<SearchView, 'series'> {
   /** Up to 28 days, oldest first. */
   dailyClicks: number[];
   /** Positions cannot be added up, so this is that of the first counted engine that has one. */
-  position: { engine: Engine; value: number } | null;
+  position: { engine: Engine; value: number; hasLittleData: boolean } | null;
 }
 
 /** Everything on one site's card. */
@@ -32,32 +32,23 @@ export interface SiteSummary {
 
 /** In the user's own order. Runs six queries for any number of sites. */
 export async function listSiteSummaries(reader: SqlReader, nowMs: number): Promise<SiteSummary[]> {
-  const [sites, links, seriesLists, sslChecks, audits, speedScores] = await Promise.all([
+  const [sites, links, seriesLists, getChecks] = await Promise.all([
     listSites(reader),
     listPropertyLinks(reader).then(groupBySite),
     listEngineSeries(reader, { dayCount: CHART_PERIODS.month.dayCount }).then(groupBySite),
-    listSslChecks(reader).then(groupBySite),
-    listSiteAuditSummaries(reader).then(groupBySite),
-    listLatestSpeedScores(reader).then(groupBySite),
+    readSiteChecks(reader, nowMs),
   ]);
 
   return sites.map((site) => {
     const figures = createCardFigures(seriesLists.get(site.id) ?? []);
-    const sslCheck = sslChecks.get(site.id)?.[0] ?? null;
-    const speed = speedScores.get(site.id)?.[0] ?? null;
-    const actions = listNextActions({
-      sslStatus: sslCheck && getSslStatus(sslCheck, nowMs),
-      audit: audits.get(site.id)?.[0] ?? null,
-      search: figures,
-      speed,
-    });
+    const checks = getChecks(site.id);
     return {
       site,
       links: links.get(site.id) ?? [],
       figures,
-      sslCheck,
-      speedScore: speed?.score ?? null,
-      actions,
+      sslCheck: checks.sslCheck,
+      speedScore: checks.speed?.score ?? null,
+      actions: listNextActions({ ...checks, search: figures }),
     };
   });
 }
@@ -68,8 +59,15 @@ function createCardFigures(seriesList: readonly EngineSeries[]): CardFigures | n
 
   const { series, ...figures } = view;
   const [position = null] = seriesList.flatMap((each) => {
-    const value = sumRange(each, view.week.current.range)?.position;
-    return value && view.engines.includes(each.engine) ? [{ engine: each.engine, value }] : [];
+    const week = view.engines.includes(each.engine)
+      ? sumRange(each, view.week.current.range)
+      : null;
+    if (!week || week.position === null) return [];
+    return {
+      engine: each.engine,
+      value: week.position,
+      hasLittleData: hasLittlePositionData(week),
+    };
   });
   return { ...figures, dailyClicks: series.days.map(({ clicks }) => clicks), position };
 }

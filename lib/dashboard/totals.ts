@@ -8,8 +8,6 @@ export interface SearchTotals {
   clicks: number;
   /** Null when the sites' last complete weeks end on different days. */
   range: DayRange | null;
-  /** Of the counted site that was refreshed longest ago. */
-  fetchedAtMs: number;
 }
 
 export function countSitesNeedingAttention(summaries: readonly SiteSummary[]): number {
@@ -32,6 +30,16 @@ export function getSearchTotals(summaries: readonly SiteSummary[]): SearchTotals
   return {
     clicks: weeks.reduce((sum, { clicks }) => sum + clicks, 0),
     range: isSharedRange ? range : null,
-    fetchedAtMs: Math.min(...counted.map(({ fetchedAtMs }) => fetchedAtMs)),
   };
+}
+
+/**
+ * When figures last arrived or, without any, when SSL was last checked. A card that could not be
+ * refreshed says so itself.
+ */
+export function getLastUpdatedAtMs(summaries: readonly SiteSummary[]): number | null {
+  const fetchTimesMs = summaries.flatMap(({ figures }) => figures?.fetchedAtMs ?? []);
+  const checkTimesMs = summaries.flatMap(({ sslCheck }) => sslCheck?.checkedAtMs ?? []);
+  const timesMs = fetchTimesMs.length > 0 ? fetchTimesMs : checkTimesMs;
+  return timesMs.length > 0 ? Math.max(...timesMs) : null;
 }

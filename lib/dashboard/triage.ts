@@ -2,7 +2,7 @@ import type { Language } from '~/contracts/language';
 import type { Setting } from '~/lib/database/settingsStore';
 import { compareByAttention } from '~/lib/insights/nextActions';
 import { getMetricChange } from '~/lib/search/metrics';
-import { getDisplayDomain } from '~/lib/sites/parseDomain';
+import { getBareDomain, getDisplayDomain, parseDomain } from '~/lib/sites/parseDomain';
 import { getSiteName } from '~/lib/sites/siteName';
 
 import type { SiteSummary } from './siteSummary';
@@ -57,12 +57,13 @@ export function filterSummaries(
   summaries: readonly SiteSummary[],
   searchText: string
 ): readonly SiteSummary[] {
-  const [host = ''] = searchText.trim().match(/^(?:https?:\/\/)[^/?#]*/i) ?? [searchText.trim()];
-  const term = foldText(host).replace(/^(https?:\/\/)?(www\.)?/, '');
+  const parsed = parseDomain(searchText);
+  const term =
+    'domain' in parsed ? getDisplayDomain(getBareDomain(parsed.domain)) : searchText.trim();
   if (term === '') return summaries;
   return summaries.filter(({ site }) =>
     [site.displayName ?? '', site.domain, getDisplayDomain(site.domain)].some((text) =>
-      foldText(text).includes(term)
+      foldText(text).includes(foldText(term))
     )
   );
 }

@@ -16,6 +16,7 @@ export const CHART_PERIODS = {
   year: { dayCount: 52 * WEEK_DAY_COUNT, interval: 'week' },
 } as const;
 export type ChartPeriod = keyof typeof CHART_PERIODS;
+export const CHART_PERIOD_NAMES = Object.keys(CHART_PERIODS) as ChartPeriod[];
 
 export interface ChartBucket {
   range: DayRange;

@@ -3,6 +3,9 @@ import type { SearchFigures } from '~/contracts/searchFigures';
 export const SEARCH_METRICS = ['clicks', 'impressions', 'ctr', 'position'] as const;
 export type SearchMetric = (typeof SEARCH_METRICS)[number];
 
+/** The metrics that can be added up across engines. */
+export const COUNT_METRICS: readonly SearchMetric[] = ['clicks', 'impressions'];
+
 /** Null when the metric is undefined: a click rate without impressions, or a missing position. */
 export function getMetricValue(figures: SearchFigures, metric: SearchMetric): number | null {
   if (metric !== 'ctr') return figures[metric];

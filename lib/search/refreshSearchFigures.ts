@@ -3,9 +3,14 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import { ENGINES } from '~/contracts/engine';
 import { getDailyFiguresContract } from '~/contracts/search';
 import { readTierState } from '~/lib/billing/assertAllowed';
-import { isSiteReadOnly } from '~/lib/billing/limits';
+import { isSiteReadOnly, type TierState } from '~/lib/billing/limits';
 import { callWithCredentials } from '~/lib/connections/callWithCredentials';
-import { listPropertyLinks, type PropertyLink } from '~/lib/connections/connectionStore';
+import {
+  listPropertyLinks,
+  type PropertyLink,
+  type PropertyLinkWithStatus,
+} from '~/lib/connections/connectionStore';
+import type { SqlReader } from '~/lib/database/database';
 import type { Runtime } from '~/lib/services/runtime';
 
 import { HISTORY_DAY_COUNT, listSeriesStatuses, saveSeries } from './seriesStore';
@@ -29,6 +34,20 @@ export function getSearchTaskKey({ siteId, connectionId, propertyId }: PropertyL
   return `search:${siteId}:${connectionId}:${propertyId}`;
 }
 
+export function canRefreshLink(link: PropertyLinkWithStatus, tierState: TierState): boolean {
+  return link.status === 'active' && !isSiteReadOnly(tierState, link.siteId);
+}
+
+export async function listRefreshableLinks(
+  reader: SqlReader,
+  siteId?: string
+): Promise<PropertyLink[]> {
+  const tierState = await readTierState(reader);
+  return (await listPropertyLinks(reader, siteId)).filter((link) =>
+    canRefreshLink(link, tierState)
+  );
+}
+
 /**
  * Makes one request for each active link whose figures are old or whose last refresh failed, and
  * stores each result as it arrives. A failure is the state of that link's task and changes no figure.
@@ -40,10 +59,7 @@ export async function refreshSearchFigures(
   const { clock, database, network, tasks } = runtime;
   if (!network.isOnline()) return;
 
-  const tierState = await readTierState(database);
-  const links = (await listPropertyLinks(database, siteId)).filter(
-    (link) => link.status === 'active' && !isSiteReadOnly(tierState, link.siteId)
-  );
+  const links = await listRefreshableLinks(database, siteId);
   const statuses = new Map(
     (await listSeriesStatuses(database)).map((status) => [getSeriesKey(status), status])
   );

@@ -11,7 +11,7 @@ export const UNAVAILABLE_VALUE = '–';
 export interface HeadlineText {
   title: string;
   /** Whether the change is real and which part moved. */
-  detail: string | null;
+  detail: string;
 }
 
 /** The wording of search figures, for the screens and the report alike. */

@@ -8,6 +8,8 @@ import type { EngineSeries } from './seriesStore';
 /** How far figures may end before the newest ones and still be added to them. */
 export const MAX_LAG_DAY_COUNT = 7;
 
+export type EngineOption = Engine | 'all';
+
 /** The figures of one engine, or of several added up. */
 export interface SearchView {
   engines: Engine[];

@@ -1,16 +1,21 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { useEntitlement } from '~/contexts/EntitlementContext';
 import { useRuntime } from '~/contexts/RuntimeContext';
-import type { PropertyLink } from '~/lib/connections/connectionStore';
-import { usePropertyLinks } from '~/lib/connections/useConnections';
+import type { ErrorCode } from '~/contracts/errors';
+import { isReconnectError } from '~/lib/connections/callWithCredentials';
+import type { PropertyLink, PropertyLinkWithStatus } from '~/lib/connections/connectionStore';
+import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
 import { useIsOnline } from '~/lib/network/useIsOnline';
-import type { TaskState } from '~/lib/tasks/taskStore';
+import { useForegroundEffect } from '~/lib/tasks/useForegroundEffect';
+import { useTaskState } from '~/lib/tasks/useTaskState';
 
-import { getSearchTaskKey, refreshSearchFigures } from './refreshSearchFigures';
-
-const IDLE_STATE: TaskState = { status: 'idle' };
+import {
+  canRefreshLink,
+  getSearchTaskKey,
+  listRefreshableLinks,
+  refreshSearchFigures,
+} from './refreshSearchFigures';
 
 /**
  * Refreshes the figures that are due on open, on return to the foreground, on reconnection, and
@@ -18,29 +23,27 @@ const IDLE_STATE: TaskState = { status: 'idle' };
  */
 export function useSearchRefresh(): void {
   const runtime = useRuntime();
-  const isOnline = useIsOnline();
-  const links = usePropertyLinks();
-  const { isPro, firstSiteId } = useEntitlement();
-
-  useEffect(() => {
-    if (!isOnline || !links?.length) return;
-    void refreshSearchFigures(runtime);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void refreshSearchFigures(runtime);
-    });
-    return () => subscription.remove();
-  }, [runtime, isOnline, links, isPro, firstSiteId]);
+  const links = useDatabaseQuery(['refreshableLinks'], listRefreshableLinks);
+  useForegroundEffect(
+    useCallback(() => links?.length && refreshSearchFigures(runtime), [runtime, links])
+  );
 }
 
-/** The first failed refresh of `links`, or else a running one. */
-export function useSearchRefreshState(links: readonly PropertyLink[]): TaskState {
+/** Why the last refresh of `link` failed, unless a banner of its own already says so. */
+export function useRefreshErrorCode(link: PropertyLink): ErrorCode | null {
+  const state = useTaskState(getSearchTaskKey(link));
+  if (state.status !== 'failed') return null;
+  return state.errorCode === 'offline' || isReconnectError(state.errorCode)
+    ? null
+    : state.errorCode;
+}
+
+/** Whether any of `links` is being refreshed, or is about to be. For a site that has no figures. */
+export function useIsAwaitingFigures(links: readonly PropertyLinkWithStatus[]): boolean {
   const { tasks } = useRuntime();
-  return useSyncExternalStore(tasks.subscribe, () => {
-    const states = links.map((link) => tasks.getState(getSearchTaskKey(link)));
-    return (
-      states.find(({ status }) => status === 'failed') ??
-      states.find(({ status }) => status === 'running') ??
-      IDLE_STATE
-    );
-  });
+  const isOnline = useIsOnline();
+  const tierState = useEntitlement();
+  const isPending = (link: PropertyLinkWithStatus) =>
+    canRefreshLink(link, tierState) && tasks.getState(getSearchTaskKey(link)).status !== 'failed';
+  return useSyncExternalStore(tasks.subscribe, () => isOnline && links.some(isPending));
 }

@@ -1,1 +1,60 @@
-export default {} as const;
+export default {
+  settings: 'Settings',
+  addSite: 'Add a site',
+  empty: {
+    title: 'Add your first site',
+    message:
+      'All it takes is the address. You’ll see its SSL status at once, then its speed and search traffic.',
+    import: 'Import from Search Console',
+  },
+  totals: {
+    clicks_one: '{{value}} click',
+    clicks_other: '{{value}} clicks',
+    sites_one: '{{count, integer}} site',
+    sites_other: '{{count, integer}} sites',
+    latestWeek: 'Latest 7 days',
+    attention_one: '{{count, integer}} needs attention',
+    attention_other: '{{count, integer}} need attention',
+    noFigures: 'No search figures yet',
+  },
+  card: {
+    clicks_one: 'clicks in {{count}} day',
+    clicks_other: 'clicks in {{count}} days',
+    enginePosition: '{{engine}} position',
+    littleData: 'Little data',
+    speed: 'Speed',
+    notConnected: 'Connect a search engine to see its clicks.',
+    noFigures: 'No search figures yet.',
+    blocked: 'Blocked from search engines',
+    stale: 'Disconnected',
+    readOnly: 'Read-only without Pro',
+    needsReconnect: '{{engine}}: reconnect to update',
+  },
+  search: {
+    label: 'Search sites',
+    emptyTitle: 'No site matches',
+    emptyMessage: 'Try part of the site’s name or domain.',
+  },
+  sort: {
+    title: 'Sort by',
+    button: 'Sort by: {{sort}}',
+    attention: {
+      short: 'Attention',
+      title: 'Needs attention',
+      subtitle: 'Down, SSL, blocked or dropping first',
+    },
+    clicks: { short: 'Clicks', title: 'Clicks', subtitle: 'Most clicks in 7 days first' },
+    change: { short: 'Change', title: 'Change', subtitle: 'Largest drop first' },
+    name: { short: 'Name', title: 'Name', subtitle: 'A to Z' },
+    custom: { short: 'My order', title: 'My order', subtitle: 'The same on every synced device' },
+  },
+  reorder: {
+    open: 'Edit my order',
+    title: 'My order',
+    move: {
+      first: 'Move {{name}} to the top',
+      up: 'Move {{name}} up',
+      down: 'Move {{name}} down',
+    },
+  },
+} as const;

@@ -70,8 +70,6 @@ export default {
     choosePeriod: 'Period',
     control: '{{label}}: {{value}}',
     summary: '{{title}}, {{range}}: {{total}}.',
-    previousSummary: 'Period before: {{total}}.',
-    incompletePrevious: 'Period before',
     incomplete: 'Incomplete',
   },
   table: {
@@ -80,7 +78,6 @@ export default {
     before: 'Before',
     now: 'Now',
     change: 'Change',
-    row: '{{metric}}: {{current}}, before {{previous}}',
     unavailable: 'Unavailable',
     littleData: 'Based on little data',
     explainHint: 'Explains this figure',
@@ -131,5 +128,38 @@ export default {
   },
   engineError: '{{engine}}: {{error}}',
   chooseProperty: 'Choose another property',
-  connections: { title: 'Connections', none: 'No search engine linked' },
+  status: {
+    title: 'This site',
+    ssl: 'SSL and availability',
+    connections: 'Connections',
+    noLink: 'No search engine linked',
+  },
+  nextActions: {
+    title: 'Do this next',
+    availability: 'See what it means and how to fix it',
+    indexingBlocked: {
+      title: 'Let search engines index your site',
+      subtitle: 'The last audit found your home page blocked',
+    },
+    trafficDrop: {
+      title: 'Look into the {{percent}} drop',
+      subtitle: 'It’s more than this site’s normal variation',
+    },
+    failedChecks_one: 'Fix {{count}} failed audit check',
+    failedChecks_other: 'Fix {{count}} failed audit checks',
+    poorSpeed: { title: 'Speed up your home page', subtitle: 'It scored {{score}} out of 100' },
+    opportunity: {
+      title: 'Take a look at “{{query}}”',
+      subtitle: 'You already appear at position {{position}}',
+    },
+    firstAudit: {
+      title: 'Run your first audit',
+      subtitle: 'Nine checks of what search engines see',
+    },
+    firstSpeedTest: { title: 'Test your site’s speed', subtitle: 'See how long visitors wait' },
+    allClear: {
+      title: 'Nothing urgent',
+      subtitle: 'The latest checks found nothing that needs you now',
+    },
+  },
 } as const;

@@ -1,4 +1,67 @@
 import type english from '../en/dashboard';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  settings: 'Ayarlar',
+  addSite: 'Site ekle',
+  empty: {
+    title: 'İlk sitenizi ekleyin',
+    message:
+      'Adresini yazmanız yeterli. SSL durumunu hemen, ardından hızını ve arama trafiğini görürsünüz.',
+    import: 'Search Console’dan içe aktar',
+  },
+  totals: {
+    clicks_one: '{{value}} tıklama',
+    clicks_other: '{{value}} tıklama',
+    sites_one: '{{count, integer}} site',
+    sites_other: '{{count, integer}} site',
+    latestWeek: 'Son 7 gün',
+    attention_one: '{{count, integer}} site ilgi bekliyor',
+    attention_other: '{{count, integer}} site ilgi bekliyor',
+    noFigures: 'Henüz arama verisi yok',
+  },
+  card: {
+    clicks_one: '{{count}} günlük tıklama',
+    clicks_other: '{{count}} günlük tıklama',
+    enginePosition: '{{engine}} konumu',
+    littleData: 'Az veri',
+    speed: 'Hız',
+    notConnected: 'Tıklamaları görmek için bir arama motoru bağlayın.',
+    noFigures: 'Henüz arama verisi yok.',
+    blocked: 'Arama motorlarına kapalı',
+    stale: 'Bağlantı kesildi',
+    readOnly: 'Pro olmadan salt okunur',
+    needsReconnect: '{{engine}}: güncellemek için yeniden bağlanın',
+  },
+  search: {
+    label: 'Site ara',
+    emptyTitle: 'Eşleşen site yok',
+    emptyMessage: 'Sitenin adının ya da alan adının bir bölümünü deneyin.',
+  },
+  sort: {
+    title: 'Sıralama',
+    button: 'Sıralama: {{sort}}',
+    attention: {
+      short: 'Öncelik',
+      title: 'İlgi bekleyenler',
+      subtitle: 'Önce erişim, SSL, engel ve düşüş sorunları',
+    },
+    clicks: {
+      short: 'Tıklama',
+      title: 'Tıklama sayısı',
+      subtitle: 'Önce 7 günde en çok tıklananlar',
+    },
+    change: { short: 'Değişim', title: 'Değişim', subtitle: 'Önce en çok düşenler' },
+    name: { short: 'Ad', title: 'Ad', subtitle: 'A’dan Z’ye' },
+    custom: { short: 'Özel', title: 'Kendi sıralamam', subtitle: 'Eşitlenen tüm cihazlarda aynı' },
+  },
+  reorder: {
+    open: 'Sıralamamı düzenle',
+    title: 'Kendi sıralamam',
+    move: {
+      first: '{{name}}: en üste taşı',
+      up: '{{name}}: yukarı taşı',
+      down: '{{name}}: aşağı taşı',
+    },
+  },
+} satisfies Translation<typeof english>;

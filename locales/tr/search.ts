@@ -73,8 +73,6 @@ export default {
     choosePeriod: 'Dönem',
     control: '{{label}}: {{value}}',
     summary: '{{title}}, {{range}}: {{total}}.',
-    previousSummary: 'Önceki dönem: {{total}}.',
-    incompletePrevious: 'Önceki dönem',
     incomplete: 'Veri eksik',
   },
   table: {
@@ -83,7 +81,6 @@ export default {
     before: 'Önce',
     now: 'Şimdi',
     change: 'Değişim',
-    row: '{{metric}}: {{current}}, önceki {{previous}}',
     unavailable: 'Veri yok',
     littleData: 'Az veriye dayanıyor',
     explainHint: 'Bu ölçümü açıklar',
@@ -134,5 +131,44 @@ export default {
   },
   engineError: '{{engine}}: {{error}}',
   chooseProperty: 'Başka bir mülk seç',
-  connections: { title: 'Bağlantılar', none: 'Bağlı arama motoru yok' },
+  status: {
+    title: 'Bu site',
+    ssl: 'SSL ve erişim',
+    connections: 'Bağlantılar',
+    noLink: 'Bağlı arama motoru yok',
+  },
+  nextActions: {
+    title: 'Sıradaki adımlar',
+    availability: 'Ne anlama geldiğine ve çözümüne bakın',
+    indexingBlocked: {
+      title: 'Sitenizin dizine eklenmesine izin verin',
+      subtitle: 'Son denetimde ana sayfanız engelli çıktı',
+    },
+    trafficDrop: {
+      title: '{{percent}} oranındaki düşüşü inceleyin',
+      subtitle: 'Bu sitenin olağan dalgalanmasından fazla',
+    },
+    failedChecks_one: 'Denetimdeki {{count}} hatayı düzeltin',
+    failedChecks_other: 'Denetimdeki {{count}} hatayı düzeltin',
+    poorSpeed: {
+      title: 'Ana sayfanızı hızlandırın',
+      subtitle: '100 üzerinden {{score}} puan aldı',
+    },
+    opportunity: {
+      title: '“{{query}}” sorgusuna göz atın',
+      subtitle: 'Şimdiden görünüyorsunuz: konum {{position}}',
+    },
+    firstAudit: {
+      title: 'İlk denetiminizi yapın',
+      subtitle: 'Arama motorlarının gördükleri için dokuz kontrol',
+    },
+    firstSpeedTest: {
+      title: 'Sitenizin hızını ölçün',
+      subtitle: 'Ziyaretçilerin ne kadar beklediğini görün',
+    },
+    allClear: {
+      title: 'Acil bir şey yok',
+      subtitle: 'Son kontrollerde ilgilenmeniz gereken bir şey çıkmadı',
+    },
+  },
 } satisfies Translation<typeof english>;

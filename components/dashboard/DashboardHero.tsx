@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReconnectBanner } from '~/components/connections/ReconnectBanner';
+import { Hero } from '~/components/ui/Hero';
+import { OfflineBanner } from '~/components/ui/OfflineBanner';
+import { Text } from '~/components/ui/Text';
+import type { SiteSummary } from '~/lib/dashboard/siteSummary';
+import {
+  countSitesNeedingAttention,
+  getLastUpdatedAtMs,
+  getSearchTotals,
+} from '~/lib/dashboard/totals';
+import { useFormatter } from '~/lib/i18n/useFormatter';
+import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
+
+interface DashboardHeroProps {
+  summaries: readonly SiteSummary[];
+  /** The search and sort controls. */
+  children: ReactNode;
+}
+
+export function DashboardHero({ summaries, children }: DashboardHeroProps) {
+  const { t } = useTranslation('dashboard');
+  const { formatCount, formatDayRange } = useFormatter();
+  const totals = getSearchTotals(summaries);
+  const lastUpdatedText = useLastUpdatedText(getLastUpdatedAtMs(summaries));
+  const attentionCount = countSitesNeedingAttention(summaries);
+
+  const siteCountText = t('totals.sites', { count: summaries.length });
+  const captionParts = totals
+    ? [siteCountText, totals.range ? formatDayRange(totals.range) : t('totals.latestWeek')]
+    : [t('totals.noFigures')];
+  if (attentionCount > 0) captionParts.push(t('totals.attention', { count: attentionCount }));
+
+  return (
+    <Hero
+      headline={
+        totals
+          ? t('totals.clicks', { count: totals.clicks, value: formatCount(totals.clicks) })
+          : siteCountText
+      }
+      headlineVariant="display"
+      caption={captionParts.join(' · ')}
+      overlap={104}>
+      {lastUpdatedText ? (
+        <Text variant="caption" className="-mt-2.5 px-1">
+          {lastUpdatedText}
+        </Text>
+      ) : null}
+      <OfflineBanner />
+      <ReconnectBanner />
+      {children}
+    </Hero>
+  );
+}

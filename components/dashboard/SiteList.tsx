@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '~/components/ui/Button';
+import { EmptyState } from '~/components/ui/EmptyState';
+import { PullToRefresh } from '~/components/ui/ScrollBody';
+import { useRuntime } from '~/contexts/RuntimeContext';
+import { refreshSites } from '~/lib/dashboard/refreshSites';
+import type { SiteSummary } from '~/lib/dashboard/siteSummary';
+import {
+  filterSummaries,
+  MIN_TRIAGE_SITE_COUNT,
+  sortSummaries,
+  type SiteSort,
+} from '~/lib/dashboard/triage';
+import { useCurrentLanguage } from '~/lib/i18n/useFormatter';
+
+import { DashboardHero } from './DashboardHero';
+import { SiteCard } from './SiteCard';
+import { TriageBar } from './TriageBar';
+
+interface SiteListProps {
+  summaries: readonly SiteSummary[];
+  sort: SiteSort;
+  onChangeSort: (sort: SiteSort) => void;
+}
+
+export function SiteList({ summaries, sort, onChangeSort }: SiteListProps) {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const runtime = useRuntime();
+  const language = useCurrentLanguage();
+  const insets = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState('');
+  const sortedSummaries = useMemo(
+    () => sortSummaries(summaries, sort, language),
+    [summaries, sort, language]
+  );
+  const hasTriage = summaries.length >= MIN_TRIAGE_SITE_COUNT || searchText !== '';
+
+  return (
+    <FlashList
+      data={filterSummaries(sortedSummaries, searchText)}
+      keyExtractor={({ site }) => site.id}
+      renderItem={renderSiteCard}
+      // Otherwise the list scrolls away from its top to follow a card that a sort has moved.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}
+      refreshControl={<PullToRefresh onRefresh={() => refreshSites(runtime)} />}
+      ListHeaderComponent={
+        <DashboardHero summaries={summaries}>
+          {hasTriage && (
+            <TriageBar
+              searchText={searchText}
+              onChangeSearchText={setSearchText}
+              sort={sort}
+              onChangeSort={onChangeSort}
+            />
+          )}
+        </DashboardHero>
+      }
+      ListEmptyComponent={
+        <View className="px-4">
+          <EmptyState
+            icon={SearchX}
+            title={t('search.emptyTitle')}
+            message={t('search.emptyMessage')}>
+            <Button
+              label={t('common:clearSearch')}
+              variant="secondary"
+              onPress={() => setSearchText('')}
+            />
+          </EmptyState>
+        </View>
+      }
+    />
+  );
+}
+
+function renderSiteCard({ item }: { item: SiteSummary }) {
+  return <SiteCard summary={item} />;
+}

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SslSheet } from '~/components/ssl/SslSheet';
+import { ListCard } from '~/components/ui/Card';
+import { IconTile } from '~/components/ui/IconTile';
+import { ListRow } from '~/components/ui/ListRow';
+import { SectionHeader } from '~/components/ui/SectionHeader';
+import { useSite } from '~/contexts/SiteContext';
+import { SEVERITY_TONES } from '~/lib/audit/findings';
+import type { SiteChecks } from '~/lib/dashboard/siteChecks';
+import { useFormatter } from '~/lib/i18n/useFormatter';
+import {
+  listNextActions,
+  MAX_NEXT_ACTION_COUNT,
+  type NextAction,
+  type OpportunitySignal,
+} from '~/lib/insights/nextActions';
+import { describeNextAction, NEXT_ACTION_NAMESPACES } from '~/lib/insights/nextActionText';
+import type { SearchView } from '~/lib/search/searchView';
+
+/** `path` is where to act, under the site's route. Availability opens its sheet instead. */
+const APPEARANCES = {
+  indexingBlocked: { icon: Ban, tone: 'danger', path: 'audit?check=robots' },
+  trafficDrop: { icon: TrendingDown, tone: 'danger', path: 'keywords' },
+  failedChecks: { icon: Wrench, tone: 'warning', path: 'audit' },
+  poorSpeed: { icon: Gauge, tone: 'warning', path: 'speed' },
+  opportunity: { icon: Lightbulb, tone: 'accent', path: 'keywords' },
+  firstAudit: { icon: ListChecks, tone: 'accent', path: 'audit' },
+  firstSpeedTest: { icon: Gauge, tone: 'accent', path: 'speed' },
+} as const;
+
+interface NextActionsProps {
+  checks: SiteChecks;
+  search: SearchView | null;
+  opportunity?: OpportunitySignal | null;
+}
+
+/** "Do this next": the site's most important actions, or that there are none. */
+export function NextActions({ checks, search, opportunity }: NextActionsProps) {
+  const { t } = useTranslation(NEXT_ACTION_NAMESPACES);
+  const formatter = useFormatter();
+  const site = useSite();
+  const [isSslSheetOpen, setIsSslSheetOpen] = useState(false);
+  const actions = listNextActions({ ...checks, search }, opportunity).slice(
+    0,
+    MAX_NEXT_ACTION_COUNT
+  );
+
+  function getRowProps(action: NextAction) {
+    if (action.kind === 'availability') {
+      return {
+        leading: <IconTile icon={ShieldAlert} tone={SEVERITY_TONES[action.sslStatus.severity]} />,
+        onPress: () => setIsSslSheetOpen(true),
+      };
+    }
+    const { icon, tone, path } = APPEARANCES[action.kind];
+    return {
+      leading: <IconTile icon={icon} tone={tone} />,
+      onPress: () => router.navigate(`/sites/${site.id}/${path}`),
+    };
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('nextActions.title')} />
+      <ListCard>
+        {actions.map((action) => (
+          <ListRow
+            key={action.kind}
+            {...describeNextAction(t, formatter, action)}
+            {...getRowProps(action)}
+          />
+        ))}
+        {actions.length === 0 && (
+          <ListRow
+            leading={<IconTile icon={Check} tone="success" />}
+            title={t('nextActions.allClear.title')}
+            subtitle={t('nextActions.allClear.subtitle')}
+          />
+        )}
+      </ListCard>
+      <SslSheet
+        site={site}
+        check={checks.sslCheck}
+        isOpen={isSslSheetOpen}
+        onClose={() => setIsSslSheetOpen(false)}
+      />
+    </>
+  );
+}
