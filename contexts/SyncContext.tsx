@@ -1,11 +1,38 @@
-import { createContext, use, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 
-const SyncContext = createContext({ hasBlockingError: false });
+import {
+  createSyncController,
+  type SyncController,
+  type SyncState,
+} from '~/lib/sync/syncController';
+
+import { useRuntime } from './RuntimeContext';
+
+const SyncContext = createContext<SyncController | null>(null);
 
 export function SyncProvider({ children }: { children: ReactNode }) {
-  return children;
+  const runtime = useRuntime();
+  const controller = useMemo(() => createSyncController(runtime), [runtime]);
+  useEffect(() => controller.start(), [controller]);
+  return <SyncContext value={controller}>{children}</SyncContext>;
 }
 
-export function useSyncStatus(): { hasBlockingError: boolean } {
-  return use(SyncContext);
+interface SyncStatusResult extends SyncState {
+  /** Firestore failed or is unreachable. A document that is held back does not count. */
+  hasBlockingError: boolean;
+  retry: () => void;
+}
+
+export function useSyncStatus(): SyncStatusResult {
+  const controller = use(SyncContext);
+  if (!controller) throw new Error('useSyncStatus was called outside SyncProvider.');
+  const state = useSyncExternalStore(controller.subscribe, controller.getState);
+  return { ...state, hasBlockingError: state.status.type === 'failed', retry: controller.retry };
 }

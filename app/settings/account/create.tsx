@@ -1,0 +1,5 @@
+import { CredentialsScreen } from '~/components/account/CredentialsScreen';
+
+export default function CreateAccountScreen() {
+  return <CredentialsScreen mode="create" />;
+}

@@ -1,0 +1,22 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { useRuntime } from '~/contexts/RuntimeContext';
+
+import { turnOnSync } from './account';
+
+/** Returns to Settings with sync on, or opens the merge question if that comes first. */
+export function useTurnOnSync() {
+  const { t } = useTranslation('sync');
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: (options: { hasMergeConsent: boolean }) => turnOnSync(runtime, options),
+    onSuccess(outcome) {
+      router.dismissTo('/settings');
+      if (outcome === 'needsMergeConsent') router.navigate('/settings/account/merge');
+      else toast.success(t('turnedOn'));
+    },
+  });
+}
