@@ -23,6 +23,8 @@ export const indexStatusSchema = z.object({
   fetchError: z
     .enum(['notFound', 'softNotFound', 'accessDenied', 'serverError', 'redirectError', 'other'])
     .nullable(),
+  /** This result in Search Console, where the user can request indexing. */
+  searchConsoleUrl: z.string().nullable(),
 });
 export type IndexStatus = z.infer<typeof indexStatusSchema>;
 

@@ -13,6 +13,9 @@ export const MAX_KEYWORDS_PER_CALL = 500;
 export const MAX_TOP_QUERY_COUNT = 100;
 export const MAX_KEYWORD_PAGE_COUNT = 10;
 
+/** Starts the ID of a Google domain property. Any other Google property ID is a URL prefix. */
+export const DOMAIN_PROPERTY_PREFIX = 'sc-domain:';
+
 export const dayRangeSchema = z.object({ startDay: calendarDaySchema, endDay: calendarDaySchema });
 export const propertyIdSchema = z.string().min(1).max(2048);
 

@@ -1,7 +1,7 @@
-import { once } from 'node:events';
-
 import express, { type ErrorRequestHandler } from 'express';
 import { z, ZodError } from 'zod';
+
+import { startHttpServer } from '~/dev/startHttpServer';
 
 import { createAccountStore } from './accountStore';
 import { createBingRoutes } from './routes/bingRoutes';
@@ -9,9 +9,6 @@ import { createControlRoutes } from './routes/controlRoutes';
 import { createGoogleRoutes } from './routes/googleRoutes';
 import { createOAuthRoutes } from './routes/oauthRoutes';
 import { createYandexRoutes } from './routes/yandexRoutes';
-
-/** Longer than a client's idle timeout, so the server never closes a socket about to be reused. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 const handleInvalidRequest: ErrorRequestHandler = (error, _request, response, next) => {
   if (!(error instanceof ZodError)) return next(error);
@@ -21,9 +18,9 @@ const handleInvalidRequest: ErrorRequestHandler = (error, _request, response, ne
 };
 
 /** Stands in for Google, Bing and Yandex, in their wire formats. `client.ts` controls it. */
-export async function startProviderServer({ port, host }: { port: number; host: string }) {
+export function startProviderServer(address: { port: number; host: string }) {
   const store = createAccountStore();
-  const server = express()
+  const app = express()
     .set('etag', false)
     .use('/control', createControlRoutes(store))
     .use('/google/oauth', createOAuthRoutes(store, 'google'))
@@ -31,16 +28,6 @@ export async function startProviderServer({ port, host }: { port: number; host: 
     .use('/google/api', createGoogleRoutes(store))
     .use('/bing/api', createBingRoutes(store))
     .use('/yandex/api', createYandexRoutes(store))
-    .use(handleInvalidRequest)
-    .listen(port, host);
-  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(server, 'listening');
-
-  return {
-    async close(): Promise<void> {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+    .use(handleInvalidRequest);
+  return startHttpServer(app, address);
 }

@@ -1,6 +1,5 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 
-import { AppError } from '~/contracts/errors';
 import { inspectUrlContract } from '~/contracts/inspection';
 import { getOAuthConfigContract, OAUTH_RETURN_URI, oauthExchangeContract } from '~/contracts/oauth';
 import {
@@ -21,6 +20,7 @@ import { createOAuthCallback } from './providers/oauth/oauthCallback';
 import { getOAuthConfig } from './providers/oauth/oauthConfig';
 import type { ProviderDependencies } from './providers/providerDependencies';
 import { fetchTopQueries } from './providers/topQueries';
+import { readParameter } from './readParameter';
 
 export type { ProviderDependencies };
 
@@ -70,12 +70,6 @@ export function createProductionProviderDependencies(): ProviderDependencies {
     secrets: Object.values(clientSecrets),
     appReturnUri: OAUTH_RETURN_URI,
   };
-}
-
-function readParameter(parameter: { name: string; value(): string }): string {
-  const value = parameter.value();
-  if (!value) throw new AppError('serverMisconfigured', `${parameter.name} is not set.`);
-  return value;
 }
 
 export function createProviderFunctions(dependencies: ProviderDependencies) {

@@ -35,7 +35,10 @@ export function answerInspection(
 
   const { coverage, fields } = getOutcome(url, nowMs);
   const coverageState = coverage[languageCode.startsWith('tr') ? 1 : 0];
-  return { inspectionResult: { indexStatusResult: { ...fields, coverageState } } };
+  const inspectionResultLink = `https://search.google.com/search-console/inspect?resource_id=${siteUrl}`;
+  return {
+    inspectionResult: { inspectionResultLink, indexStatusResult: { ...fields, coverageState } },
+  };
 }
 
 /** A word in the URL selects the outcome. Any other URL is indexed. */

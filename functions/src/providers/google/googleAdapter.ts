@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { IndexStatus } from '~/contracts/inspection';
-import type { Property } from '~/contracts/search';
+import { DOMAIN_PROPERTY_PREFIX, type Property } from '~/contracts/search';
 
 import { fetchLastCompleteDay } from '../dailySeries';
 import { createKeywordPattern } from '../keywordPattern';
@@ -23,7 +23,6 @@ const TIME_ZONE = 'America/Los_Angeles';
 const RETENTION_DAY_COUNT = 480;
 /** Google orders ties in clicks arbitrarily, so a small site's best queries need a margin. */
 const TOP_QUERY_ROW_COUNT = 1000;
-const DOMAIN_PROPERTY_PREFIX = 'sc-domain:';
 
 const siteListSchema = z.object({
   siteEntry: z.array(z.object({ siteUrl: z.string(), permissionLevel: z.string() })).default([]),

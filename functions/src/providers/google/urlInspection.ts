@@ -5,6 +5,7 @@ import type { Language } from '~/contracts/language';
 
 import type { GoogleClient } from './googleClient';
 
+const SEARCH_CONSOLE_ORIGIN = 'https://search.google.com/';
 const LANGUAGE_CODES: Record<Language, string> = { en: 'en-US', tr: 'tr-TR' };
 
 const VERDICTS: Record<string, IndexStatus['verdict']> = {
@@ -38,7 +39,10 @@ const statusResultSchema = z.object({
   pageFetchState: optionalTextSchema,
 });
 const responseSchema = z.object({
-  inspectionResult: z.object({ indexStatusResult: statusResultSchema.prefault({}) }),
+  inspectionResult: z.object({
+    inspectionResultLink: optionalTextSchema,
+    indexStatusResult: statusResultSchema.prefault({}),
+  }),
 });
 
 export interface InspectionRequest {
@@ -56,7 +60,7 @@ export async function inspectUrl(
     siteUrl: propertyId,
     languageCode: LANGUAGE_CODES[language],
   });
-  const result = inspectionResult.indexStatusResult;
+  const { indexStatusResult: result, inspectionResultLink: link } = inspectionResult;
   return {
     verdict: VERDICTS[result.verdict] ?? 'unknown',
     coverageState: result.coverageState || null,
@@ -70,5 +74,6 @@ export async function inspectUrl(
       result.indexingState
     ),
     fetchError: FETCH_ERRORS[result.pageFetchState] ?? null,
+    searchConsoleUrl: link.startsWith(SEARCH_CONSOLE_ORIGIN) ? link : null,
   };
 }

@@ -1,0 +1,55 @@
+import { googleCredentialsSchema } from '~/contracts/credentials';
+import { AppError } from '~/contracts/errors';
+import { inspectUrlContract } from '~/contracts/inspection';
+import type { Language } from '~/contracts/language';
+import { assertAllowed } from '~/lib/billing/assertAllowed';
+import { callWithCredentials } from '~/lib/connections/callWithCredentials';
+import type { PropertyLink } from '~/lib/connections/connectionStore';
+import type { Runtime } from '~/lib/services/runtime';
+import type { Site } from '~/lib/sites/site';
+import { isSiteCurrent } from '~/lib/sites/siteStore';
+import type { TaskState } from '~/lib/tasks/taskStore';
+
+import { insertInspection } from './inspectionStore';
+import { resolveInspectionUrl } from './inspectionUrl';
+
+interface InspectionRequest {
+  site: Pick<Site, 'id' | 'domain'>;
+  link: PropertyLink;
+  /** An absolute URL, as `resolveInspectionUrl` returns it. */
+  url: string;
+  language: Language;
+}
+
+export function getInspectionTaskKey(siteId: string, url: string): string {
+  return `inspection:${siteId}:${url}`;
+}
+
+/** Asks Google about one URL as a task and stores the answer. A failure stores nothing. */
+export function runInspection(
+  runtime: Runtime,
+  { site, link, url, language }: InspectionRequest
+): Promise<TaskState> {
+  const { backend, clock, database, tasks } = runtime;
+  const { propertyId } = link;
+
+  return tasks.run(getInspectionTaskKey(site.id, url), async ({ signal }) => {
+    await assertAllowed(database, { type: 'useSite', siteId: site.id });
+    // A URL from the history can predate a link to a narrower property.
+    if ('problem' in resolveInspectionUrl(url, { propertyId, homeUrl: url })) {
+      throw new AppError('noAccess', 'url is outside the linked property.');
+    }
+    const status = await callWithCredentials(runtime, link, (credentials) =>
+      backend.call(
+        inspectUrlContract,
+        { credentials: googleCredentialsSchema.parse(credentials), propertyId, url, language },
+        { signal }
+      )
+    );
+    await database.runTransaction(async (transaction) => {
+      if (!(await isSiteCurrent(transaction, site))) return;
+      const inspection = { url, language, status, inspectedAtMs: clock.getTimeMs() };
+      await insertInspection(transaction, site.id, inspection);
+    });
+  });
+}
