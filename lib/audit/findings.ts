@@ -21,16 +21,28 @@ const CHECK_RANKS: Record<AuditCheck, number> = {
   alt: 8,
 };
 
+const ON_PAGE_CHECKS: readonly AuditCheck[] = ['title', 'meta', 'headings', 'alt', 'canonical'];
+
 /** The audit could not see the answer, so these neither confirm a problem nor a fix. */
 const UNVERIFIED_REASONS: readonly AuditReason[] = [
+  'titleUnverified',
+  'metaUnverified',
+  'h1Unverified',
+  'canonicalUnverified',
   'robotsUnverified',
   'sitemapUnverified',
   'httpsUnverified',
   'linkBlocked',
   'linkNoResponse',
+  'linksDisallowed',
 ];
 
 export const SEVERITY_TONES = { pass: 'success', warn: 'warning', fail: 'danger' } as const;
+
+/** Whether the check reads each page's own markup, as opposed to the site as a whole. */
+export function isOnPageCheck(check: AuditCheck): boolean {
+  return ON_PAGE_CHECKS.includes(check);
+}
 
 /** Whether the reason keeps the home page out of Google. */
 export function isIndexingBlocker(reason: AuditReason): boolean {

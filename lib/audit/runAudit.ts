@@ -1,21 +1,12 @@
 import { auditSiteContract, type AuditProgress } from '~/contracts/audit';
-import { assertAllowed } from '~/lib/billing/assertAllowed';
-import { findCompetitor, type Competitor } from '~/lib/competitors/competitorStore';
-import type { SqlReader } from '~/lib/database/database';
+import { assertTargetAllowed, isTargetCurrent, type RunTarget } from '~/lib/competitors/runTarget';
 import type { Runtime } from '~/lib/services/runtime';
-import type { Site } from '~/lib/sites/site';
-import { isSiteCurrent, setDetectedPlatform } from '~/lib/sites/siteStore';
+import { setDetectedPlatform } from '~/lib/sites/siteStore';
 import type { TaskState } from '~/lib/tasks/taskStore';
 
 import { insertAuditRun } from './auditRunStore';
 
-/** The site itself, or one of its competitors. */
-export interface AuditTarget {
-  site: Pick<Site, 'id' | 'domain'>;
-  competitor?: Pick<Competitor, 'id' | 'domain'>;
-}
-
-export function getAuditTaskKey({ site, competitor }: AuditTarget): string {
+export function getAuditTaskKey({ site, competitor }: RunTarget): string {
   const { id, domain } = competitor ?? site;
   return `audit:${id}:${domain}`;
 }
@@ -23,16 +14,13 @@ export function getAuditTaskKey({ site, competitor }: AuditTarget): string {
 /** Audits the target as a task whose progress is `AuditProgress`. A failure stores nothing. */
 export function runAudit(
   runtime: Pick<Runtime, 'backend' | 'clock' | 'database' | 'tasks'>,
-  target: AuditTarget
+  target: RunTarget
 ): Promise<TaskState> {
   const { backend, clock, database, tasks } = runtime;
   const { site, competitor } = target;
 
   return tasks.run<AuditProgress>(getAuditTaskKey(target), async ({ signal, reportProgress }) => {
-    await assertAllowed(
-      database,
-      competitor ? { type: 'useCompetitors' } : { type: 'useSite', siteId: site.id }
-    );
+    await assertTargetAllowed(database, target);
     const { domain } = competitor ?? site;
     const options = { signal, onProgress: reportProgress };
     const result = await backend.call(auditSiteContract, { domain }, options);
@@ -44,9 +32,4 @@ export function runAudit(
       await insertAuditRun(transaction, owner, result, clock.getTimeMs());
     });
   });
-}
-
-async function isTargetCurrent(reader: SqlReader, { site, competitor }: AuditTarget) {
-  if (!competitor) return isSiteCurrent(reader, site);
-  return (await findCompetitor(reader, competitor.id))?.siteId === site.id;
 }

@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback } from 'react';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { readTierState } from '~/lib/billing/assertAllowed';
 import type { SqlReader } from '~/lib/database/database';
 import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
-import { useIsOnline } from '~/lib/network/useIsOnline';
 import { listSites } from '~/lib/sites/siteStore';
+import { useForegroundEffect } from '~/lib/tasks/useForegroundEffect';
 
 import { checkSites } from './checkSites';
 
@@ -22,15 +21,8 @@ async function readMonitoredSites(reader: SqlReader) {
  */
 export function useSslMonitor(): void {
   const runtime = useRuntime();
-  const isOnline = useIsOnline();
   const monitored = useDatabaseQuery(['monitoredSites'], readMonitoredSites);
-
-  useEffect(() => {
-    if (!monitored || !isOnline) return;
-    void checkSites(runtime, monitored.sites);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void checkSites(runtime, monitored.sites);
-    });
-    return () => subscription.remove();
-  }, [runtime, monitored, isOnline]);
+  useForegroundEffect(
+    useCallback(() => monitored && checkSites(runtime, monitored.sites), [runtime, monitored])
+  );
 }

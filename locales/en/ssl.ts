@@ -79,6 +79,7 @@ export default {
   },
   whatToDo: 'What to do',
   facts: {
+    domain: 'Domain',
     response: 'Home page',
     responded: 'Responded (HTTP {{status}})',
     validUntil: 'Certificate valid until',
@@ -88,5 +89,10 @@ export default {
   },
   schedule:
     'Checked when you open the app, at most once an hour. Sitepano doesn’t watch the site in the background.',
+  notices: {
+    offline: 'Your phone is offline. Connect to check again.',
+    readOnly: 'This site is read-only, so it isn’t checked. Pro turns checks back on.',
+    failed: '{{cause}}. The check didn’t run, which says nothing about your site.',
+  },
   checkNow: 'Check now',
 } as const;

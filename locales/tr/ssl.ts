@@ -82,6 +82,7 @@ export default {
   },
   whatToDo: 'Ne yapmalı?',
   facts: {
+    domain: 'Alan adı',
     response: 'Ana sayfa',
     responded: 'Yanıt verdi (HTTP {{status}})',
     validUntil: 'Sertifika bitiş tarihi',
@@ -91,5 +92,11 @@ export default {
   },
   schedule:
     'Uygulamayı açtığınızda, saatte en fazla bir kez kontrol edilir. Sitepano siteyi arka planda izlemez.',
+  notices: {
+    offline: 'Telefonunuz çevrimdışı. Yeniden kontrol için internete bağlanın.',
+    readOnly:
+      'Bu site salt okunur olduğu için kontrol edilmiyor. Pro ile kontroller yeniden başlar.',
+    failed: '{{cause}}. Kontrol yapılamadı; bu, sitenizde sorun olduğunu göstermez.',
+  },
   checkNow: 'Şimdi kontrol et',
 } satisfies Translation<typeof english>;

@@ -1,0 +1,95 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '~/components/ui/Card';
+import { ChangeChip } from '~/components/ui/ChangeChip';
+import { Chip } from '~/components/ui/Chip';
+import { ScoreRing } from '~/components/ui/ScoreRing';
+import { Text } from '~/components/ui/Text';
+import type { AuditFinding, Severity } from '~/contracts/audit';
+import type { AuditRun } from '~/lib/audit/auditRunStore';
+import { sortFindings } from '~/lib/audit/findings';
+import { summarizeFindings } from '~/lib/audit/findingText';
+import { useFormatter } from '~/lib/i18n/useFormatter';
+import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
+
+import { AuditRunControl } from './AuditRunControl';
+
+const SEGMENT_CLASSES = {
+  fail: 'bg-danger-mark',
+  warn: 'bg-warning-mark',
+  pass: 'bg-success-mark',
+};
+
+interface AuditSummaryCardProps {
+  run: AuditRun;
+  previousRun: AuditRun | null;
+}
+
+export function AuditSummaryCard({ run, previousRun }: AuditSummaryCardProps) {
+  const { t } = useTranslation('audit');
+  const lastUpdatedText = useLastUpdatedText(run.ranAtMs);
+  return (
+    <Card className="gap-3.5">
+      <View className="flex-row items-center gap-4">
+        <ScoreRing score={run.score} />
+        <View className="flex-1 items-start gap-1">
+          <Text variant="subheadline" role="heading">
+            {summarizeFindings(t, run.findings)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {`${t('summary.pageCount', { count: run.pagesChecked })} · ${lastUpdatedText}`}
+          </Text>
+          {previousRun && <ScoreChange run={run} previousRun={previousRun} />}
+        </View>
+      </View>
+      <SeverityBar findings={run.findings} />
+      <AuditRunControl />
+    </Card>
+  );
+}
+
+function ScoreChange({ run, previousRun }: { run: AuditRun; previousRun: AuditRun }) {
+  const { t } = useTranslation('audit');
+  const { formatDay, formatSigned } = useFormatter();
+  const change = run.score - previousRun.score;
+  const day = formatDay(previousRun.ranAtMs);
+  const isSameDay = dayjs(run.ranAtMs).isSame(previousRun.ranAtMs, 'day');
+  const key = isSameDay ? 'summary.changeSinceLastRun' : 'summary.changeSinceDay';
+  return (
+    <View className="mt-1 max-w-full flex-row">
+      {change === 0 ? (
+        <Chip label={t('summary.unchanged')} />
+      ) : (
+        <ChangeChip
+          trend={change > 0 ? 'better' : 'worse'}
+          label={t(key, { change: formatSigned(change), day })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** One segment for each check, worst first. */
+function SeverityBar({ findings }: { findings: readonly AuditFinding[] }) {
+  const { t } = useTranslation('audit');
+  const countFindings = (severity: Severity) =>
+    findings.filter((finding) => finding.severity === severity).length;
+  const counts = {
+    fail: countFindings('fail'),
+    warn: countFindings('warn'),
+    pass: countFindings('pass'),
+  };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('summary.severityCounts', counts)}
+      className="flex-row gap-1">
+      {sortFindings(findings).map(({ check, severity }) => (
+        <View key={check} className={`h-2 flex-1 rounded-full ${SEGMENT_CLASSES[severity]}`} />
+      ))}
+    </View>
+  );
+}

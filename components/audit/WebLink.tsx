@@ -1,0 +1,37 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '~/components/ui/Icon';
+import { Text, type TextVariant } from '~/components/ui/Text';
+import { useOpenWebUrl } from '~/lib/audit/useAuditActions';
+
+interface WebLinkProps {
+  url: string;
+  label: string;
+  /** A second line, which is part of the target. */
+  caption?: string | null;
+  variant?: TextVariant;
+}
+
+/** Opens one of the site's addresses in the browser. */
+export function WebLink({ url, label, caption, variant = 'label' }: WebLinkProps) {
+  const openWebUrl = useOpenWebUrl();
+  return (
+    <Pressable
+      role="link"
+      onPress={() => openWebUrl(url)}
+      className="min-h-11 justify-center active:opacity-60">
+      <View className="flex-row items-center gap-1">
+        <Text variant={variant} color="accent" numberOfLines={2} className="shrink">
+          {label}
+        </Text>
+        <Icon icon={ArrowUpRight} size={15} color="accent" />
+      </View>
+      {caption ? (
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      ) : null}
+    </Pressable>
+  );
+}

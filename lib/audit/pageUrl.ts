@@ -1,0 +1,48 @@
+import { getDisplayDomain } from '~/lib/sites/parseDomain';
+
+/** Null unless `text` is an HTTP(S) URL. A site's own text must never open another app. */
+export function parseWebUrl(text: string): URL | null {
+  try {
+    const url = new URL(text);
+    return url.protocol === 'https:' || url.protocol === 'http:' ? url : null;
+  } catch {
+    return null;
+  }
+}
+
+/** The path and query as a person reads them: `/ürünler?sayfa=2`. */
+export function getDisplayPath(text: string): string {
+  const url = parseWebUrl(text);
+  return url ? decodeForDisplay(url.pathname + url.search) : text;
+}
+
+/** The whole URL, for findings where the scheme or the host matters. */
+export function getDisplayUrl(text: string): string {
+  const url = parseWebUrl(text);
+  return url ? `${url.protocol}//${getDisplayDomain(url.host)}${getDisplayPath(text)}` : text;
+}
+
+/** As a search result prints it: `example.com › products › mug`. */
+export function getBreadcrumb(text: string): string {
+  const url = parseWebUrl(text);
+  if (!url) return text;
+  return [getDisplayDomain(url.host), ...listPathSegments(url)].join(' › ');
+}
+
+export function getFileName(text: string): string {
+  const url = parseWebUrl(text);
+  return (url && listPathSegments(url).at(-1)) ?? text;
+}
+
+function listPathSegments(url: URL): string[] {
+  return url.pathname.split('/').filter(Boolean).map(decodeForDisplay);
+}
+
+function decodeForDisplay(text: string): string {
+  try {
+    return decodeURI(text);
+  } catch {
+    // Legacy sites percent-encode in charsets other than UTF-8.
+    return text;
+  }
+}

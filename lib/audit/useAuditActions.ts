@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '~/contexts/RuntimeContext';
+import { useSite } from '~/contexts/SiteContext';
+import type { AuditIssue } from '~/contracts/audit';
+import { AppError } from '~/contracts/errors';
+import { useFormatter } from '~/lib/i18n/useFormatter';
+
+import type { AuditRun } from './auditRunStore';
+import { createDeveloperMessage } from './developerMessage';
+import { parseWebUrl } from './pageUrl';
+
+/** Opens the share sheet with the given issues of `run`. */
+export function useSendToDeveloper(run: AuditRun): (issues: readonly AuditIssue[]) => void {
+  const { t } = useTranslation('audit');
+  const formatter = useFormatter();
+  const { documents } = useRuntime();
+  const site = useSite();
+  return useMutation({
+    mutationFn: (issues: readonly AuditIssue[]) =>
+      documents.shareText(createDeveloperMessage(t, formatter, { site, run, issues })),
+  }).mutate;
+}
+
+/** Opens an HTTP(S) URL in the browser, and refuses every other scheme. */
+export function useOpenWebUrl(): (url: string) => void {
+  const { openUrl } = useRuntime();
+  return useMutation({
+    mutationFn: async (url: string) => {
+      if (!parseWebUrl(url)) throw new AppError('invalidInput', 'url is not an HTTP(S) URL.');
+      await openUrl(url);
+    },
+  }).mutate;
+}

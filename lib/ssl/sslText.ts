@@ -1,0 +1,31 @@
+import type { TFunction } from 'i18next';
+
+import type { AuditReason } from '~/contracts/auditReasons';
+
+import type { SslCheck } from './sslCheckStore';
+import { getSslStatus, type SslState } from './sslStatus';
+
+/** A certificate problem has the same fix as the audit's finding for it. */
+export const FIX_REASON_BY_SSL_STATE: Partial<Record<SslState, AuditReason>> = {
+  noHttps: 'httpsUnavailable',
+  expiring: 'certificateExpired',
+  expired: 'certificateExpired',
+  notYetValid: 'certificateNotYetValid',
+  selfSigned: 'certificateSelfSigned',
+  wrongHost: 'certificateWrongHost',
+  untrusted: 'certificateUntrusted',
+  incompleteChain: 'certificateIncompleteChain',
+};
+
+/** The badge's label, a one-line verdict, and what it means for visitors. */
+export function describeSslCheck(t: TFunction<'ssl'>, check: SslCheck, nowMs: number) {
+  const { state, daysLeft } = getSslStatus(check, nowMs);
+  return {
+    badge: t(`badges.${state}`, { count: daysLeft }),
+    title: t(`titles.${state}`, { count: daysLeft }),
+    message:
+      state === 'unreachable'
+        ? t(`unreachableMessages.${check.fetchError ?? 'connectionFailed'}`)
+        : t(`messages.${state}`),
+  };
+}

@@ -1,0 +1,178 @@
+import type english from '../../en/auditFixes/causes';
+import type { Translation } from '../../translation';
+
+export default {
+  guides: {
+    headCode: {
+      wordpress: {
+        steps: [
+          '**Eklentiler**’de tek bir SEO eklentisini açık bırakın ve temanızın kendi SEO seçeneklerini kapatın.',
+          'Üst ya da alt bölüme kod ekleyen eklentiyi ya da temanın **header.php** dosyasını açın.',
+          '{{action}}',
+          'Kaydedin. Önbellek eklentiniz varsa önbelleği temizleyin.',
+        ],
+      },
+      shopify: {
+        note: 'Bunun için kod düzenlemek gerekir. Önce temayı çoğaltın ya da bunu geliştiricinize gönderin.',
+        steps: [
+          '**Online Mağaza › Temalar › ⋯ › Kodu düzenle**’ye gidip **theme.liquid** dosyasını açın.',
+          '{{action}}',
+          '**Kaydet**’e dokunun. Kod orada değilse SEO uygulamalarını tek tek kapatıp hangisinin eklediğini bulun.',
+        ],
+      },
+      wix: {
+        note: 'Wix kendi etiketlerini doğru yazar ve taşımanıza izin vermez. Sorun genellikle sonradan eklenen koddadır.',
+        steps: [
+          'Kontrol panelinde **Ayarlar › Özel Kod**’u açın. Sayfanın **Gelişmiş SEO › Ek etiketler** bölümüne de bakın.',
+          '{{action}}',
+          '**Yayınla**’ya dokunun.',
+        ],
+      },
+      squarespace: {
+        note: 'Squarespace kendi etiketlerini doğru yazar ve taşımanıza izin vermez. Sorun genellikle sonradan eklenen koddadır.',
+        steps: [
+          '**Code Injection** bölümünü açın. Sayfanın **Advanced** ayarlarına ve kod bloklarına da bakın.',
+          '{{action}}',
+          '**Save** ile kaydedin.',
+        ],
+      },
+      webflow: {
+        steps: [
+          '**Site settings** ve **Page settings** içindeki **Custom code** alanlarını açın. Sayfadaki **Code Embed** öğelerine de bakın.',
+          '{{action}}',
+          'Kaydedip **Publish** ile yayınlayın.',
+        ],
+      },
+      other: {
+        steps: [
+          'Sayfanın şablonunu ya da **<head>** bölümüne özel kod ekleyen ayarı açın.',
+          '{{action}}',
+          'Kaydedip yayınlayın.',
+        ],
+      },
+    },
+    rendering: {
+      wordpress: {
+        note: 'WordPress sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla JavaScript tabanlı bir tema ya da ayrı bir ön yüzdür.',
+        steps: [
+          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          '{{action}}',
+        ],
+      },
+      shopify: {
+        note: 'Shopify temaları sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla bir uygulama ya da özel bir vitrindir.',
+        steps: [
+          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfayı bir uygulama oluşturduysa üreticisine sorun ya da sayfayı tema bölümleriyle yeniden yapın.',
+          '{{action}}',
+        ],
+      },
+      wix: {
+        note: 'Sayfaların nasıl gönderileceğine Wix karar verir ve bunun bir ayarı yoktur. Neden büyük olasılıkla özel kod ya da gömülü bir uygulamadır.',
+        steps: [
+          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfanın **SEO temelleri**’ni doldurun; başlığı ve metni normal Wix öğeleriyle ekleyin.',
+          '**Yayınla**’ya dokunun.',
+        ],
+      },
+      squarespace: {
+        note: 'Sayfaların nasıl gönderileceğine Squarespace karar verir ve bunun bir ayarı yoktur. Neden büyük olasılıkla bir kod ya da embed blokudur.',
+        steps: [
+          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfanın **SEO** ayarlarını doldurun; başlığı ve metni normal metin bloklarıyla ekleyin.',
+          '**Save** ile kaydedin.',
+        ],
+      },
+      webflow: {
+        note: 'Webflow sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla gömülü bir uygulamadır.',
+        steps: [
+          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          '**Page settings › SEO settings** alanlarını doldurun; başlığı ve metni gömülü kodun dışında, Webflow öğeleriyle ekleyin.',
+          '**Publish** ile yayınlayın.',
+        ],
+      },
+      other: {
+        steps: [
+          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          '{{action}}',
+        ],
+      },
+    },
+    partialPage: {
+      wordpress: {
+        steps: [
+          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Hız ya da sayfa oluşturucu eklentinizde tüm CSS’i sayfanın içine gömen seçenekleri kapatın.',
+          '{{action}}',
+        ],
+      },
+      shopify: {
+        steps: [
+          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          '**Online Mağaza › Temalar › Özelleştir**’de sayfaya gerekmeyen bölümleri ve uygulamaları kaldırın.',
+          '{{action}}',
+        ],
+      },
+      wix: {
+        steps: [
+          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Editör’de sayfaya gerekmeyen bölümleri ve uygulamaları kaldırıp **Yayınla**’ya dokunun.',
+          '{{action}}',
+        ],
+      },
+      squarespace: {
+        steps: [
+          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Sayfadaki büyük kod bloklarını kaldırın ya da sayfayı birkaç sayfaya bölün.',
+          '{{action}}',
+        ],
+      },
+      webflow: {
+        steps: [
+          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Büyük **Code Embed** öğelerini kaldırın ya da uzun listeleri sayfalara bölün, sonra **Publish** ile yayınlayın.',
+          '{{action}}',
+        ],
+      },
+      other: {
+        steps: [
+          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Sayfayı hafifletin: büyük stilleri, kodları ve gömülü görselleri ayrı dosyalara taşıyın.',
+          '{{action}}',
+        ],
+      },
+    },
+    botProtection: {
+      wordpress: {
+        steps: [
+          '{{action}}',
+          'Birkaç dakika sonra denetimi yeniden çalıştırın.',
+          'Uyarı sürerse güvenlik eklentinizin, barındırma firmanızın ya da Cloudflare’in arama motorlarına izin verdiğinden emin olun.',
+        ],
+      },
+      shopify: {
+        note: 'Shopify otomatik ziyaretleri sınırlar ve bu kapatılamaz. Arama motorlarına ise izin verir.',
+        steps: ['{{action}}', 'Birkaç dakika sonra denetimi yeniden çalıştırın.'],
+      },
+      wix: {
+        note: 'Wix otomatik ziyaretleri sınırlar ve bu kapatılamaz. Arama motorlarına ise izin verir.',
+        steps: ['{{action}}', 'Birkaç dakika sonra denetimi yeniden çalıştırın.'],
+      },
+      squarespace: {
+        note: 'Squarespace otomatik ziyaretleri sınırlar ve bu kapatılamaz. Arama motorlarına ise izin verir.',
+        steps: ['{{action}}', 'Birkaç dakika sonra denetimi yeniden çalıştırın.'],
+      },
+      webflow: {
+        note: 'Webflow otomatik ziyaretleri sınırlar ve bu kapatılamaz. Arama motorlarına ise izin verir.',
+        steps: ['{{action}}', 'Birkaç dakika sonra denetimi yeniden çalıştırın.'],
+      },
+      other: {
+        steps: [
+          '{{action}}',
+          'Birkaç dakika sonra denetimi yeniden çalıştırın.',
+          'Uyarı sürerse barındırma firmanıza güvenlik duvarının arama motorlarına izin verip vermediğini sorun.',
+        ],
+      },
+    },
+  },
+} satisfies Translation<typeof english>;
