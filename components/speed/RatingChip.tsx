@@ -1,12 +1,14 @@
-import Check from 'lucide-react-native/icons/check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
+import { SEVERITY_ICONS } from '~/components/audit/severityIcons';
 import { Chip } from '~/components/ui/Chip';
 import { RATING_TONES, type Rating } from '~/lib/speed/thresholds';
 
-const ICONS = { good: Check, needsWork: TriangleAlert, poor: X };
+const ICONS = {
+  good: SEVERITY_ICONS.pass,
+  needsWork: SEVERITY_ICONS.warn,
+  poor: SEVERITY_ICONS.fail,
+};
 
 export function RatingChip({ rating }: { rating: Rating }) {
   const { t } = useTranslation('speed');

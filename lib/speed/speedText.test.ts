@@ -46,7 +46,7 @@ it('words one stored improvement in either language', () => {
   };
   expect(english.describeImprovement(improvement)).toMatchObject({
     title: 'Make pictures lighter',
-    savings: ['Saves about 1.2\u00A0s', '2\u00A0KB less to download'],
+    savings: ['Saves about 1.2\u00A0s', '2\u00A0KB lighter'],
   });
   expect(turkish.describeImprovement(improvement)).toMatchObject({
     title: 'Görselleri hafifletin',

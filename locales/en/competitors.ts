@@ -12,7 +12,7 @@ export default {
   count_other: '{{count, integer}} competitors',
   entry: {
     title: 'Compare with competitors',
-    subtitle: 'Speed and SEO checks, side by side',
+    subtitle: 'Speed and SEO, side by side',
     pro: 'Pro',
   },
   locked: {

@@ -122,7 +122,7 @@ export default {
     savings: {
       time: 'Saves about {{value}}',
       cls: 'Cuts layout shifts by {{value}}',
-      bytes: '{{value}} less to download',
+      bytes: '{{value}} lighter',
     },
     openReport: 'See the files in PageSpeed',
   },

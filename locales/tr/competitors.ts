@@ -15,7 +15,7 @@ export default {
   count_other: '{{count, integer}} rakip',
   entry: {
     title: 'Rakiplerle karşılaştırın',
-    subtitle: 'Hız ve SEO kontrolleri yan yana',
+    subtitle: 'Hız ve SEO yan yana',
     pro: 'Pro',
   },
   locked: {

@@ -25,7 +25,7 @@ export default {
     label: 'Performans puanı',
     verdict: { good: 'Hızlı', needsWork: 'Biraz yavaş', poor: 'Yavaş', none: 'Puan yok' },
     none: 'PageSpeed, puan için gereken ölçümlerin hepsini yapamadı.',
-    change: '{{date}} testine göre {{change}}',
+    change: '{{change}} ({{date}})',
     explanation:
       'Google, beş laboratuvar ölçümünü tek bir puanda birleştirir. Engelleme süresinin payı %30, ana içerik ve düzen kaymasının payı %25’er, diğer ikisinin payı %10’ardır.',
     variance:
@@ -34,7 +34,7 @@ export default {
   lab: {
     title: 'Laboratuvar testi',
     caption: {
-      mobile: 'Orta segment bir telefonda, yavaş 4G ile tek ziyaret',
+      mobile: 'Ortalama telefon ve yavaş 4G ile tek ziyaret',
       desktop: 'Kablolu bağlantıdaki bir bilgisayarda tek ziyaret',
     },
     desktopNote:

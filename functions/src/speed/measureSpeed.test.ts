@@ -13,12 +13,16 @@ const FREE_ADDRESS = { port: 0, host: LOOPBACK_HOST };
 
 let server;
 let fetchSpy;
+let warningSpy;
 
 beforeEach(async () => {
   server = await startSpeedServer(FREE_ADDRESS);
   addCleanup(server.close);
   fetchSpy = jest.spyOn(globalThis, 'fetch');
-  addCleanup(() => fetchSpy.mockRestore());
+  warningSpy = jest
+    .spyOn(jest.requireActual('firebase-functions/logger'), 'warn')
+    .mockImplementation();
+  addCleanup(() => jest.restoreAllMocks());
 });
 
 function measureDomain(domain, { strategy = 'mobile', ...overrides } = {}) {
@@ -82,6 +86,11 @@ describe('field data', () => {
   it('keeps the lab result when CrUX fails', async () => {
     const { score, field } = await measureDomain('cruxdown.example');
     expect([score, field]).toEqual([82, { status: 'failed' }]);
+  });
+
+  it('logs a CrUX failure without the domain', async () => {
+    await measureDomain('cruxdown.example');
+    expect(warningSpy.mock.calls).toEqual([[expect.not.stringContaining('cruxdown')]]);
   });
 
   it('keeps the lab result when CrUX never answers', async () => {

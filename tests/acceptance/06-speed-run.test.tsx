@@ -1,0 +1,43 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createSite } from '~/lib/sites/siteStore';
+import { LIGHT_COLORS } from '~/lib/theme/tokens';
+import { renderApp } from '~/tests/support/renderApp';
+
+async function runSpeedTestOn(domain) {
+  await renderApp({
+    seed: (runtime) => createSite(runtime, { domain, displayName: null }),
+    url: (site) => `/sites/${site.id}/speed`,
+  });
+  await userEvent.press(await screen.findByRole('button', { name: 'Run speed test' }));
+}
+
+function listFillColors(element) {
+  return element
+    .findAll((node) => typeof node.type === 'string' && node.props.style?.backgroundColor)
+    .map((node) => node.props.style.backgroundColor);
+}
+
+it('shows the score and five coloured lab metrics, and says when CrUX is absent', async () => {
+  await runSpeedTestOn('northside.example');
+
+  expect(await screen.findByLabelText('58 out of 100')).toBeOnTheScreen();
+  for (const [name, colorName] of [
+    ['Main content (LCP): 4.8 s, Poor', 'danger-mark'],
+    ['Layout shifts (CLS): 0.18, Needs work', 'warning-mark'],
+    ['First content (FCP): 2.6 s, Needs work', 'warning-mark'],
+    ['Blocked time (TBT): 180 ms, Good', 'success-mark'],
+    ['Visual progress (Speed Index): 6.1 s, Poor', 'danger-mark'],
+  ]) {
+    expect(listFillColors(screen.getByRole('button', { name }))).toContain(LIGHT_COLORS[colorName]);
+  }
+  expect(screen.getByText('Not enough real-user data')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Response to taps (INP): No data' })).toBeOnTheScreen();
+});
+
+it('shows INP from real visitors when CrUX has the site', async () => {
+  await runSpeedTestOn('lunaceramics.example');
+
+  expect(await screen.findByLabelText('Response to taps (INP): 160 ms, Good')).toBeOnTheScreen();
+  expect(screen.queryByText('Not enough real-user data')).toBeNull();
+});
