@@ -4,7 +4,7 @@ import type { Language } from '~/contracts/language';
 import { getServiceUrl } from '~/dev/ports';
 import type { LaunchOptions } from '~/dev/services/launchOptions';
 import { SetupError } from '~/dev/stack/devService';
-import { findProgram } from '~/dev/stack/prerequisites';
+import { findOnPath, requireProgram } from '~/dev/stack/prerequisites';
 
 const PREVIEW_URL = getServiceUrl('metro');
 const LOAD_TIMEOUT_MS = 120_000;
@@ -20,7 +20,11 @@ export interface DeviceOptions {
 
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium'),
+    // The headless shell draws no browser window around a page, so it starts faster.
+    executablePath:
+      process.env.CHROMIUM_PATH ??
+      findOnPath('chromium-headless-shell') ??
+      requireProgram('chromium'),
     args: ['--disable-gpu', '--disable-quic', '--disable-background-networking'],
   });
 }
@@ -59,7 +63,7 @@ export async function createDevice(browser: Browser, options: DeviceOptions = {}
   await context.addInitScript(`globalThis.sitepanoLaunchOptions = ${optionsJson};`);
 
   const page = await context.newPage();
-  await page.route(/\/index\.tsx\.bundle|\/index\.bundle/, (route) =>
+  await page.route(/\/dev\/index\.tsx\.bundle/, (route) =>
     route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' })
   );
   // Leaves Fast Refresh unconnected.

@@ -9,12 +9,16 @@ const INSTALL_HINTS = {
   chromium: 'Install Chromium, or set CHROMIUM_PATH to the executable of Chrome or Chromium.',
 };
 
-/** The path of a program on PATH. Throws with the way to install it if there is none. */
-export function findProgram(name: keyof typeof INSTALL_HINTS): string {
-  const programPath = (process.env.PATH ?? '')
+export function findOnPath(name: string): string | undefined {
+  return (process.env.PATH ?? '')
     .split(path.delimiter)
     .map((directory) => path.join(directory, name))
     .find((candidate) => fs.existsSync(candidate));
+}
+
+/** The path of a program on PATH. Throws with the way to install it if there is none. */
+export function requireProgram(name: keyof typeof INSTALL_HINTS): string {
+  const programPath = findOnPath(name);
   if (!programPath) throw new SetupError(`"${name}" is not on PATH. ${INSTALL_HINTS[name]}`);
   return programPath;
 }

@@ -7,7 +7,7 @@ import { startInBackground } from './childProcess';
 import type { DevService } from './devService';
 import { watchFunctionsBundle } from './functionsBundle';
 import { startOAuthRelay } from './oauthRelay';
-import { findProgram } from './prerequisites';
+import { requireProgram } from './prerequisites';
 import { closeOnExit } from './runCommand';
 
 const EMULATOR_ENV = { METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '120' };
@@ -20,8 +20,8 @@ const emulators: DevService = {
   name: 'the Firebase emulators',
   ports: [PORTS.auth, PORTS.firestore, PORTS.functions],
   async start() {
-    findProgram('java');
-    const command = findProgram('firebase');
+    requireProgram('java');
+    const command = requireProgram('firebase');
     await watchFunctionsBundle();
     await startInBackground({
       command,

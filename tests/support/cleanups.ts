@@ -5,6 +5,13 @@ export function addCleanup(cleanUp: () => unknown): void {
   cleanups.push(cleanUp);
 }
 
+/** Runs every cleanup, also after one has thrown. */
 export async function runCleanups(): Promise<void> {
-  for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
+  const cleanUp = cleanups.pop();
+  if (!cleanUp) return;
+  try {
+    await cleanUp();
+  } finally {
+    await runCleanups();
+  }
 }
