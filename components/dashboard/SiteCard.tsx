@@ -7,6 +7,7 @@ import { SslBadge } from '~/components/ssl/SslBadge';
 import { Text } from '~/components/ui/Text';
 import type { SiteSummary } from '~/lib/dashboard/siteSummary';
 import { getSiteName, getSiteSubtitle } from '~/lib/sites/siteName';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { SiteCardFigures } from './SiteCardFigures';
 import { SiteCardNotices } from './SiteCardNotices';
@@ -15,6 +16,7 @@ import { SiteCardNotices } from './SiteCardNotices';
 export function SiteCard({ summary }: { summary: SiteSummary }) {
   const { site, sslCheck } = summary;
   const [isPressed, setIsPressed] = useState(false);
+  const isCompact = useIsCompactLayout();
   const subtitle = getSiteSubtitle(site);
   const buttonProps = {
     role: 'button',
@@ -30,7 +32,7 @@ export function SiteCard({ summary }: { summary: SiteSummary }) {
           <Pressable
             {...buttonProps}
             className="flex-1 flex-row items-center gap-2.5 pb-2 pl-4 pr-2 pt-4">
-            <SiteAvatar domain={site.domain} displayName={site.displayName} />
+            {!isCompact && <SiteAvatar domain={site.domain} displayName={site.displayName} />}
             <View className="flex-1">
               <Text variant="title" numberOfLines={2}>
                 {getSiteName(site)}

@@ -12,20 +12,21 @@ import { MetricChangeChip } from './MetricChangeChip';
 
 interface ChartLegendProps {
   metric: SearchMetric;
+  periodText: string;
   comparison: Comparison;
   hasPreviousLine: boolean;
 }
 
 /** Names the two lines and gives each period's total. */
-export function ChartLegend({ metric, comparison, hasPreviousLine }: ChartLegendProps) {
+export function ChartLegend({ metric, periodText, comparison, hasPreviousLine }: ChartLegendProps) {
   const { t } = useTranslation('search');
   const { formatMetric } = useSearchText();
   const { current, previous } = comparison;
   return (
     <View className="flex-row items-center gap-3">
-      <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-1">
+      <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1">
         <LegendItem
-          label={t('table.now')}
+          label={periodText}
           value={formatMetric(metric, getMetricValue(current, metric))}
         />
         {hasPreviousLine && (
@@ -56,7 +57,7 @@ function LegendItem({
 }) {
   const colors = useColors();
   return (
-    <View accessible className="flex-row items-center gap-1.5">
+    <View accessible className="shrink flex-row items-center gap-1.5">
       <Svg width={14} height={4} aria-hidden>
         <Line
           x1={1}
@@ -69,7 +70,7 @@ function LegendItem({
           strokeLinecap="round"
         />
       </Svg>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" className="shrink">
         {label}
       </Text>
       <Text variant="captionStrong">{value}</Text>

@@ -1,13 +1,5 @@
-import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Lock from 'lucide-react-native/icons/lock';
-import Unplug from 'lucide-react-native/icons/unplug';
-import { useTranslation } from 'react-i18next';
-
 import { ReadOnlyBanner } from '~/components/billing/ReadOnlyBanner';
 import { ReconnectBanner } from '~/components/connections/ReconnectBanner';
-import { Banner } from '~/components/ui/Banner';
-import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSite } from '~/contexts/SiteContext';
@@ -16,70 +8,31 @@ import { refreshSearchFigures } from '~/lib/search/refreshSearchFigures';
 import { useRefreshErrorCode } from '~/lib/search/useSearchRefresh';
 import type { SiteSearch } from '~/lib/search/useSiteSearch';
 
+import { DisconnectedBanner } from './DisconnectedBanner';
+import { RefreshErrorBanner } from './RefreshErrorBanner';
+
 /** Why the figures on screen are not current. They stay visible below. */
 export function OverviewBanners({ search }: { search: SiteSearch }) {
-  const { t } = useTranslation(['search', 'common']);
-  const site = useSite();
+  const siteId = useSite().id;
   const [staleEngine] = search.view?.isStale ? search.view.engines : [];
+  const hasSeveralEngines = search.options.length > 1;
 
   return (
     <>
       <OfflineBanner />
-      <ReadOnlyBanner siteId={site.id} />
-      <ReconnectBanner siteId={site.id} />
+      <ReadOnlyBanner siteId={siteId} />
+      <ReconnectBanner siteId={siteId} />
       {search.viewLinks.map((link) => (
-        <RefreshErrorBanner key={link.engine} link={link} hasEngineName={search.option === 'all'} />
+        <LinkErrorBanner key={link.engine} link={link} hasEngineName={hasSeveralEngines} />
       ))}
-      {staleEngine && (
-        <Banner
-          icon={Unplug}
-          tone="warning"
-          title={t('stale.title', { engine: t(`common:engines.${staleEngine}`) })}
-          message={t('stale.message')}
-          action={{
-            label: t('stale.action'),
-            onPress: () => router.navigate(`/connect?siteId=${site.id}&engine=${staleEngine}`),
-          }}
-        />
-      )}
+      {staleEngine && <DisconnectedBanner siteId={siteId} engine={staleEngine} />}
     </>
   );
 }
 
-function RefreshErrorBanner({
-  link,
-  hasEngineName,
-}: {
-  link: PropertyLink;
-  hasEngineName: boolean;
-}) {
-  const { t } = useTranslation(['search', 'errors', 'common']);
+function LinkErrorBanner(props: { link: PropertyLink; hasEngineName: boolean }) {
   const runtime = useRuntime();
-  const errorCode = useRefreshErrorCode(link);
-  if (!errorCode) return null;
-
-  const retry = () => void refreshSearchFigures(runtime, { siteId: link.siteId });
-  if (errorCode !== 'noAccess' && !hasEngineName)
-    return <ErrorBanner errorCode={errorCode} onRetry={retry} />;
-
-  const title = t(`errors:${errorCode}.title`);
-  const chooseProperty = () =>
-    router.navigate(`/connect?siteId=${link.siteId}&engine=${link.engine}`);
-  return (
-    <Banner
-      icon={errorCode === 'noAccess' ? Lock : CircleAlert}
-      tone="danger"
-      title={
-        hasEngineName
-          ? t('engineError', { engine: t(`common:engines.${link.engine}`), error: title })
-          : title
-      }
-      message={t(`errors:${errorCode}.message`)}
-      action={
-        errorCode === 'noAccess'
-          ? { label: t('chooseProperty'), onPress: chooseProperty }
-          : { label: t('common:retry'), onPress: retry }
-      }
-    />
-  );
+  const errorCode = useRefreshErrorCode(props.link);
+  const retry = () => void refreshSearchFigures(runtime, { siteId: props.link.siteId });
+  return errorCode && <RefreshErrorBanner {...props} errorCode={errorCode} onRetry={retry} />;
 }

@@ -61,12 +61,17 @@ function HeadlineDetail({ view, detail }: { view: SearchView; detail: string }) 
         role="button"
         accessibilityHint={t('headline.explain')}
         onPress={() => setIsSheetOpen(true)}
-        className="-mt-2 min-h-11 flex-row items-center gap-2 px-1 active:opacity-60">
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">{detail}</Text>
-          <Text variant="caption">{`${rangeText} · ${lastUpdatedText}`}</Text>
+        className="-mt-2 min-h-11 justify-center gap-0.5 px-1 active:opacity-60">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="label" className="shrink">
+            {detail}
+          </Text>
+          <Icon icon={Info} size={16} />
         </View>
-        <Icon icon={Info} size={18} />
+        <View className="flex-row flex-wrap gap-x-2.5">
+          <Text variant="caption">{rangeText}</Text>
+          <Text variant="caption">{lastUpdatedText}</Text>
+        </View>
       </Pressable>
       <Sheet
         isOpen={isSheetOpen}

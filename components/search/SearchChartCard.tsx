@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Separator } from '~/components/ui/Card';
 import { TrendChart, type TrendPoint } from '~/components/ui/TrendChart';
+import { countDays } from '~/contracts/calendarDay';
 import type { DailySeries } from '~/contracts/search';
 import type { SearchFigures } from '~/contracts/searchFigures';
 import { useFormatter } from '~/lib/i18n/useFormatter';
@@ -35,6 +36,7 @@ export function SearchChartCard({ series, metrics: allMetrics }: SearchChartCard
   const metric = metrics.includes(chosenMetric) ? chosenMetric : 'clicks';
   const { dayCount, interval } = CHART_PERIODS[period];
   const comparison = compareLastDays(series, dayCount);
+  const coveredDayCount = countDays(comparison.current.range);
   const title = t(`chart.titles.${interval}.${metric}`);
   const getValue = (figures: SearchFigures | null) => figures && getMetricValue(figures, metric);
   const formatLabel = interval === 'week' ? formatter.formatDate : formatter.formatDay;
@@ -47,7 +49,7 @@ export function SearchChartCard({ series, metrics: allMetrics }: SearchChartCard
   }));
 
   return (
-    <Card className="gap-3">
+    <Card className="gap-2.5 pb-3">
       <ChartControls
         title={title}
         metrics={metrics}
@@ -71,6 +73,11 @@ export function SearchChartCard({ series, metrics: allMetrics }: SearchChartCard
       <Separator />
       <ChartLegend
         metric={metric}
+        periodText={
+          coveredDayCount === dayCount
+            ? t(`chart.periods.${period}`)
+            : t('chart.days', { count: coveredDayCount })
+        }
         comparison={comparison}
         hasPreviousLine={buckets.some(({ previous }) => previous !== null)}
       />

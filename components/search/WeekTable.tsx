@@ -9,14 +9,13 @@ import { hasLittlePositionData } from '~/lib/insights/headline';
 import { getMetricValue, type SearchMetric } from '~/lib/search/metrics';
 import type { Comparison } from '~/lib/search/series';
 import { useSearchText } from '~/lib/search/useSearchText';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { MetricChangeChip } from './MetricChangeChip';
 import { MetricSheet } from './MetricSheet';
 
-const VALUE_COLUMN = 'w-[19%] text-right';
-const CHANGE_COLUMN = 'w-[31%] items-end pl-1.5';
-/** Four columns have to fit on a 320 pt screen. */
-const MAX_FONT_SCALE = 1.15;
+const VALUE_COLUMN = 'min-w-[58px] pl-1 text-right';
+const CHANGE_COLUMN = 'w-[102px] items-end pl-1.5';
 
 interface WeekTableProps {
   week: Comparison;
@@ -26,28 +25,28 @@ interface WeekTableProps {
 /** The last 7 days against the 7 before. Each row opens its explanation. */
 export function WeekTable({ week, metrics }: WeekTableProps) {
   const { t } = useTranslation('search');
+  const isCompact = useIsCompactLayout();
   const [explainedMetric, setExplainedMetric] = useState<SearchMetric | null>(null);
-  const headerProps = {
-    variant: 'caption',
-    color: 'muted',
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
-  } as const;
 
   return (
     <>
       <ListCard>
         <View className="flex-row items-center pb-2 pt-3">
-          <Text {...headerProps} role="heading" className="flex-1">
+          <Text variant="caption" color="muted" role="heading" className="flex-1">
             {t('table.title', { count: countDays(week.current.range) })}
           </Text>
-          <Text {...headerProps} className={VALUE_COLUMN}>
-            {t('table.before')}
-          </Text>
-          <Text {...headerProps} className={VALUE_COLUMN}>
+          {!isCompact && (
+            <Text variant="caption" color="muted" className={VALUE_COLUMN}>
+              {t('table.before')}
+            </Text>
+          )}
+          <Text variant="caption" color="muted" className={VALUE_COLUMN}>
             {t('table.now')}
           </Text>
           <View className={CHANGE_COLUMN}>
-            <Text {...headerProps}>{t('table.change')}</Text>
+            <Text variant="caption" color="muted">
+              {t('table.change')}
+            </Text>
           </View>
         </View>
         {metrics.map((metric) => (
@@ -55,6 +54,7 @@ export function WeekTable({ week, metrics }: WeekTableProps) {
             key={metric}
             metric={metric}
             week={week}
+            isCompact={isCompact}
             onPress={() => setExplainedMetric(metric)}
           />
         ))}
@@ -67,54 +67,58 @@ export function WeekTable({ week, metrics }: WeekTableProps) {
 interface WeekTableRowProps {
   metric: SearchMetric;
   week: Comparison;
+  /** Moves the previous value from its column to a line under the metric's name. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
-function WeekTableRow({ metric, week, onPress }: WeekTableRowProps) {
+function WeekTableRow({ metric, week, isCompact, onPress }: WeekTableRowProps) {
   const { t } = useTranslation(['search', 'common']);
   const { formatMetric } = useSearchText();
   const current = getMetricValue(week.current, metric);
   const previous = week.previous && getMetricValue(week.previous, metric);
+  const currentText = formatMetric(metric, current);
+  const previousText = formatMetric(metric, previous);
+  const previousLabel = `${t('table.before')} ${previousText}`;
   const hasLittleData =
     metric === 'position' &&
     [week.current, week.previous].some((each) => each && hasLittlePositionData(each));
-  const note =
-    (current === null && t('table.unavailable')) || (hasLittleData && t('table.littleData'));
+  const notes = [
+    isCompact && previous !== null && previousLabel,
+    current === null && t('table.unavailable'),
+    hasLittleData && t('table.littleData'),
+  ].filter(Boolean);
 
   return (
     <Pressable
       role="button"
       accessibilityHint={t('table.explainHint')}
       onPress={onPress}
-      className="min-h-12 justify-center py-2 active:opacity-60">
+      className="min-h-11 justify-center py-2 active:opacity-60">
       <View className="flex-row items-center">
-        <Text variant="label" className="flex-1" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="label" className="flex-1" maxFontSizeMultiplier={1.3}>
           {t(`common:metrics.${metric}`)}
         </Text>
-        <Text
-          variant="caption"
-          color="muted"
-          className={VALUE_COLUMN}
-          aria-label={`${t('table.before')} ${formatMetric(metric, previous)}`}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatMetric(metric, previous)}
-        </Text>
+        {!isCompact && (
+          <Text variant="caption" color="muted" className={VALUE_COLUMN} aria-label={previousLabel}>
+            {previousText}
+          </Text>
+        )}
         <Text
           variant="strong"
           className={VALUE_COLUMN}
-          aria-label={`${t('table.now')} ${formatMetric(metric, current)}`}
-          maxFontSizeMultiplier={1}>
-          {formatMetric(metric, current)}
+          aria-label={`${t('table.now')} ${currentText}`}>
+          {currentText}
         </Text>
         <View className={CHANGE_COLUMN}>
           <MetricChangeChip metric={metric} comparison={week} />
         </View>
       </View>
-      {note ? (
+      {notes.length > 0 && (
         <Text variant="caption" color="muted">
-          {note}
+          {notes.join(' · ')}
         </Text>
-      ) : null}
+      )}
     </Pressable>
   );
 }

@@ -1,5 +1,6 @@
 import type { Language } from '~/contracts/language';
 import type { Setting } from '~/lib/database/settingsStore';
+import { createSearchKey } from '~/lib/i18n/createSearchKey';
 import { compareByAttention } from '~/lib/insights/nextActions';
 import { getMetricChange } from '~/lib/search/metrics';
 import { getBareDomain, getDisplayDomain, parseDomain } from '~/lib/sites/parseDomain';
@@ -63,15 +64,7 @@ export function filterSummaries(
   if (term === '') return summaries;
   return summaries.filter(({ site }) =>
     [site.displayName ?? '', site.domain, getDisplayDomain(site.domain)].some((text) =>
-      foldText(text).includes(foldText(term))
+      createSearchKey(text).includes(createSearchKey(term))
     )
   );
-}
-
-function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replaceAll('ı', 'i');
 }

@@ -3,8 +3,7 @@ export default {
   addSite: 'Add a site',
   empty: {
     title: 'Add your first site',
-    message:
-      'All it takes is the address. You’ll see its SSL status at once, then its speed and search traffic.',
+    message: 'All it takes is the address. Then see its search traffic, speed and health.',
     import: 'Import from Search Console',
   },
   totals: {

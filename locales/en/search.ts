@@ -66,6 +66,8 @@ export default {
       },
     },
     periods: { month: '28 days', quarter: '3 months', year: '12 months' },
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
     chooseMetric: 'Chart shows',
     choosePeriod: 'Period',
     control: '{{label}}: {{value}}',

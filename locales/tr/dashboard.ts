@@ -6,8 +6,7 @@ export default {
   addSite: 'Site ekle',
   empty: {
     title: 'İlk sitenizi ekleyin',
-    message:
-      'Adresini yazmanız yeterli. SSL durumunu hemen, ardından hızını ve arama trafiğini görürsünüz.',
+    message: 'Adresini yazmanız yeterli. Arama trafiğini, hızını ve sağlığını görün.',
     import: 'Search Console’dan içe aktar',
   },
   totals: {

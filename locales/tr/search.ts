@@ -69,6 +69,8 @@ export default {
       },
     },
     periods: { month: '28 gün', quarter: '3 ay', year: '12 ay' },
+    days_one: '{{count}} gün',
+    days_other: '{{count}} gün',
     chooseMetric: 'Grafikteki ölçüm',
     choosePeriod: 'Dönem',
     control: '{{label}}: {{value}}',
