@@ -72,5 +72,8 @@ export const measureSpeedContract = defineCallable({
   name: 'measureSpeed',
   input: z.object({ domain: domainSchema, strategy: strategySchema }),
   output: speedResultSchema,
+  // Streams without chunks: only a streamed call can be aborted, and its heartbeats keep a silent
+  // connection open for the length of a run.
+  progress: z.never(),
   timeoutMs: 120_000,
 });

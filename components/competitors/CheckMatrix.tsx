@@ -17,7 +17,7 @@ import { useColors } from '~/lib/theme/useColors';
 const MAX_FONT_SCALE = 1.3;
 /** Fixed, so that the pinned columns and the scrolling ones line up. */
 const CELL_HEIGHT = 44;
-const MIN_COLUMN_WIDTH = 72;
+const MIN_COLUMN_WIDTH = 62;
 
 /** The nine checks down the side. The site's column is pinned, and the competitors scroll. */
 export function CheckMatrix({ rows }: { rows: ComparisonRow[] }) {
@@ -88,7 +88,7 @@ function SiteColumn({ row, width, cellHeight }: SiteColumnProps) {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
     <View style={{ width }}>
-      <View aria-hidden className="justify-center px-1" style={{ height: cellHeight }}>
+      <View aria-hidden className="justify-center px-0.5" style={{ height: cellHeight }}>
         <Text variant="smallStrong" className="text-center" {...textProps}>
           {isOwnSite ? t('you') : name}
         </Text>

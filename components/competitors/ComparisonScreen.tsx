@@ -1,14 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RunNotice } from '~/components/sites/RunNotice';
 import { Banner } from '~/components/ui/Banner';
+import { ListCard } from '~/components/ui/Card';
 import { Hero } from '~/components/ui/Hero';
 import { IconButton } from '~/components/ui/IconButton';
+import { IconTile } from '~/components/ui/IconTile';
+import { ListRow } from '~/components/ui/ListRow';
 import { ScreenFrame } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
 import { useEntitlement } from '~/contexts/EntitlementContext';
@@ -64,7 +68,6 @@ export function ComparisonScreen({ rows }: { rows: ComparisonRow[] }) {
             action={{ label: t('lapsed.action'), onPress: showPaywall }}
           />
         )}
-        <Summary rows={rows} />
       </Hero>
       <TableHeader sortOrder={sortOrder} onChange={setSortOrder} />
     </>
@@ -109,6 +112,7 @@ export function ComparisonScreen({ rows }: { rows: ComparisonRow[] }) {
             <Text variant="caption" color="muted" className="px-1">
               {t('table.note')}
             </Text>
+            <Summary rows={rows} />
             <CheckMatrix rows={sortedRows} />
           </View>
         }
@@ -127,8 +131,8 @@ function Summary({ rows }: { rows: ComparisonRow[] }) {
   const sentence = describeLeadsAndTrails(t, rows);
   if (!sentence) return null;
   return (
-    <Text variant="label" className="px-1">
-      {sentence}
-    </Text>
+    <ListCard>
+      <ListRow leading={<IconTile icon={Scale} />} title={sentence} />
+    </ListCard>
   );
 }

@@ -25,7 +25,7 @@ export function TableHeader({ sortOrder, onChange }: TableHeaderProps) {
   const { isBestFirst } = sortOrder;
   const directionText = t(isBestFirst ? 'table.bestFirst' : 'table.worstFirst');
   return (
-    <View className="mx-4 flex-row rounded-t-card border-b border-border bg-surface pl-4 pr-2">
+    <View className="mx-4 flex-row rounded-t-card border-b border-border bg-surface pl-4 pr-1.5">
       {COLUMNS.map(({ column, className }) => {
         const isSorted = column === sortOrder.column;
         const label = t('table.sortBy', { column: t(`table.${column}`) });
@@ -35,7 +35,7 @@ export function TableHeader({ sortOrder, onChange }: TableHeaderProps) {
             role="button"
             aria-label={isSorted ? `${label}, ${directionText}` : label}
             onPress={() => onChange({ column, isBestFirst: !isSorted || !isBestFirst })}
-            className={`min-h-12 flex-row items-center active:opacity-60 ${className}`}>
+            className={`min-h-12 flex-row items-center gap-0.5 active:opacity-60 ${className}`}>
             <Text
               variant={isSorted ? 'captionStrong' : 'caption'}
               color={isSorted ? 'foreground' : 'muted'}

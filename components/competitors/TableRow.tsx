@@ -40,16 +40,16 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
     ),
     statusText,
   ];
-  const fillClassName = isLeader ? 'bg-avatar-6' : 'bg-surface';
+  const fillClassName = isLeader ? 'bg-avatar-6' : 'bg-transparent';
   const edgeClassName = isLast ? 'rounded-b-card' : 'border-b border-border';
 
   return (
-    <View className={`mx-4 pl-3 pr-2 ${fillClassName} ${edgeClassName}`}>
+    <View className={`mx-4 bg-surface p-1.5 ${edgeClassName}`}>
       <Pressable
         role="button"
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => onPress()}
-        className="min-h-16 flex-row items-center py-2.5 active:opacity-60">
+        className={`min-h-14 flex-row items-center rounded-2xl py-1.5 pl-1.5 active:opacity-60 ${fillClassName}`}>
         <View className="mr-1.5 min-w-6 items-center">
           {isLeader ? (
             <Icon icon={Crown} size={18} strokeWidth={2.4} />
@@ -60,8 +60,9 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
           )}
         </View>
         <View className="flex-1 gap-0.5">
-          <Text variant={isOwnSite ? 'strong' : 'label'} numberOfLines={1}>
-            {domain}
+          <Text variant={isOwnSite ? 'strong' : 'label'} numberOfLines={2}>
+            {/* A zero-width space lets a long domain wrap before a dot. */}
+            {domain.replaceAll('.', '\u200B.')}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             {isOwnSite && (
@@ -92,7 +93,7 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
         ))}
       </Pressable>
       {state.status === 'failed' && (
-        <View className="flex-row items-center gap-2 pb-3 pl-[30px] pr-2">
+        <View className="flex-row items-center gap-2 pb-1.5 pl-9 pr-2 pt-1">
           <Text variant="caption" color="danger" className="flex-1" aria-live="polite">
             {t(`errors:${state.errorCode}.title`)}
           </Text>

@@ -76,7 +76,7 @@ describe('the summary sentence', () => {
         { speed: 90, audit: 80, severities: { meta: 'fail' } },
         { speed: 60, audit: 80, severities: { https: 'warn' } }
       )
-    ).toBe('You lead on speed and HTTPS, but trail on meta descriptions.');
+    ).toBe('You lead on speed and connection security, but trail on meta descriptions.');
   });
 
   it('follows the majority of the competitors', () => {

@@ -28,7 +28,9 @@ export function runSpeedTest(
     reportProgress({ startedAtMs: clock.getTimeMs() });
     await assertTargetAllowed(database, target);
     const { domain } = competitor ?? site;
-    const result = await backend.call(measureSpeedContract, { domain, strategy }, { signal });
+    // `onProgress` selects the streaming transport that the contract asks for.
+    const options = { signal, onProgress: () => undefined };
+    const result = await backend.call(measureSpeedContract, { domain, strategy }, options);
 
     await database.runTransaction(async (transaction) => {
       if (!(await isTargetCurrent(transaction, target))) return;

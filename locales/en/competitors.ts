@@ -16,15 +16,17 @@ export default {
     pro: 'Pro',
   },
   locked: {
-    headline: 'Know where you stand.',
+    headline: 'See where you stand.',
     message: 'Put your site next to the ones you compete with. You need only their address.',
+    action: 'Unlock with Pro',
+  },
+  benefits: {
     scores: { title: 'Speed and audit scores', subtitle: 'One table, with the leader marked' },
     checks: { title: 'Nine SEO checks side by side', subtitle: 'See where you lead and trail' },
     report: {
       title: 'As many as you like',
       subtitle: 'Test them all at once and add them to reports',
     },
-    action: 'Unlock with Pro',
   },
   lapsed: {
     title: 'Competitors are read-only',
@@ -39,7 +41,7 @@ export default {
     open: 'Add competitor',
     label: 'Competitor’s address',
     placeholder: 'competitor.com',
-    hint: 'Only its public pages are read, as a visitor would see them.',
+    hint: 'Only its public pages are read.',
     submit: 'Add and compare',
     ownSite: 'That’s your own site. It’s already in the comparison.',
     duplicate: 'You’ve already added this competitor.',
@@ -63,7 +65,7 @@ export default {
     sortBy: 'Sort by {{column}}',
     bestFirst: 'Best first',
     worstFirst: 'Worst first',
-    note: 'Ranked by the average of the mobile speed score and the audit score.',
+    note: 'Ranked by the average of mobile speed and audit.',
   },
   details: {
     speed: 'Mobile speed',
@@ -94,10 +96,10 @@ export default {
     meta: 'meta descriptions',
     headings: 'headings',
     alt: 'image descriptions',
-    canonical: 'canonical addresses',
-    robots: 'robots.txt',
+    canonical: 'preferred addresses',
+    robots: 'search engine access',
     sitemap: 'the sitemap',
     brokenLinks: 'working links',
-    https: 'HTTPS',
+    https: 'connection security',
   },
 } as const;

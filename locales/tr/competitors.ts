@@ -8,7 +8,7 @@ export default {
   headline: {
     lead: 'Lider sizsiniz.',
     sharedLead: 'Liderliği paylaşıyorsunuz.',
-    rank: '{{total, integer}} site içinde {{rank, integer}}. sıradasınız.',
+    rank: '{{total, integer}} site içinde {{rank, integer}}.\u00A0sıradasınız.',
     unranked: 'Yerinizi görün.',
   },
   count_one: '{{count, integer}} rakip',
@@ -19,15 +19,17 @@ export default {
     pro: 'Pro',
   },
   locked: {
-    headline: 'Nerede durduğunuzu görün.',
+    headline: 'Kim önde, görün.',
     message: 'Sitenizi rakiplerinizin yanına koyun. Adreslerini bilmeniz yeterli.',
+    action: 'Pro ile açın',
+  },
+  benefits: {
     scores: { title: 'Hız ve denetim puanları', subtitle: 'Lideri gösteren tek bir tablo' },
     checks: { title: 'Dokuz SEO kontrolü yan yana', subtitle: 'Nerede önde, nerede geridesiniz' },
     report: {
       title: 'Dilediğiniz kadar rakip',
       subtitle: 'Hepsini birden test edin, raporlara ekleyin',
     },
-    action: 'Pro ile açın',
   },
   lapsed: {
     title: 'Rakipler salt okunur',
@@ -42,7 +44,7 @@ export default {
     open: 'Rakip ekle',
     label: 'Rakibin adresi',
     placeholder: 'rakip.com',
-    hint: 'Yalnızca herkese açık sayfaları, bir ziyaretçinin gördüğü gibi okunur.',
+    hint: 'Yalnızca herkese açık sayfaları okunur.',
     submit: 'Ekle ve karşılaştır',
     ownSite: 'Bu sizin siteniz. Karşılaştırmada zaten yer alıyor.',
     duplicate: 'Bu rakibi zaten eklediniz.',
@@ -95,13 +97,13 @@ export default {
   topic: {
     speed: 'hız',
     title: 'sayfa başlıkları',
-    meta: 'meta tanımlar',
-    headings: 'ana başlıklar',
-    alt: 'alternatif metinler',
+    meta: 'meta tanım',
+    headings: 'ana başlık',
+    alt: 'alternatif metin',
     canonical: 'standart URL',
-    robots: 'robots.txt',
+    robots: 'tarama izni',
     sitemap: 'site haritası',
     brokenLinks: 'bağlantılar',
-    https: 'HTTPS',
+    https: 'güvenli bağlantı',
   },
 } satisfies Translation<typeof english>;

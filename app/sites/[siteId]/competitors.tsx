@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AddCompetitorForm } from '~/components/competitors/AddCompetitorForm';
+import { BenefitList } from '~/components/competitors/BenefitList';
 import { ComparisonScreen } from '~/components/competitors/ComparisonScreen';
 import { LockedCompetitors } from '~/components/competitors/LockedCompetitors';
 import { Hero } from '~/components/ui/Hero';
@@ -36,6 +37,7 @@ export default function CompetitorsScreen() {
       {...headerProps}
       hero={<Hero headline={t('empty.headline')} caption={t('empty.caption')} />}>
       <AddCompetitorForm rows={rows} />
+      <BenefitList />
     </Screen>
   );
 }
