@@ -1,6 +1,7 @@
 import { DEV_FIREBASE_APP_NAME, SECRET_KEY_PREFIX } from '~/dev/services/launchOptions';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
 
+import { dumpDatabase } from './dumpDatabase';
 import type { DeviceOptions } from './preview';
 
 /** The options with which the browser preview resumes a device that was seeded in Node. */
@@ -17,7 +18,7 @@ export async function exportDevice(runtime: NodeRuntime): Promise<DeviceOptions>
   return {
     localStorage,
     launchOptions: {
-      databaseBase64: Buffer.from(runtime.sqlConnection.exportBytes()).toString('base64'),
+      databaseScript: await dumpDatabase(runtime.database),
       isOffline: !runtime.network.isOnline(),
       clockOffsetMs: runtime.clock.getTimeMs() - Date.now(),
       tier: runtime.billing.getTier(),

@@ -1,7 +1,11 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 
 import type { Language } from '~/contracts/language';
-import { getServiceUrl } from '~/dev/ports';
+import { getServiceUrl, LOOPBACK_HOST } from '~/dev/ports';
 import type { LaunchOptions } from '~/dev/services/launchOptions';
 import { SetupError } from '~/dev/stack/devService';
 import { findOnPath, requireProgram } from '~/dev/stack/prerequisites';
@@ -29,9 +33,8 @@ export function launchChromium(): Promise<Browser> {
   });
 }
 
-let bundle: Promise<Buffer> | undefined;
+let bundleUrl: Promise<string> | undefined;
 
-/** Fetches the bundle once, so that an edit during a run does not change the app halfway. */
 async function fetchBundle(): Promise<Buffer> {
   const html = await (await fetch(PREVIEW_URL)).text();
   const bundlePath = /<script src="([^"]+\.bundle[^"]*)"/.exec(html)?.[1] ?? '';
@@ -43,10 +46,24 @@ async function fetchBundle(): Promise<Buffer> {
   return Buffer.from(await response.arrayBuffer());
 }
 
+/** Serves one copy of the bundle to all pages, so that an edit does not change the app mid-run. */
+async function serveBundle(): Promise<string> {
+  const bundle = await fetchBundle();
+  const server = createServer((_, response) => {
+    response.writeHead(200, {
+      'Content-Type': 'text/javascript; charset=utf-8',
+      Connection: 'close',
+    });
+    response.end(bundle);
+  });
+  await once(server.listen(0, LOOPBACK_HOST).unref(), 'listening');
+  return `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+}
+
 /** A blank page in a browser context of its own: one simulated phone with its own storage. */
 export async function createDevice(browser: Browser, options: DeviceOptions = {}): Promise<Page> {
   const { language = 'en', launchOptions, localStorage = {}, contextOptions } = options;
-  const body = await (bundle ??= fetchBundle());
+  const url = await (bundleUrl ??= serveBundle());
   const entries = Object.entries(localStorage).map(([name, value]) => ({ name, value }));
 
   const context = await browser.newContext({
@@ -63,9 +80,7 @@ export async function createDevice(browser: Browser, options: DeviceOptions = {}
   await context.addInitScript(`globalThis.sitepanoLaunchOptions = ${optionsJson};`);
 
   const page = await context.newPage();
-  await page.route(/\/dev\/index\.tsx\.bundle/, (route) =>
-    route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' })
-  );
+  await page.route(/\/dev\/index\.tsx\.bundle/, (route) => route.continue({ url }));
   // Leaves Fast Refresh unconnected.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   return page;

@@ -11,6 +11,7 @@ import type { Scenario } from '~/dev/screenshots/scenario';
 import {
   ALL_VARIANTS,
   CONTACT_SHEET_VARIANT_NAMES,
+  CONTACT_SHEET_VARIANTS,
   getVariantName,
   QUICK_VARIANTS,
   type Variant,
@@ -63,10 +64,12 @@ async function writeScenario(browser: Browser, scenario: Scenario, variants: Var
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { quick: { type: 'boolean' } },
+    options: { quick: { type: 'boolean' }, all: { type: 'boolean' } },
     allowPositionals: true,
   });
   const patterns = positionals.length > 0 ? positionals : [''];
+  const isComplete = values.all ?? positionals.length === 0;
+  const variants = isComplete ? ALL_VARIANTS : CONTACT_SHEET_VARIANTS;
   const scenarios = (await Promise.all(patterns.map(loadScenarios))).flat();
   await ensureServices([...BACKEND_SERVICES, METRO_SERVICE]);
   const browser = await launchChromium();
@@ -75,7 +78,7 @@ runCommand(async () => {
   let failureCount = 0;
   for (const scenario of scenarios) {
     try {
-      await writeScenario(browser, scenario, values.quick ? QUICK_VARIANTS : ALL_VARIANTS);
+      await writeScenario(browser, scenario, values.quick ? QUICK_VARIANTS : variants);
     } catch (error) {
       if (error instanceof SetupError) throw error;
       console.error(`${scenario.name} failed:`, error);

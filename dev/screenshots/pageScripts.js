@@ -5,6 +5,32 @@ globalThis.pageScripts = (() => {
   const CONTROL_SELECTOR = 'input, textarea, button, a[href], [tabindex="0"]';
   const RAW_TEXT_PATTERN = /^(\w+:)?[a-z]+[A-Z]?\w*(\.\w+)+$|\{\{|\bundefined\b|\bNaN\b|\[object /;
 
+  const POLL_INTERVAL_MS = 50;
+
+  let pendingSqlCount = 0;
+  let lastSqlReplyMs = 0;
+  let lastMutationMs = 0;
+
+  // The only worker is expo-sqlite's, which answers each message once.
+  globalThis.Worker = class extends Worker {
+    constructor(...args) {
+      super(...args);
+      this.addEventListener('message', () => {
+        pendingSqlCount--;
+        lastSqlReplyMs = performance.now();
+      });
+    }
+    postMessage(...args) {
+      pendingSqlCount++;
+      super.postMessage(...args);
+    }
+  };
+  new MutationObserver(() => (lastMutationMs = performance.now())).observe(document, {
+    attributes: true,
+    childList: true,
+    subtree: true,
+  });
+
   const listElements = (selector) => [...document.body.querySelectorAll(selector)];
   const isShown = (element) =>
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
@@ -107,17 +133,22 @@ globalThis.pageScripts = (() => {
       }
     },
 
-    /** Resolves once the DOM has not changed for `quietMs`, or after `timeoutMs`. */
-    waitForStableDom: (quietMs, timeoutMs) =>
-      new Promise((resolve) => {
-        const finish = () => resolve(observer.disconnect());
-        let timer = setTimeout(finish, quietMs);
-        const observer = new MutationObserver(() => {
-          clearTimeout(timer);
-          timer = setTimeout(finish, quietMs);
-        });
-        observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-        setTimeout(finish, timeoutMs);
-      }),
+    /**
+     * Resolves once neither SQLite nor the DOM has been active for `quietMs`. A DOM that keeps
+     * changing, as under an animation, counts as stable `animationTimeoutMs` after the last query.
+     */
+    async waitForStableDom(quietMs, animationTimeoutMs) {
+      const startMs = performance.now();
+      for (;;) {
+        await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+        await new Promise((resolve) =>
+          requestIdleCallback(resolve, { timeout: animationTimeoutMs })
+        );
+        const sqlQuietMs = performance.now() - Math.max(startMs, lastSqlReplyMs);
+        const isDomStable = performance.now() - lastMutationMs >= quietMs;
+        if (pendingSqlCount === 0 && sqlQuietMs >= (isDomStable ? quietMs : animationTimeoutMs))
+          return;
+      }
+    },
   };
 })();

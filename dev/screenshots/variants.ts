@@ -45,3 +45,7 @@ export const CONTACT_SHEET_VARIANT_NAMES = [
   'tr-light-320',
   'tr-light-320-large-text',
 ];
+
+export const CONTACT_SHEET_VARIANTS = ALL_VARIANTS.filter(
+  (variant) => variant.mode || CONTACT_SHEET_VARIANT_NAMES.includes(getVariantName(variant))
+);

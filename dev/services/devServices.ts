@@ -1,4 +1,4 @@
-import { deserializeDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { OAUTH_RETURN_URI } from '~/contracts/oauth';
@@ -20,7 +20,7 @@ export type DevServices = Awaited<ReturnType<typeof createDevServices>>;
 export async function createDevServices(options: LaunchOptions) {
   const { authPersistence, oauthReturnUri, ...host } =
     Platform.OS === 'web' ? createBrowserServices() : createNativeServices();
-  const { databaseBase64, pickedImage, clockOffsetMs = 0 } = options;
+  const { databaseScript, pickedImage, clockOffsetMs = 0 } = options;
 
   const network = createSwitchableNetwork(host.network);
   network.setOnline(!options.isOffline);
@@ -34,8 +34,8 @@ export async function createDevServices(options: LaunchOptions) {
     oauthBrowser: routeThroughRelay(host.oauthBrowser, oauthReturnUri),
     clock: { getTimeMs: () => Date.now() + clockOffsetMs },
     imagePicker: pickedImage ? { pickImage: async () => pickedImage } : host.imagePicker,
-    openSqlConnection: databaseBase64
-      ? () => deserializeDatabaseAsync(decodeBase64(databaseBase64))
+    openSqlConnection: databaseScript
+      ? () => openMemoryDatabase(databaseScript)
       : deviceServices.openSqlConnection,
   } satisfies Services;
 }
@@ -60,6 +60,8 @@ function routeThroughRelay(browser: OAuthBrowser, returnUri: string): OAuthBrows
   };
 }
 
-function decodeBase64(base64: string): Uint8Array {
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+async function openMemoryDatabase(script: string) {
+  const connection = await openDatabaseAsync(':memory:');
+  await connection.execAsync(script);
+  return connection;
 }

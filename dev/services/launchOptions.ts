@@ -6,8 +6,8 @@ export const SECRET_KEY_PREFIX = 'secret.';
 /** What a script that drives the browser preview can set before the page loads. */
 export interface LaunchOptions {
   isPanelHidden?: boolean;
-  /** A SQLite file to open in memory, in place of the stored database. */
-  databaseBase64?: string;
+  /** A SQL script that fills an in-memory database, which takes the place of the stored one. */
+  databaseScript?: string;
   isOffline?: boolean;
   clockOffsetMs?: number;
   tier?: FakeTier;
