@@ -7,6 +7,7 @@ import { ListRow } from '~/components/ui/ListRow';
 import { ListSkeleton } from '~/components/ui/Skeleton';
 import { Text } from '~/components/ui/Text';
 import { getErrorCode } from '~/contracts/errors';
+import { getDisplayPath, getDisplayUrl } from '~/lib/audit/pageUrl';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import { useKeywordPages } from '~/lib/keywords/useKeywordLookups';
 import { useKeywordText } from '~/lib/keywords/useKeywordText';
@@ -17,6 +18,15 @@ export function KeywordPages({ link, keyword }: { link: PropertyLink; keyword: s
   const { formatMetric } = useSearchText();
   const { describeTraffic, describePosition } = useKeywordText();
   const { data: pages, error, refetch } = useKeywordPages(link, keyword);
+  // A domain property spans hosts and schemes, whose pages can share a path.
+  const paths = new Set(pages?.map(({ url }) => getDisplayPath(url)));
+  const hasUniquePaths = paths.size === pages?.length;
+
+  function getPageName(url: string): string {
+    if (!hasUniquePaths) return getDisplayUrl(url);
+    const path = getDisplayPath(url);
+    return path === '/' ? t('detail.homePage') : path;
+  }
 
   return (
     <View>
@@ -38,7 +48,7 @@ export function KeywordPages({ link, keyword }: { link: PropertyLink; keyword: s
         {pages?.map((page) => (
           <ListRow
             key={page.url}
-            title={page.url}
+            title={getPageName(page.url)}
             subtitle={describeTraffic(page)}
             trailing={
               <Text variant="strong" aria-label={describePosition(page.position)}>

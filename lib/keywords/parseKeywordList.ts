@@ -1,35 +1,17 @@
-import {
-  cleanKeyword,
-  createKeywordIndex,
-  isKeywordTooLong,
-  normalizeKeyword,
-} from '~/contracts/keyword';
+import { createKeywordIndex, isKeywordTooLong } from '~/contracts/keyword';
+
+import { extractKeywordColumn } from './extractKeywordColumn';
+import { createSearchKey } from './filterKeywords';
 
 export const SKIP_REASONS = ['tooLong', 'csvRow', 'tracked', 'repeated', 'header'] as const;
-export type SkipReason = (typeof SKIP_REASONS)[number];
-
-export interface SkippedLine {
-  text: string;
-  reason: SkipReason;
-}
+type SkipReason = (typeof SKIP_REASONS)[number];
 
 export interface ParsedKeywordList {
   keywords: string[];
   /** Blank lines are not reported. */
-  skippedLines: SkippedLine[];
-  /** True if a row had several tab-separated cells, of which one was read. */
+  skippedLines: { text: string; reason: SkipReason }[];
   hasIgnoredColumns: boolean;
 }
-
-/** The first column's title in Search Console's and common keyword tools' exports. */
-const HEADER_PATTERN =
-  /^(keywords?|(top |search )?quer(y|ies)|anahtar kelime(ler)?|(en çok yapılan )?sorgu(lar)?)([,;]|$)/;
-const NUMBER_CELL_PATTERN = /^[-+%]?[\d.,\s]+%?$/;
-/** Two numeric fields after a text field, as in `blue mug,412,9800`. */
-const CSV_ROW_PATTERN = /[^\d,;]([,;])"?\d[\d.,]*"?\1"?\d|,\d+,\d+,[\d.]+%|;\d+;\d/;
-const LIST_MARKER_PATTERN = /^([-*•–]|\d+[.)]) /;
-const QUOTED_CELL_PATTERN = /^"([^"\t]*)"(?=\t|$)/gm;
-const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/g;
 
 interface ParseOptions {
   /** The site's keywords. */
@@ -38,66 +20,52 @@ interface ParseOptions {
   selectedQueries?: readonly string[];
 }
 
+/** The keyword column's title in the exports of Search Console and common keyword tools. */
+const HEADER_PATTERN =
+  /^"?(?:keywords?|(?:top |search )?quer(?:y|ies)|anahtar kelime(?:ler)?|(?:en cok yapilan )?sorgu(?:lar)?)"?(?:([,;])|$)/;
+const MAX_HEADER_ROW_COUNT = 6;
+const TOTAL_PATTERN = /^(grand |genel )?(total|toplam)$/i;
+/** Two numeric fields after the first field, as in `blue mug,412,9800`. */
+const CSV_ROW_PATTERN = /[^\d,;]([,;])"?\d[\d.]*"?\1"?\d|,\d+,\d+,[\d.]+%|;\d+;\d/;
+
 /** Reads typed or pasted text with one keyword a line. */
 export function parseKeywordList(
   input: string,
   { trackedTexts = [], selectedQueries = [] }: ParseOptions = {}
 ): ParsedKeywordList {
-  const rows = splitRows(input);
-  const texts = removeListMarkers(rows.map(selectKeywordCell));
+  const { texts, hasIgnoredColumns } = extractKeywordColumn(input);
+  const lineErrors = listLineErrors(texts, hasIgnoredColumns);
   const seenKeywords = createKeywordIndex<'tracked' | 'repeated'>();
   for (const text of trackedTexts) seenKeywords.add(text, 'tracked');
 
-  const keywords: string[] = [];
-  const skippedLines: SkippedLine[] = [];
+  const parsedList: ParsedKeywordList = { keywords: [], skippedLines: [], hasIgnoredColumns };
   for (const [index, text] of [...texts, ...selectedQueries].entries()) {
-    const reason = findLineError(texts, index) ?? seenKeywords.findMatches(text)[0];
+    const reason = lineErrors[index] ?? seenKeywords.findMatches(text)[0];
     if (reason) {
-      skippedLines.push({ text, reason });
+      parsedList.skippedLines.push({ text, reason });
     } else {
-      keywords.push(text);
+      parsedList.keywords.push(text);
       seenKeywords.add(text, 'repeated');
     }
   }
-  return { keywords, skippedLines, hasIgnoredColumns: rows.some((cells) => cells.length > 1) };
+  return parsedList;
 }
 
-/** The non-empty cells of each non-empty row. A spreadsheet separates cells with tabs. */
-function splitRows(input: string): string[][] {
-  return input
-    .replace(QUOTED_CELL_PATTERN, unwrapMultilineCell)
-    .split(LINE_BREAK_PATTERN)
-    .map((line) => line.split('\t').map(cleanKeyword).filter(Boolean))
-    .filter((cells) => cells.length > 0);
-}
+/** A keyword may hold commas, so CSV rows are refused with their reason and never split by guess. */
+function listLineErrors(texts: readonly string[], isTable: boolean): (SkipReason | null)[] {
+  // A table can have title rows above its heading, and a total under its last row.
+  const headers = texts
+    .slice(0, isTable ? MAX_HEADER_ROW_COUNT : 1)
+    .map((text) => HEADER_PATTERN.exec(createSearchKey(text)));
+  const headerIndex = texts.length > 1 ? headers.findIndex(Boolean) : -1;
+  const csvDelimiter = headers[headerIndex]?.[1];
 
-/** A spreadsheet quotes a copied cell that holds a line break. Any other quotes are the user's. */
-function unwrapMultilineCell(quotedCell: string, content: string): string {
-  const singleLine = content.replace(LINE_BREAK_PATTERN, ' ');
-  return singleLine === content ? quotedCell : singleLine;
-}
-
-/** Passes over a column of row numbers. A row of numbers alone, such as `404`, keeps its first. */
-function selectKeywordCell(cells: string[]): string {
-  const isKeywordCell = (cell: string) => cell !== '#' && !NUMBER_CELL_PATTERN.test(cell);
-  return cells.find(isKeywordCell) ?? cells[0] ?? '';
-}
-
-/** Only when every line has one, because a single `2. el araba` is a keyword. */
-function removeListMarkers(texts: string[]): string[] {
-  const markers = texts.map((text) => LIST_MARKER_PATTERN.exec(text)?.[0]);
-  const isBulleted = markers.every((marker) => marker && !/\d/.test(marker));
-  const isNumbered = markers.every((marker, index) => marker && parseInt(marker) === index + 1);
-  return texts.length > 1 && (isBulleted || isNumbered)
-    ? texts.map((text) => text.replace(LIST_MARKER_PATTERN, ''))
-    : texts;
-}
-
-function findLineError(texts: readonly string[], index: number): SkipReason | null {
-  const text = texts[index];
-  if (text === undefined) return null;
-  if (index === 0 && texts.length > 1 && HEADER_PATTERN.test(normalizeKeyword(text)))
-    return 'header';
-  if (isKeywordTooLong(text)) return 'tooLong';
-  return CSV_ROW_PATTERN.test(text) ? 'csvRow' : null;
+  return texts.map((text, index) => {
+    const isTotal = isTable && index === texts.length - 1 && TOTAL_PATTERN.test(text);
+    if (index <= headerIndex || isTotal) return 'header';
+    if (isKeywordTooLong(text)) return 'tooLong';
+    if (isTable) return null;
+    const isCsvRow = csvDelimiter ? text.includes(csvDelimiter) : CSV_ROW_PATTERN.test(text);
+    return isCsvRow ? 'csvRow' : null;
+  });
 }

@@ -1,0 +1,147 @@
+import { getKeywordFiguresContract } from '~/contracts/search';
+import { seedKeywords } from '~/dev/samples/seedKeywords';
+import { listPropertyLinks, upsertPropertyLinks } from '~/lib/connections/connectionStore';
+import { disconnectAccount } from '~/lib/connections/manageConnections';
+import { deleteSite, updateSite } from '~/lib/sites/siteStore';
+import { createTestRuntime } from '~/tests/support/testRuntime';
+
+import { readKeywordList } from './keywordFiguresStore';
+import { addKeywords, deleteKeyword, restoreKeyword } from './keywordStore';
+import { refreshKeywords } from './refreshKeywords';
+
+const HOUR_MS = 60 * 60 * 1000;
+const FIGURES = {
+  'blue mug': { current: { position: 7.4 }, previous: { position: 9 } },
+  'c++': { current: { position: 2 } },
+  ışık: { current: { position: 5 } },
+};
+
+/** `requests` lists the keywords of each call, and `hooks.afterCall` runs before its result returns. */
+async function setUp(options = {}) {
+  const runtime = await createTestRuntime({ tier: 'pro' });
+  const seeded = await seedKeywords(runtime, { texts: ['Blue Mug'], figures: FIGURES, ...options });
+  const source = { siteId: seeded.site.id, engine: options.engines?.[0] ?? 'google' };
+  const requests = [];
+  const hooks = { afterCall: null };
+  const backend = {
+    async call(contract, input, callOptions) {
+      const result = await runtime.backend.call(contract, input, callOptions);
+      if (contract !== getKeywordFiguresContract) return result;
+      requests.push(input.keywords);
+      await hooks.afterCall?.(result);
+      return result;
+    },
+  };
+  const readList = () => readKeywordList(runtime.database, source.siteId, source.engine);
+  return {
+    ...seeded,
+    runtime,
+    requests,
+    hooks,
+    readList,
+    refresh: (refreshOptions) => refreshKeywords({ ...runtime, backend }, source, refreshOptions),
+    readPositions: async () =>
+      (await readList()).keywords.map(({ snapshot }) => snapshot?.current?.position),
+  };
+}
+
+const closeTo = (value) => expect.closeTo(value, 1);
+
+it('stores the position of each keyword, whatever its case or symbols', async () => {
+  const { refresh, readPositions } = await setUp({ texts: ['Blue Mug', 'c++', 'IŞIK'] });
+  await refresh();
+  expect(await readPositions()).toEqual([closeTo(7.4), closeTo(2), closeTo(5)]);
+});
+
+it('tells a keyword without rows from one that was never fetched', async () => {
+  const { runtime, site, readList } = await setUp({ texts: ['tajine'], isRefreshed: true });
+  await addKeywords(runtime, site.id, ['c++']);
+  expect((await readList()).keywords).toMatchObject([
+    { snapshot: { current: null } },
+    { snapshot: null },
+  ]);
+});
+
+it('marks the figures of Bing as approximate', async () => {
+  const { readList } = await setUp({ engines: ['bing'], isRefreshed: true });
+  expect((await readList()).keywordWindow.isApproximate).toBe(true);
+});
+
+it('requests only a new keyword while the others are under an hour old', async () => {
+  const { runtime, site, refresh, requests } = await setUp({ isRefreshed: true });
+  await addKeywords(runtime, site.id, ['c++']);
+  await refresh();
+  expect(requests).toEqual([['c++']]);
+});
+
+it('requests every keyword again after an hour', async () => {
+  const { runtime, refresh, requests } = await setUp({ isRefreshed: true });
+  runtime.clock.advanceTime(HOUR_MS);
+  await refresh();
+  expect(requests).toEqual([['Blue Mug']]);
+});
+
+it('requests every keyword when a new one comes back with a later window', async () => {
+  const { runtime, site, refresh, requests, hooks } = await setUp({ isRefreshed: true });
+  await addKeywords(runtime, site.id, ['c++']);
+  hooks.afterCall = (report) => (report.currentRange.endDay = '2099-01-01');
+  await refresh();
+  expect(requests).toEqual([['c++'], ['Blue Mug', 'c++']]);
+});
+
+it('fetches a keyword that was added during the request', async () => {
+  const { runtime, site, refresh, hooks, readPositions } = await setUp();
+  hooks.afterCall = () => addKeywords(runtime, site.id, ['c++']);
+  await refresh();
+  expect(await readPositions()).toEqual([closeTo(7.4), closeTo(2)]);
+});
+
+it('splits a list that is longer than one call allows', async () => {
+  const texts = Array.from({ length: 501 }, (_, index) => `k${index}`);
+  const { refresh, requests } = await setUp({ texts });
+  await refresh();
+  expect(requests.map((keywords) => keywords.length)).toEqual([500, 1]);
+});
+
+it('keeps the stored figures when a refresh fails', async () => {
+  const { account, refresh, readPositions } = await setUp({ isRefreshed: true });
+  await account.setFault('quota');
+  expect(await refresh({ force: true })).toEqual({ status: 'failed', errorCode: 'quotaExceeded' });
+  expect(await readPositions()).toEqual([closeTo(7.4)]);
+});
+
+it('drops a result that arrives after its site was deleted', async () => {
+  const { runtime, site, refresh, hooks, readList } = await setUp();
+  hooks.afterCall = () => deleteSite(runtime, site.id);
+  expect(await refresh()).toEqual({ status: 'idle' });
+  expect((await readList()).keywordWindow).toBeNull();
+});
+
+it('brings the figures back when a deletion is undone', async () => {
+  const { runtime, readList, readPositions } = await setUp({ isRefreshed: true });
+  const [keyword] = (await readList()).keywords;
+  await deleteKeyword(runtime, keyword.id);
+  await restoreKeyword(runtime, keyword, 1);
+  expect(await readPositions()).toEqual([closeTo(7.4)]);
+});
+
+it('keeps the figures after a disconnect', async () => {
+  const { runtime, connectionIds, readPositions } = await setUp({ isRefreshed: true });
+  await disconnectAccount(runtime, connectionIds[0]);
+  expect(await readPositions()).toEqual([closeTo(7.4)]);
+});
+
+it('clears the figures when the domain changes', async () => {
+  const { runtime, site, readPositions } = await setUp({ isRefreshed: true });
+  await updateSite(runtime, site.id, { domain: 'other.example' });
+  expect(await readPositions()).toEqual([undefined]);
+});
+
+it('clears the figures when the site is linked to another property', async () => {
+  const { runtime, site, readPositions } = await setUp({ isRefreshed: true });
+  const [link] = await listPropertyLinks(runtime.database, site.id);
+  await runtime.database.runTransaction((transaction) =>
+    upsertPropertyLinks(transaction, [{ ...link, propertyId: 'https://lunaceramics.example/' }])
+  );
+  expect(await readPositions()).toEqual([undefined]);
+});

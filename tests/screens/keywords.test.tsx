@@ -1,0 +1,211 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { seedKeywords } from '~/dev/samples/seedKeywords';
+import { verifyEntitlement } from '~/lib/billing/subscription';
+import { listKeywords } from '~/lib/keywords/keywordStore';
+import { createSite } from '~/lib/sites/siteStore';
+import { renderApp } from '~/tests/support/renderApp';
+
+const FIGURES = { 'blue mug': { current: { position: 7.4 }, previous: { position: 9 } } };
+
+async function renderKeywords({ path = 'keywords', tier, afterSeed, ...options } = {}) {
+  const app = await renderApp({
+    tier,
+    async seed(device) {
+      const seeded = await seedKeywords(device, {
+        texts: ['blue mug'],
+        figures: FIGURES,
+        ...options,
+      });
+      await afterSeed?.(device, seeded);
+      return seeded;
+    },
+    url: ({ site }) => `/sites/${site.id}/${path}`,
+  });
+  const readTexts = async () =>
+    (await listKeywords(app.runtime.database, app.seeded.site.id)).map(({ text }) => text);
+  return { ...app, readTexts };
+}
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => fireEvent.press(await findButton(name));
+const typeKeywords = async (text) =>
+  fireEvent.changeText(await screen.findByPlaceholderText('One keyword a line'), text);
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+describe('the list', () => {
+  it('labels a lower position value as better', async () => {
+    await renderKeywords();
+    expect(await screen.findByLabelText('Better: 1.6')).toBeOnTheScreen();
+    await expectText('1 of 1 moved up');
+  });
+
+  it('gives the likely reasons for a keyword without rows', async () => {
+    await renderKeywords({ texts: ['tajine'] });
+    fireEvent.press(await screen.findByText('No data in last 28 days'));
+    await expectText(/Google hides rare searches/);
+  });
+
+  it('opens the position chart and the ranking pages', async () => {
+    await renderKeywords({ texts: ['pottery vase'], isRefreshed: true });
+    await pressButton(/pottery vase/);
+    await expectText('Daily position');
+    expect(await screen.findAllByText(/^\/collections\//)).not.toHaveLength(0);
+  });
+
+  it('labels the figures of Bing as approximate', async () => {
+    await renderKeywords({ tier: 'pro', engines: ['google', 'bing'] });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Bing' }));
+    await expectText(/^Approximate position/);
+  });
+
+  it('keeps the figures under a quota error', async () => {
+    await renderKeywords({
+      isRefreshed: true,
+      async afterSeed({ clock }, { account }) {
+        clock.advanceTime(2 * 60 * 60 * 1000);
+        await account.setFault('quota');
+      },
+    });
+    await expectText('Try again later');
+    await expectText('7.4');
+  });
+
+  it('shows the stored figures and their time while offline', async () => {
+    await renderKeywords({
+      isRefreshed: true,
+      afterSeed: ({ network }) => network.setOnline(false),
+    });
+    await expectText('7.4');
+    await expectText(/^Last updated/);
+  });
+
+  it('deletes by the accessibility action, and undoes it', async () => {
+    const { readTexts } = await renderKeywords({ engines: [] });
+    fireEvent(await findButton(/blue mug/), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
+    await expectText('Track your first keyword');
+    fireEvent.press(await screen.findByText('Undo'));
+    await expectText('1 keyword');
+    expect(await readTexts()).toEqual(['blue mug']);
+  });
+
+  it('renders only the visible rows of 2,000 keywords', async () => {
+    const texts = Array.from({ length: 2000 }, (_, index) => `query ${index}`);
+    await renderKeywords({ tier: 'pro', engines: [], texts });
+    expect((await screen.findAllByText(/^query \d+$/)).length).toBeLessThan(50);
+  });
+
+  it('opens the Paywall from Add on a read-only site', async () => {
+    await renderKeywords({
+      tier: 'pro',
+      engines: [],
+      async afterSeed(device) {
+        device.clock.advanceTime(-60_000);
+        await createSite(device, { domain: 'older.example', displayName: null });
+        device.billing.setTier('expired');
+        await verifyEntitlement(device);
+      },
+    });
+    await expectText('blue mug');
+    await pressButton('Add keywords');
+    await expectText('Keep every site up to date.');
+  });
+});
+
+describe('adding', () => {
+  it('adds the clean result of a pasted list and says what was skipped', async () => {
+    const { readTexts } = await renderKeywords({ path: 'add-keywords', engines: [] });
+    await typeKeywords(' vase \r\n\r\nVASE\r\nBlue Mug\r\nc++\r\n');
+    await expectText('Repeated in this list');
+    await expectText('Already tracked');
+    await pressButton('Add 2 keywords');
+    await expectText('2 lines skipped');
+    expect(await readTexts()).toEqual(['blue mug', 'vase', 'c++']);
+  });
+
+  it('asks for a keyword when the field is empty', async () => {
+    await renderKeywords({ path: 'add-keywords', engines: [] });
+    await pressButton('Add keyword');
+    await expectText(/^Type a keyword/);
+  });
+
+  it('keeps a picked top query while searching for another', async () => {
+    const { readTexts } = await renderKeywords({ path: 'add-keywords?mode=topQueries', texts: [] });
+    fireEvent.press(await screen.findByText('luna ceramics'));
+    fireEvent.changeText(screen.getByLabelText('Search your queries'), 'blue mug');
+    fireEvent.press(await screen.findByText('blue mug'));
+    await pressButton('Add 2 keywords');
+    await waitFor(async () => expect(await readTexts()).toEqual(['luna ceramics', 'blue mug']));
+  });
+});
+
+describe('the Paywall', () => {
+  const renderPaywall = (outcome) =>
+    renderApp({ url: '/paywall', seed: async ({ billing }) => billing.setOutcome(outcome) });
+
+  it.each([
+    ['fail', 'The purchase didn’t go through'],
+    ['cancel', 'You haven’t been charged.'],
+  ])('stays open and explains the outcome "%s"', async (outcome, expectedText) => {
+    const { getPathname } = await renderPaywall(outcome);
+    await pressButton(/^Subscribe/);
+    await expectText(expectedText);
+    expect(getPathname()).toBe('/paywall');
+  });
+
+  it('offers a purchase only once the store is available', async () => {
+    const { runtime } = await renderPaywall('unavailable');
+    await expectText('The store isn’t available');
+    expect(screen.queryByText(/^Subscribe/)).toBeNull();
+    runtime.billing.setOutcome('succeed');
+    await pressButton('Try again');
+    await expectText('Subscribe for $4.99 a month');
+  });
+
+  it('says when there is nothing to restore', async () => {
+    await renderPaywall('succeed');
+    await pressButton('Restore purchases');
+    await expectText('Nothing to restore');
+  });
+
+  it('starts one purchase on a double tap', async () => {
+    const { runtime } = await renderPaywall('succeed');
+    const purchase = jest.spyOn(runtime.billing, 'purchase');
+    const button = await findButton(/^Subscribe/);
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await expectText('Pro is active');
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('Settings', () => {
+  it('restores a subscription bought on another device', async () => {
+    const { runtime } = await renderApp({ url: '/settings' });
+    await expectText('Free plan');
+    runtime.billing.setTier('pro');
+    await pressButton('Restore purchases');
+    await expectText('Sitepano Pro');
+  });
+
+  it('opens the store account to manage the subscription', async () => {
+    const { runtime } = await renderApp({ url: '/settings', tier: 'pro' });
+    await pressButton('Manage subscription');
+    await waitFor(() =>
+      expect(runtime.openedUrls).toEqual(['https://apps.apple.com/account/subscriptions'])
+    );
+  });
+
+  it('shows that Pro ended while the app was closed', async () => {
+    await renderApp({
+      url: '/settings',
+      tier: 'pro',
+      seed: async ({ billing }) => billing.setTier('expired'),
+    });
+    await expectText(/^Pro ended on/);
+  });
+});
