@@ -1,7 +1,6 @@
 import { getProviderAccount } from '~/dev/providers/client';
-import { createOAuthSecret } from '~/lib/connections/connectionSecrets';
+import { connectStandInAccount } from '~/dev/samples/connectStandIn';
 import { listConnections } from '~/lib/connections/connectionStore';
-import { saveConnection } from '~/lib/connections/manageConnections';
 import type { Runtime } from '~/lib/services/runtime';
 import { createSites, listSites } from '~/lib/sites/siteStore';
 
@@ -19,8 +18,7 @@ const SAMPLE_SITES = [
 export async function loadSampleSites(runtime: Runtime): Promise<void> {
   const connections = await listConnections(runtime.database);
   if (!connections.some(({ engine }) => engine === 'google')) {
-    const tokens = await getProviderAccount().getTokens('google');
-    await saveConnection(runtime, createOAuthSecret('google', tokens, runtime.clock.getTimeMs()));
+    await connectStandInAccount(runtime, getProviderAccount());
   }
   await runtime.database.runTransaction(async (transaction) => {
     const storedDomains = new Set((await listSites(transaction)).map(({ domain }) => domain));
