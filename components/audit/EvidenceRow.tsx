@@ -7,8 +7,9 @@ import type { Evidence } from '~/contracts/audit';
 import { AUDIT_REASONS, type AuditReason } from '~/contracts/auditReasons';
 import { describeEvidence, getPageLabel } from '~/lib/audit/evidenceText';
 import { isOnPageCheck } from '~/lib/audit/findings';
-import { getDisplayUrl, getFileName } from '~/lib/audit/pageUrl';
+import { getFileName } from '~/lib/audit/pageUrl';
 import { useFormatter } from '~/lib/i18n/useFormatter';
+import { getDisplayUrl } from '~/lib/inspection/inspectionUrl';
 
 import { WebLink } from './WebLink';
 

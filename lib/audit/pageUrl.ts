@@ -1,3 +1,4 @@
+import { getDisplayUrl } from '~/lib/inspection/inspectionUrl';
 import { getDisplayDomain } from '~/lib/sites/parseDomain';
 
 /** Null unless `text` is an HTTP(S) URL. A site's own text must never open another app. */
@@ -13,13 +14,7 @@ export function parseWebUrl(text: string): URL | null {
 /** The path and query as a person reads them: `/ürünler?sayfa=2`. */
 export function getDisplayPath(text: string): string {
   const url = parseWebUrl(text);
-  return url ? decodeForDisplay(url.pathname + url.search) : text;
-}
-
-/** The whole URL, for findings where the scheme or the host matters. */
-export function getDisplayUrl(text: string): string {
-  const url = parseWebUrl(text);
-  return url ? `${url.protocol}//${getDisplayDomain(url.host)}${getDisplayPath(text)}` : text;
+  return url ? getDisplayUrl(url.pathname + url.search) : text;
 }
 
 /** As a search result prints it: `example.com › products › mug`. */
@@ -35,14 +30,5 @@ export function getFileName(text: string): string {
 }
 
 function listPathSegments(url: URL): string[] {
-  return url.pathname.split('/').filter(Boolean).map(decodeForDisplay);
-}
-
-function decodeForDisplay(text: string): string {
-  try {
-    return decodeURI(text);
-  } catch {
-    // Legacy sites percent-encode in charsets other than UTF-8.
-    return text;
-  }
+  return url.pathname.split('/').filter(Boolean).map(getDisplayUrl);
 }

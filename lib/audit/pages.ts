@@ -36,8 +36,6 @@ export function listPageIssues({ findings }: AuditResult, page: AuditPage): Audi
           (item.url === page.url && page.reasons.includes(issue.reason)) ||
           (item.kind === 'link' && item.targetUrl === page.url)
       );
-      if (evidence.length > 0) return [{ ...issue, evidence, totalCount: evidence.length }];
-      // A link's evidence names only the first page that holds it.
-      return page.reasons.includes(issue.reason) ? [issue] : [];
+      return evidence.length > 0 ? [{ ...issue, evidence, totalCount: evidence.length }] : [];
     });
 }

@@ -11,16 +11,22 @@ import type { AuditRun } from './auditRunStore';
 import { createDeveloperMessage } from './developerMessage';
 import { parseWebUrl } from './pageUrl';
 
+/** Opens the share sheet, and ignores a second tap while it is open. */
+export function useShareText(): (text: string) => void {
+  const { documents } = useRuntime();
+  const share = useMutation({ mutationFn: (text: string) => documents.shareText(text) });
+  return (text) => {
+    if (!share.isPending) share.mutate(text);
+  };
+}
+
 /** Opens the share sheet with the given issues of `run`. */
 export function useSendToDeveloper(run: AuditRun): (issues: readonly AuditIssue[]) => void {
   const { t } = useTranslation('audit');
   const formatter = useFormatter();
-  const { documents } = useRuntime();
   const site = useSite();
-  return useMutation({
-    mutationFn: (issues: readonly AuditIssue[]) =>
-      documents.shareText(createDeveloperMessage(t, formatter, { site, run, issues })),
-  }).mutate;
+  const shareText = useShareText();
+  return (issues) => shareText(createDeveloperMessage(t, formatter, { site, run, issues }));
 }
 
 /** Opens an HTTP(S) URL in the browser, and refuses every other scheme. */

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,24 +9,29 @@ import { ListCard } from '~/components/ui/Card';
 import { Hero } from '~/components/ui/Hero';
 import { Screen } from '~/components/ui/Screen';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
-import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSite } from '~/contexts/SiteContext';
+import { useShareText } from '~/lib/audit/useAuditActions';
 import { createSetupMessage, type VerificationMethod } from '~/lib/setupGuide/setupSteps';
 import { getSiteName } from '~/lib/sites/siteName';
 
 export default function SetupGuideScreen() {
   const { t } = useTranslation('setupGuide');
-  const { documents } = useRuntime();
   const site = useSite();
   const [method, setMethod] = useState<VerificationMethod>('platform');
-  const send = useMutation({ mutationFn: () => documents.shareText(createSetupMessage(t, site)) });
+  const shareText = useShareText();
 
   return (
     <Screen
       title={t('title')}
       subtitle={getSiteName(site)}
       hero={<Hero headline={t('headline')} caption={t('caption')} />}
-      footer={<Button label={t('send')} icon={Send} onPress={send.mutate} />}>
+      footer={
+        <Button
+          label={t('send')}
+          icon={Send}
+          onPress={() => shareText(createSetupMessage(t, site))}
+        />
+      }>
       <ListCard>
         <SitePlatformRow />
       </ListCard>

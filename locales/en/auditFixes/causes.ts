@@ -52,12 +52,15 @@ export default {
     rendering: {
       wordpress: {
         note: 'WordPress normally sends whole pages, so a script-based theme or a separate front end is the likely cause.',
-        steps: ['Use **Inspect** on the page to see whether Google has indexed it.', '{{action}}'],
+        steps: [
+          'See whether Google has indexed the page, with **Inspect** in Sitepano or Search Console.',
+          '{{action}}',
+        ],
       },
       shopify: {
         note: 'Shopify themes normally send whole pages, so an app or a custom storefront is the likely cause.',
         steps: [
-          'Use **Inspect** on the page to see whether Google has indexed it.',
+          'See whether Google has indexed the page, with **Inspect** in Sitepano or Search Console.',
           'If a page-builder app made the page, ask its maker, or rebuild the page with theme sections.',
           '{{action}}',
         ],
@@ -65,7 +68,7 @@ export default {
       wix: {
         note: 'Wix decides how pages are sent and has no setting for it. Custom code or an embedded app is the likely cause.',
         steps: [
-          'Use **Inspect** on the page to see whether Google has indexed it.',
+          'See whether Google has indexed the page, with **Inspect** in Sitepano or Search Console.',
           'Fill in the page’s **SEO basics**, and add its heading and text as ordinary Wix elements.',
           'Tap **Publish**.',
         ],
@@ -73,7 +76,7 @@ export default {
       squarespace: {
         note: 'Squarespace decides how pages are sent and has no setting for it. A code or embed block is the likely cause.',
         steps: [
-          'Use **Inspect** on the page to see whether Google has indexed it.',
+          'See whether Google has indexed the page, with **Inspect** in Sitepano or Search Console.',
           'Fill in the page’s **SEO** settings, and add its heading and text in ordinary text blocks.',
           'Tap **Save**.',
         ],
@@ -81,13 +84,16 @@ export default {
       webflow: {
         note: 'Webflow normally sends whole pages, so an embedded app is the likely cause.',
         steps: [
-          'Use **Inspect** on the page to see whether Google has indexed it.',
+          'See whether Google has indexed the page, with **Inspect** in Sitepano or Search Console.',
           'Fill in **Page settings › SEO settings**, and add the heading and text as Webflow elements outside the embed.',
           'Tap **Publish**.',
         ],
       },
       other: {
-        steps: ['Use **Inspect** on the page to see whether Google has indexed it.', '{{action}}'],
+        steps: [
+          'See whether Google has indexed the page, with **Inspect** in Sitepano or Search Console.',
+          '{{action}}',
+        ],
       },
     },
     partialPage: {

@@ -55,14 +55,14 @@ export default {
       wordpress: {
         note: 'WordPress sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla JavaScript tabanlı bir tema ya da ayrı bir ön yüzdür.',
         steps: [
-          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           '{{action}}',
         ],
       },
       shopify: {
         note: 'Shopify temaları sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla bir uygulama ya da özel bir vitrindir.',
         steps: [
-          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           'Sayfayı bir uygulama oluşturduysa üreticisine sorun ya da sayfayı tema bölümleriyle yeniden yapın.',
           '{{action}}',
         ],
@@ -70,7 +70,7 @@ export default {
       wix: {
         note: 'Sayfaların nasıl gönderileceğine Wix karar verir ve bunun bir ayarı yoktur. Neden büyük olasılıkla özel kod ya da gömülü bir uygulamadır.',
         steps: [
-          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           'Sayfanın **SEO temelleri**’ni doldurun; başlığı ve metni normal Wix öğeleriyle ekleyin.',
           '**Yayınla**’ya dokunun.',
         ],
@@ -78,7 +78,7 @@ export default {
       squarespace: {
         note: 'Sayfaların nasıl gönderileceğine Squarespace karar verir ve bunun bir ayarı yoktur. Neden büyük olasılıkla bir kod ya da embed blokudur.',
         steps: [
-          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           'Sayfanın **SEO** ayarlarını doldurun; başlığı ve metni normal metin bloklarıyla ekleyin.',
           '**Save** ile kaydedin.',
         ],
@@ -86,14 +86,14 @@ export default {
       webflow: {
         note: 'Webflow sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla gömülü bir uygulamadır.',
         steps: [
-          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           '**Page settings › SEO settings** alanlarını doldurun; başlığı ve metni gömülü kodun dışında, Webflow öğeleriyle ekleyin.',
           '**Publish** ile yayınlayın.',
         ],
       },
       other: {
         steps: [
-          'Google’ın sayfayı dizine ekleyip eklemediğini görmek için **İncele**’yi kullanın.',
+          'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           '{{action}}',
         ],
       },

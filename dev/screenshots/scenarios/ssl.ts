@@ -1,0 +1,51 @@
+import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
+import type { NodeRuntime } from '~/dev/services/nodeRuntime';
+import { createSite } from '~/lib/sites/siteStore';
+import { checkSites } from '~/lib/ssl/checkSites';
+
+const createLuna = (runtime: NodeRuntime) =>
+  createSite(runtime, { domain: 'lunaceramics.example', displayName: 'Luna Ceramics' });
+
+const openSheet = ({ page, t }: StepContext<unknown>) =>
+  page.getByRole('button', { name: t('ssl:badgeLabel', { status: '' }) }).click();
+
+function defineSheetScenario(name: string, domain: string): Scenario {
+  return defineScenario({
+    name,
+    steps: openSheet,
+    async seed(runtime) {
+      await checkSites(runtime, [await createSite(runtime, { domain, displayName: null })]);
+    },
+  });
+}
+
+export const scenarios = [
+  defineSheetScenario('valid', 'lunaceramics.example'),
+  defineSheetScenario('expiring', 'northside.example'),
+  defineSheetScenario('expired', 'expired.example'),
+  defineSheetScenario('self-signed', 'selfsigned.example'),
+  defineSheetScenario('wrong-host', 'wronghost.example'),
+  defineSheetScenario('incomplete-chain', 'incompletechain.example'),
+  defineSheetScenario('no-https', 'httponly.example'),
+  defineSheetScenario('unreachable', 'down.example'),
+  defineScenario({
+    name: 'checking',
+    seed: createLuna,
+    functionFaults: { checkSsl: 'pending' },
+    steps: openSheet,
+  }),
+  defineScenario({
+    name: 'check-failed',
+    seed: createLuna,
+    functionFaults: { checkSsl: 'serverUnreachable' },
+    steps: openSheet,
+  }),
+  defineScenario({
+    name: 'offline',
+    steps: openSheet,
+    async seed(runtime) {
+      await checkSites(runtime, [await createLuna(runtime)]);
+      runtime.network.setOnline(false);
+    },
+  }),
+];

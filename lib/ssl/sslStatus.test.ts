@@ -1,0 +1,64 @@
+import { createI18n } from '~/lib/i18n/createI18n';
+
+import { getSslStatus } from './sslStatus';
+import { describeSslCheck } from './sslText';
+
+const DAY_MS = 86_400_000;
+const NOW_MS = Date.UTC(2027, 0, 10);
+
+const createCheck = (fields) => ({
+  siteId: 'site',
+  fetchError: null,
+  httpStatus: 200,
+  certExpiresAtMs: NOW_MS + 60 * DAY_MS,
+  certIssuer: 'Example CA',
+  certProblem: null,
+  checkedAtMs: NOW_MS,
+  ...fields,
+});
+const expireIn = (durationMs) => ({ certExpiresAtMs: NOW_MS + durationMs });
+
+it.each([
+  ['14 days and a second left', expireIn(14 * DAY_MS + 1000), 'valid', 'pass'],
+  ['exactly 14 days left', expireIn(14 * DAY_MS), 'expiring', 'warn'],
+  ['a second left', expireIn(1000), 'expiring', 'warn'],
+  ['no time left', expireIn(0), 'expired', 'fail'],
+  ['an expiry that only the server saw', { certProblem: 'expired' }, 'expired', 'fail'],
+  [
+    'the wrong host and 5 days left',
+    { ...expireIn(5 * DAY_MS), certProblem: 'wrongHost' },
+    'wrongHost',
+    'fail',
+  ],
+  ['an incomplete chain', { certProblem: 'incompleteChain' }, 'incompleteChain', 'warn'],
+  ['no certificate', { certExpiresAtMs: null }, 'noHttps', 'fail'],
+  ['status 403', { httpStatus: 403 }, 'valid', 'pass'],
+  ['status 500', { httpStatus: 500 }, 'serverError', 'warn'],
+  ['no response', { fetchError: 'timeout', certExpiresAtMs: null }, 'unreachable', 'fail'],
+])('rates a check with %s', (_, fields, state, severity) => {
+  expect(getSslStatus(createCheck(fields), NOW_MS)).toMatchObject({ state, severity });
+});
+
+it('rounds the days left up', () => {
+  expect(getSslStatus(createCheck(expireIn(10 * DAY_MS - 1000)), NOW_MS).daysLeft).toBe(10);
+});
+
+it('counts a stored check down as time passes', () => {
+  const check = createCheck(expireIn(20 * DAY_MS));
+
+  expect(getSslStatus(check, NOW_MS + 17 * DAY_MS)).toMatchObject({
+    state: 'expiring',
+    daysLeft: 3,
+  });
+});
+
+it.each([
+  ['en', expireIn(10 * DAY_MS), 'SSL 10 days'],
+  ['en', expireIn(1000), 'SSL 1 day'],
+  ['tr', expireIn(10 * DAY_MS), 'SSL 10 gün'],
+  ['en', { fetchError: 'hostNotFound' }, 'Unreachable'],
+])('words the badge in %s for %j', (language, fields, expectedBadge) => {
+  const t = createI18n(language).getFixedT(language, 'ssl');
+
+  expect(describeSslCheck(t, createCheck(fields), NOW_MS).badge).toBe(expectedBadge);
+});
