@@ -81,10 +81,13 @@ export function AddCompetitorForm({ rows, onClose }: AddCompetitorFormProps) {
         )}
       </form.Field>
       <View className="flex-row gap-2">
-        {onClose && <Button label={t('common:cancel')} variant="secondary" onPress={onClose} />}
+        {onClose && (
+          <Button label={t('common:cancel')} variant="secondary" size="compact" onPress={onClose} />
+        )}
         <View className="flex-1">
           <Button
             label={t(canRun && !onClose ? 'add.submit' : 'common:add')}
+            size={onClose ? 'compact' : 'large'}
             isLoading={isSaving}
             onPress={submitForm}
           />

@@ -26,6 +26,8 @@ import { useComparisonRow } from '~/lib/competitors/useComparisonRow';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
 import { getDisplayDomain } from '~/lib/sites/parseDomain';
 
+import { getWrappableDomain } from './wrappableDomain';
+
 interface RowSheetProps {
   row: ComparisonRow | undefined;
   canRun: boolean;
@@ -56,7 +58,7 @@ export function RowSheet({ row, canRun, onClose }: RowSheetProps) {
       <Sheet
         isOpen={row !== undefined}
         onClose={onClose}
-        title={getDisplayDomain(row?.domain ?? '')}>
+        title={getWrappableDomain(row?.domain ?? '')}>
         {row && <RowDetails row={row} canRun={canRun} onClose={onClose} onRemove={askToRemove} />}
       </Sheet>
       <ConfirmSheet

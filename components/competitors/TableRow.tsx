@@ -12,6 +12,7 @@ import { useComparisonRow } from '~/lib/competitors/useComparisonRow';
 import { useColors } from '~/lib/theme/useColors';
 
 import { SCORE_COLUMN_CLASSES } from './TableHeader';
+import { getWrappableDomain } from './wrappableDomain';
 
 interface TableRowProps {
   row: ComparisonRow;
@@ -61,8 +62,7 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
         </View>
         <View className="flex-1 gap-0.5">
           <Text variant={isOwnSite ? 'strong' : 'label'} numberOfLines={2}>
-            {/* A zero-width space lets a long domain wrap before a dot. */}
-            {domain.replaceAll('.', '\u200B.')}
+            {getWrappableDomain(row.domain)}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             {isOwnSite && (

@@ -40,7 +40,12 @@ function Explanation({ source, metric, value }: Measurement) {
       <Text color="muted">{t(`metric.${metric}.explanation`)}</Text>
       {value !== null && (
         <View className="gap-2 py-1">
-          <Text variant="strong">{describeMetric(metric, value)}</Text>
+          <View className="flex-row items-center gap-3">
+            <Text variant="label" className="flex-1">
+              {describeMetric(metric, value)}
+            </Text>
+            <Text variant="subheadline">{formatMetric(metric, value)}</Text>
+          </View>
           <ThresholdBar metric={metric} value={value} />
         </View>
       )}

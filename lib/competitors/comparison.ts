@@ -80,8 +80,8 @@ export function sortRows(rows: ComparisonRow[], { column, isBestFirst }: SortOrd
 export type ComparisonTopic = 'speed' | AuditCheck;
 
 /**
- * The topics on which the site beats more competitors than beat it, and the reverse, by the widest
- * margin first. Null when the site and its competitors have no result in common.
+ * The topics on which the site beats more competitors than beat it, and the reverse: speed first,
+ * then the checks by margin. Null when the site and its competitors have no result in common.
  */
 export function findLeadsAndTrails(
   rows: ComparisonRow[]
@@ -95,7 +95,9 @@ export function findLeadsAndTrails(
   });
   if (margins.length === 0) return null;
 
-  margins.sort((first, second) => Math.abs(second.margin) - Math.abs(first.margin));
+  const getPriority = ({ topic, margin }: (typeof margins)[number]) =>
+    topic === 'speed' ? rows.length : Math.abs(margin);
+  margins.sort((first, second) => getPriority(second) - getPriority(first));
   return {
     leads: margins.filter(({ margin }) => margin > 0).map(({ topic }) => topic),
     trails: margins.filter(({ margin }) => margin < 0).map(({ topic }) => topic),

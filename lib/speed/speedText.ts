@@ -33,7 +33,9 @@ export function createSpeedText(t: TFunction<'speed'>, formatter: Formatter) {
 
   function describeMetric(metric: SpeedMetric, value: number | null): string {
     if (value === null) return t('notMeasured');
-    if (metric === 'cls') return t(`metric.cls.sentence.${rateMetric(metric, value)}`);
+    const rating = rateMetric(metric, value);
+    if (metric === 'cls') return t(`metric.cls.sentence.${rating}`);
+    if (metric === 'tbt' && rating === 'good') return t('metric.tbt.goodSentence');
     return t(`metric.${metric}.sentence`, { value: formatMetric(metric, value) });
   }
 

@@ -77,7 +77,7 @@ export default {
       name: 'First content',
       acronym: 'FCP',
       fullName: 'First Contentful Paint',
-      sentence: 'The screen stays blank for {{value}} at first.',
+      sentence: 'The screen stays blank for {{value}}.',
       explanation: 'How long the screen stays blank before the first text or picture appears.',
       advice: 'Turn on caching at your host, and load fewer fonts and style files up front.',
     },
@@ -86,6 +86,7 @@ export default {
       acronym: 'TBT',
       fullName: 'Total Blocking Time',
       sentence: 'The page ignores taps for {{value}} while loading.',
+      goodSentence: 'The page stays responsive while it loads.',
       explanation:
         'How long scripts keep the page too busy to react while it loads. It is a lab estimate; only real visitors can show the actual response time (INP).',
       advice: 'Remove apps, plugins and tracking scripts that you no longer use.',

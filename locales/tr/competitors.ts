@@ -51,7 +51,7 @@ export default {
   },
   run: {
     all: 'Tümünü test et',
-    progress: '{{totalCount, integer}} siteden {{completedCount, integer}} tanesi bitti',
+    progress: '{{completedCount, integer}}/{{totalCount, integer}} site bitti',
     hint: 'Bu ekrandan ayrılabilirsiniz.',
     queued: 'Sırada…',
     audit: 'Denetleniyor…',

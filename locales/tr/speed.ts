@@ -92,6 +92,7 @@ export default {
       acronym: 'TBT',
       fullName: 'Total Blocking Time',
       sentence: 'Sayfa yüklenirken {{value}} boyunca tepki vermiyor.',
+      goodSentence: 'Sayfa yüklenirken de tepki veriyor.',
       explanation:
         'Komut dosyalarının, yükleme sırasında sayfayı ne kadar süre tepkisiz bıraktığını gösterir. Bu bir laboratuvar tahminidir; asıl tepki süresi (INP) yalnızca gerçek ziyaretçilerle ölçülür.',
       advice: 'Artık kullanmadığınız uygulamaları, eklentileri ve izleme kodlarını kaldırın.',
