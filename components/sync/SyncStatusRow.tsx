@@ -15,7 +15,6 @@ import { StatusRow } from './StatusRow';
 
 const FAILURE_KEYS: Partial<Record<ErrorCode, 'unreachable' | 'refused' | 'busy'>> = {
   serverUnreachable: 'unreachable',
-  timeout: 'unreachable',
   unauthenticated: 'refused',
   quotaExceeded: 'busy',
 };

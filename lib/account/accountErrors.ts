@@ -32,6 +32,7 @@ const CODES_BY_AUTH_CODE: Record<string, AccountErrorCode> = {
   'auth/too-many-requests': 'tooManyAttempts',
   'auth/user-token-expired': 'sessionEnded',
   'auth/invalid-user-token': 'sessionEnded',
+  'auth/invalid-refresh-token': 'sessionEnded',
   'auth/requires-recent-login': 'sessionEnded',
   'auth/network-request-failed': 'network',
   'auth/timeout': 'network',

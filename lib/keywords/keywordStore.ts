@@ -129,7 +129,7 @@ export async function upsertKeywords(
   );
 }
 
-function indexKeywords(keywords: readonly Keyword[]) {
+export function indexKeywords(keywords: readonly Keyword[]) {
   const index = createKeywordIndex<Keyword>();
   for (const keyword of keywords) index.add(keyword.text, keyword);
   return index;

@@ -17,7 +17,7 @@ const COLLECTION_NAMES = ['sites', 'settings'] as const;
 
 const ERROR_CODES: Partial<Record<FirestoreErrorCode, ErrorCode>> = {
   unavailable: 'serverUnreachable',
-  'deadline-exceeded': 'timeout',
+  'deadline-exceeded': 'serverUnreachable',
   'resource-exhausted': 'quotaExceeded',
   'permission-denied': 'unauthenticated',
   unauthenticated: 'unauthenticated',

@@ -1,4 +1,4 @@
-import type { User } from 'firebase/auth';
+import { signOut, type User } from 'firebase/auth';
 
 import { getErrorCode, type ErrorCode } from '~/contracts/errors';
 import { getAccountErrorCode } from '~/lib/account/accountErrors';
@@ -39,7 +39,7 @@ interface SessionOptions extends SessionTiming {
   onState(state: SessionState): void;
 }
 
-/** Pulls and pushes one account's documents until `signal` aborts. Never rejects. */
+/** Pulls and pushes one account's documents until `signal` aborts. */
 export async function runSyncSession(runtime: Runtime, options: SessionOptions): Promise<void> {
   const { user, server, signal, timeoutMs, retryDelayMs, onState } = options;
   const uploader = createUploader(runtime, { user, server, timeoutMs, signal });
@@ -89,17 +89,20 @@ export async function runSyncSession(runtime: Runtime, options: SessionOptions):
     await trigger.wait();
   }
 
+  /** A new token drops an expired claim. A refusal means that the account or its session is gone. */
+  async function refreshToken() {
+    try {
+      await runWithDeadline(() => user.getIdToken(true), { timeoutMs, signal });
+    } catch (error) {
+      if (getAccountErrorCode(error) === 'sessionEnded') await signOut(runtime.firebase.auth);
+    }
+  }
+
   async function recoverFrom(errorCode: ErrorCode) {
     failureCount += 1;
-    const isUnreachable = errorCode === 'serverUnreachable' || errorCode === 'timeout';
-    const isSilent = !isUnreachable && failureCount <= SILENT_FAILURE_COUNT;
+    const isSilent = errorCode !== 'serverUnreachable' && failureCount <= SILENT_FAILURE_COUNT;
     onState(isSilent ? { type: 'syncing' } : { type: 'failed', errorCode });
-    if (errorCode === 'unauthenticated') {
-      // A new token drops an expired claim. If the account is gone, Firebase signs the user out.
-      await runWithDeadline(() => user.getIdToken(true), { timeoutMs, signal }).catch(
-        () => undefined
-      );
-    }
+    if (errorCode === 'unauthenticated') await refreshToken();
     // The jitter keeps two devices from repeating their conflict.
     const delayMs = Math.min(retryDelayMs * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
     await waitForDelay(delayMs * (0.5 + Math.random() / 2), signal);
@@ -121,7 +124,9 @@ export async function runSyncSession(runtime: Runtime, options: SessionOptions):
 }
 
 function classifySyncError(error: unknown): ErrorCode {
-  return getAccountErrorCode(error) === 'network' ? 'serverUnreachable' : getErrorCode(error);
+  const accountErrorCode = getAccountErrorCode(error);
+  if (accountErrorCode === 'sessionEnded') return 'unauthenticated';
+  return accountErrorCode === 'network' ? 'serverUnreachable' : getErrorCode(error);
 }
 
 /** `wait` resolves at the next `fire`, or at once if there was one since the last `wait`. */
