@@ -31,10 +31,10 @@ import type { SearchView } from '~/lib/search/searchView';
 /** `path` is where to act, under the site's route. Availability opens its sheet instead. */
 const APPEARANCES = {
   indexingBlocked: { icon: Ban, tone: 'danger', path: 'audit?check=robots' },
-  trafficDrop: { icon: TrendingDown, tone: 'danger', path: 'keywords' },
+  trafficDrop: { icon: TrendingDown, tone: 'danger', path: 'breakdown?dimension=page&view=losers' },
   failedChecks: { icon: Wrench, tone: 'warning', path: 'audit' },
   poorSpeed: { icon: Gauge, tone: 'warning', path: 'speed' },
-  opportunity: { icon: Lightbulb, tone: 'accent', path: 'keywords' },
+  opportunity: { icon: Lightbulb, tone: 'accent', path: 'opportunities' },
   firstAudit: { icon: ListChecks, tone: 'accent', path: 'audit' },
   firstSpeedTest: { icon: Gauge, tone: 'accent', path: 'speed' },
 } as const;
@@ -42,7 +42,7 @@ const APPEARANCES = {
 interface NextActionsProps {
   checks: SiteChecks;
   search: SearchView | null;
-  opportunity?: OpportunitySignal | null;
+  opportunity: OpportunitySignal | null;
 }
 
 /** "Do this next": the site's most important actions, or that there are none. */
@@ -63,7 +63,10 @@ export function NextActions({ checks, search, opportunity }: NextActionsProps) {
         onPress: () => setIsSslSheetOpen(true),
       };
     }
-    const { icon, tone, path } = APPEARANCES[action.kind];
+    const { icon, tone } = APPEARANCES[action.kind];
+    // Only Google says which pages lost clicks.
+    const hasNoBreakdown = action.kind === 'trafficDrop' && !search?.engines.includes('google');
+    const path = hasNoBreakdown ? 'keywords' : APPEARANCES[action.kind].path;
     return {
       leading: <IconTile icon={icon} tone={tone} />,
       onPress: () => router.navigate(`/sites/${site.id}/${path}`),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OpportunityPreview } from '~/components/insights/OpportunityPreview';
 import { Text } from '~/components/ui/Text';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
 import type { KeywordListState } from '~/lib/keywords/useKeywordList';
@@ -23,6 +24,7 @@ export function KeywordListFooter({ state: { list, engine } }: { state: KeywordL
           </Text>
         </View>
       )}
+      {engine === 'google' && <OpportunityPreview />}
     </View>
   );
 }

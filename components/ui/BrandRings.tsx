@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-const RING_RADII = [370, 290, 215, 140, 72];
+const RING_RADII = [390, 310, 230, 155, 84];
 
 /** Concentric rings around the centre of the parent view, which an ancestor must clip. */
 export function BrandRings() {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,20 +29,32 @@ export function BrandScreen({
 }: BrandScreenProps) {
   const insets = useSafeAreaInsets();
   const hasCards = Boolean(children);
+  // The rings lie outside the scroll view, which would clip them, and follow the illustration.
+  const [scrollViewTop, setScrollViewTop] = useState(0);
+  const [illustrationCenter, setIllustrationCenter] = useState<number | null>(null);
+
   return (
     <View
       className="flex-1 overflow-hidden bg-brand"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <View className={`absolute inset-x-0 ${hasCards ? 'top-[19%]' : 'top-[30%]'}`}>
-        <BrandRings />
-      </View>
+      {illustrationCenter !== null && (
+        <View className="absolute inset-x-0" style={{ top: scrollViewTop + illustrationCenter }}>
+          <BrandRings />
+        </View>
+      )}
       {topBar ? (
         <View className="h-[60px] flex-row items-center justify-between gap-2.5 px-4">
           {topBar}
         </View>
       ) : null}
-      <ScrollView contentContainerClassName="grow justify-center gap-3 px-4 py-3">
-        <View className={`items-center ${hasCards ? 'mb-1' : 'mb-10'}`}>
+      <ScrollView
+        onLayout={({ nativeEvent: { layout } }) => setScrollViewTop(layout.y)}
+        contentContainerClassName="grow justify-center gap-3 px-4 py-3">
+        <View
+          onLayout={({ nativeEvent: { layout } }) =>
+            setIllustrationCenter(layout.y + layout.height / 2)
+          }
+          className={`items-center ${hasCards ? 'mb-1' : 'mb-10'}`}>
           {illustration ?? <BrandMark size={hasCards ? 72 : 116} />}
         </View>
         <Text variant="display" role="heading" className="text-center">

@@ -13,16 +13,26 @@ interface SparklineProps {
   tone?: Tone;
   /** Puts the lowest value at the top, as positions need. */
   isInverted?: boolean;
+  /** The smallest range that the height stands for, so that a small wobble is drawn small. */
+  minSpan?: number;
 }
 
 /** Decorative: the figures beside it carry its meaning. */
-export function Sparkline({ values, width, height, tone = 'accent', isInverted }: SparklineProps) {
+export function Sparkline({
+  values,
+  width,
+  height,
+  tone = 'accent',
+  isInverted,
+  minSpan = 0,
+}: SparklineProps) {
   const color = useColors()[TONE_COLORS[tone].mark];
   const knownValues = values.filter((value) => value !== null);
   if (knownValues.length < 2) return null;
 
-  const minimum = Math.min(...knownValues);
-  const span = Math.max(...knownValues) - minimum;
+  const [lowest, highest] = [Math.min(...knownValues), Math.max(...knownValues)];
+  const span = Math.max(highest - lowest, minSpan);
+  const minimum = (lowest + highest - span) / 2;
   const points = values.flatMap((value, index) => {
     if (value === null) return [];
     const ratio = span === 0 ? Number(value > 0) / 2 : (value - minimum) / span;

@@ -1,5 +1,6 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 
+import { getBreakdownContract, getInsightsContract } from '~/contracts/insights';
 import { inspectUrlContract } from '~/contracts/inspection';
 import { getOAuthConfigContract, OAUTH_RETURN_URI, oauthExchangeContract } from '~/contracts/oauth';
 import {
@@ -11,6 +12,7 @@ import {
 } from '~/contracts/search';
 
 import { createCallable } from './createCallable';
+import { fetchBreakdown, fetchInsights } from './insights/fetchInsights';
 import { createAdapter } from './providers/createAdapter';
 import { fetchDailySeries } from './providers/dailySeries';
 import { fetchKeywordPages } from './providers/google/googleKeywords';
@@ -41,6 +43,8 @@ const OAUTH_ENDPOINTS = {
 const INTERACTIVE_LIMIT = { maxCallsPerMinute: 240 };
 /** For the calls that a refresh makes for every site: 100 sites and 3 engines, several times over. */
 const REFRESH_LIMIT = { maxCallsPerMinute: 1800 };
+/** For the calls that hold up to 100,000 rows in memory. */
+const LARGE_RESULT_OPTIONS = { ...INTERACTIVE_LIMIT, memory: '1GiB', concurrency: 10 } as const;
 
 export function createProductionProviderDependencies(): ProviderDependencies {
   const callbackUrl = defineString('OAUTH_CALLBACK_URL');
@@ -113,6 +117,18 @@ export function createProviderFunctions(dependencies: ProviderDependencies) {
       INTERACTIVE_LIMIT,
       ({ credentials, propertyId, searchText }) =>
         fetchTopQueries(createAdapter(dependencies, credentials), propertyId, searchText)
+    ),
+    getInsights: createCallable(
+      getInsightsContract,
+      LARGE_RESULT_OPTIONS,
+      ({ credentials, ...request }) =>
+        fetchInsights(createAdapter(dependencies, credentials), request)
+    ),
+    getBreakdown: createCallable(
+      getBreakdownContract,
+      LARGE_RESULT_OPTIONS,
+      ({ credentials, ...request }) =>
+        fetchBreakdown(createAdapter(dependencies, credentials), request)
     ),
     inspectUrl: createCallable(
       inspectUrlContract,

@@ -53,9 +53,11 @@ export function createBackend(
   ): Promise<unknown> {
     await ensureUser();
     const callable = httpsCallable(functions, contract.name, { timeout: contract.timeoutMs });
-    if (!contract.progress || !onProgress) return (await callable(input)).data;
+    // The SDK sends an undefined property as null, which an optional field's schema refuses.
+    const body: unknown = JSON.parse(JSON.stringify(input));
+    if (!contract.progress || !onProgress) return (await callable(body)).data;
 
-    const { stream, data } = await callable.stream(input, { signal });
+    const { stream, data } = await callable.stream(body, { signal });
     // A failure rejects both `stream` and `data`; the loop below reports it.
     data.catch(() => undefined);
     for await (const chunk of stream) onProgress(contract.progress.parse(chunk));

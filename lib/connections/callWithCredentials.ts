@@ -1,4 +1,8 @@
-import type { Credentials } from '~/contracts/credentials';
+import {
+  googleCredentialsSchema,
+  type Credentials,
+  type GoogleCredentials,
+} from '~/contracts/credentials';
 import { getErrorCode, type ErrorCode } from '~/contracts/errors';
 import type { Runtime } from '~/lib/services/runtime';
 
@@ -46,6 +50,17 @@ export async function callWithCredentials<Result>(
     }
     throw error;
   }
+}
+
+/** `callWithCredentials` for the calls that only Google offers. */
+export function callWithGoogleCredentials<Result>(
+  runtime: CredentialsRuntime,
+  link: { connectionId: string },
+  call: (credentials: GoogleCredentials) => Promise<Result>
+): Promise<Result> {
+  return callWithCredentials(runtime, link, (credentials) =>
+    call(googleCredentialsSchema.parse(credentials))
+  );
 }
 
 async function getCurrentSecret(

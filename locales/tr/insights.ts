@@ -1,4 +1,129 @@
 import type english from '../en/insights';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  movers: {
+    title: 'Yükselenler ve düşenler',
+    description: 'Google tıklamalarında önceki 28 güne göre en büyük değişimler, {{range}}.',
+    none: 'Henüz gösterilecek bir tıklama değişimi yok.',
+    seeAll: 'Tüm listeleri gör',
+    seeAllHint: 'Yeniler, kaybedilenler, ülkeler ve cihazlar',
+  },
+  breakdownTitle: 'Google ayrıntıları',
+  comparedRanges: '{{current}} · önceki dönem {{previous}}',
+  before: 'Önce: {{value}}',
+  dimensionLabel: 'Liste',
+  dimensions: {
+    query: 'Sorgular',
+    page: 'Sayfalar',
+    country: 'Ülkeler',
+    device: 'Cihazlar',
+  },
+  headlines: {
+    query: 'İnsanlar ne arıyor?',
+    page: 'Hangi sayfaya geliyorlar?',
+    country: 'Hangi ülkeden geliyorlar?',
+    device: 'Hangi cihazla arıyorlar?',
+  },
+  counts: {
+    query_one: '{{count, integer}} sorgu',
+    query_other: '{{count, integer}} sorgu',
+    page_one: '{{count, integer}} sayfa',
+    page_other: '{{count, integer}} sayfa',
+    country_one: '{{count, integer}} ülke',
+    country_other: '{{count, integer}} ülke',
+    device_one: '{{count, integer}} cihaz',
+    device_other: '{{count, integer}} cihaz',
+  },
+  search: {
+    query: 'Sorgularda ara',
+    page: 'Sayfalarda ara',
+    noMatch: 'Bu listede eşleşen bir şey yok.',
+  },
+  viewLabel: 'Göster',
+  views: {
+    all: {
+      title: 'En çok tıklanan',
+      rule: 'Bu 28 günde görünen her şey.',
+      empty: 'Google bu günlerde sitenizden bir şey göstermedi.',
+    },
+    winners: {
+      title: 'Yükselenler',
+      rule: 'Tıklaması artanlar; en büyük artış başta.',
+      empty: 'Tıklaması artan yok.',
+    },
+    losers: {
+      title: 'Düşenler',
+      rule: 'Tıklaması azalanlar; en büyük kayıp başta.',
+      empty: 'Tıklaması azalan yok.',
+    },
+    new: {
+      title: 'Yeniler',
+      rule: 'Önceki dönemde hiç görünmeyip şimdi tıklananlar.',
+      empty: 'Tıklama getiren yeni bir şey yok.',
+    },
+    lost: {
+      title: 'Kaybedilenler',
+      rule: 'Önceden tıklanıp artık hiç görünmeyenler.',
+      empty: 'Kaybedilen yok.',
+    },
+  },
+  status: {
+    new: 'yeni',
+    lost: 'artık görünmüyor',
+  },
+  notes: {
+    hiddenQueries:
+      'Google nadir sorguları gizlilik nedeniyle göstermez; bu yüzden satırların toplamı genel toplamdan azdır.',
+    truncated:
+      'Google bu sitenin yalnızca en üst satırlarını listeler; listede olmayanlar yeni ya da kaybedilmiş sayılmaz. Kalanlar için arama yapın.',
+    storedOnly:
+      'Bunlar telefonda kayıtlı ilk satırlar. Kalanı için internet ve çalışan bir Google bağlantısı gerekir.',
+  },
+  devices: {
+    MOBILE: 'Mobil',
+    DESKTOP: 'Masaüstü',
+    TABLET: 'Tablet',
+  },
+  unknownCountry: 'Bilinmeyen bölge',
+  homePage: 'Ana sayfa',
+  trackThis: 'Bu kelimeyi takip et',
+  tracked: 'Anahtar kelimelerde takipte',
+  inspectThis: 'Bu sayfayı denetle',
+  needsGoogle: {
+    title: 'Bu veriler Google’dan gelir',
+    message: 'Sorguları ve sayfaları görmek için bu siteyi Search Console’a bağlayın.',
+  },
+  opportunities: {
+    title: 'Fırsatlar',
+    headline_zero: 'Öne çıkan bir şey yok',
+    headline_one: '{{count, integer}} arama göz atmaya değer',
+    headline_other: '{{count, integer}} arama göz atmaya değer',
+    caption: 'Google · {{range}}',
+    estimate: {
+      title: 'Bunlar tahmindir',
+      message: 'Emeğin karşılık bulabileceği yerleri gösterir; daha iyi sıralama sözü vermez.',
+    },
+    empty: {
+      title: 'Takip edilmeyen fırsat yok',
+      message: 'Google sitenizi daha çok aramada gösterdikçe yenileri burada belirir.',
+    },
+    nearFirstPage: {
+      title: 'İlk sayfaya yakın',
+      summary: 'Bu aramalarda zaten görünüyorsunuz. Bir tahmindir.',
+      advice:
+        'Aramayı ilgili sayfada daha kapsamlı yanıtlayın ve o sayfaya diğer sayfalarınızdan bağlantı verin.',
+      row: 'Konum {{position}} · {{impressions}} gösterim',
+    },
+    rarelyClicked: {
+      title: 'Görülüyor ama az tıklanıyor',
+      summary: 'Bu konumun genelde aldığından çok daha az tıklama. Bir tahmindir.',
+      advice: 'Sayfanın başlığını ve meta tanımını aramayı yanıtlayacak şekilde yeniden yazın.',
+      row: 'Konum {{position}} · {{impressions}} gösterim · {{clickRate}} TO',
+    },
+    track: 'Takip et: {{query}}',
+    seeAll: 'Tümünü ve yapılacakları gör',
+    rules:
+      'İlk sayfaya yakın: en az 20 gösterimle 10’dan sonraki, en çok 20. konum. Az tıklanan: ilk sayfada olup genelde en az 5 tıklama getirmesi beklenirken bunun yarısından azını alan sorgu.',
+  },
+} satisfies Translation<typeof english>;

@@ -1,5 +1,7 @@
 import { ReadOnlyBanner } from '~/components/billing/ReadOnlyBanner';
+import { SitePlatformRow } from '~/components/platform/SitePlatformRow';
 import { SiteFormScreen } from '~/components/sites/SiteFormScreen';
+import { ListCard } from '~/components/ui/Card';
 import { Hero } from '~/components/ui/Hero';
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSite } from '~/contexts/SiteContext';
@@ -18,7 +20,10 @@ export default function EditSiteScreen() {
         </Hero>
       }
       saveSite={(input) => updateSite(runtime, site.id, input)}
-      onSaved={goBack}
-    />
+      onSaved={goBack}>
+      <ListCard>
+        <SitePlatformRow />
+      </ListCard>
+    </SiteFormScreen>
   );
 }

@@ -19,7 +19,10 @@ export const scenarios = [
     name: 'discard',
     url: '/',
     async steps({ page, t }) {
-      await page.getByRole('button', { name: t('dashboard:empty.add') }).click();
+      await page
+        .getByRole('button', { name: t('dashboard:addSite') })
+        .last()
+        .click();
       await page.getByLabel(t('sites:form.address')).fill('example.com');
       await page.getByRole('button', { name: t('common:back') }).click();
     },

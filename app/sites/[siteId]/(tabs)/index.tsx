@@ -1,3 +1,4 @@
+import { Movers } from '~/components/insights/Movers';
 import { NextActions } from '~/components/insights/NextActions';
 import { OverviewHero } from '~/components/search/OverviewHero';
 import { OverviewSkeleton } from '~/components/search/OverviewSkeleton';
@@ -8,6 +9,8 @@ import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSite } from '~/contexts/SiteContext';
 import { refreshSites } from '~/lib/dashboard/refreshSites';
 import { useSiteChecks } from '~/lib/dashboard/useDashboard';
+import { getFirstOpportunity } from '~/lib/insights/untrackedOpportunities';
+import { useInsights } from '~/lib/insights/useInsights';
 import { useSiteSearch } from '~/lib/search/useSiteSearch';
 
 export default function OverviewScreen() {
@@ -15,7 +18,8 @@ export default function OverviewScreen() {
   const site = useSite();
   const search = useSiteSearch(site.id);
   const checks = useSiteChecks(site.id);
-  if (!search || !checks) {
+  const insightsState = useInsights(site.id);
+  if (!search || !checks || !insightsState.isRead) {
     return (
       <ScrollBody>
         <OverviewSkeleton />
@@ -23,12 +27,19 @@ export default function OverviewScreen() {
     );
   }
 
+  const { opportunities } = insightsState;
+  const showsGoogle = search.option === 'all' || search.option === 'google';
   return (
     <ScrollBody
       hero={<OverviewHero search={search} />}
-      onRefresh={() => refreshSites(runtime, site.id)}>
+      onRefresh={() => Promise.all([refreshSites(runtime, site.id), insightsState.refresh()])}>
       <SearchFigures search={search} />
-      <NextActions checks={checks} search={search.combinedView} />
+      <NextActions
+        checks={checks}
+        search={search.combinedView}
+        opportunity={opportunities && getFirstOpportunity(opportunities)}
+      />
+      {showsGoogle && <Movers state={insightsState} />}
       <SiteStatus sslCheck={checks.sslCheck} links={search.links} />
     </ScrollBody>
   );

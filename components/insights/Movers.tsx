@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListCard } from '~/components/ui/Card';
+import { ErrorBanner } from '~/components/ui/ErrorBanner';
+import { ListRow } from '~/components/ui/ListRow';
+import { SectionHeader } from '~/components/ui/SectionHeader';
+import { SegmentedControl } from '~/components/ui/SegmentedControl';
+import { ListSkeleton } from '~/components/ui/Skeleton';
+import { useSite } from '~/contexts/SiteContext';
+import type { BreakdownRow, Insights } from '~/contracts/insights';
+import { useFormatter } from '~/lib/i18n/useFormatter';
+import type { SiteInsights } from '~/lib/insights/useInsights';
+
+import { BreakdownListRow } from './BreakdownListRow';
+import { BreakdownRowSheet } from './BreakdownRowSheet';
+
+const DIMENSIONS = ['query', 'page'] as const;
+const ROW_COUNT_PER_DIRECTION = 3;
+
+/** Overview's winners and losers. It needs Google, and renders nothing without it. */
+export function Movers({ state }: { state: SiteInsights }) {
+  const { t } = useTranslation('insights');
+  const { formatDayRange } = useFormatter();
+  const { insights, errorCode } = state;
+  if (!insights && !errorCode && !state.isFetchingFirst) return null;
+
+  const range = insights && formatDayRange(insights.ranges.current);
+  return (
+    <>
+      <SectionHeader
+        title={t('movers.title')}
+        description={range ? t('movers.description', { range }) : undefined}
+      />
+      {insights && <MoversCard insights={insights} />}
+      {!insights && errorCode && <ErrorBanner errorCode={errorCode} onRetry={state.refresh} />}
+      {state.isFetchingFirst && <ListSkeleton rowCount={4} />}
+    </>
+  );
+}
+
+function MoversCard({ insights }: { insights: Insights }) {
+  const { t } = useTranslation('insights');
+  const siteId = useSite().id;
+  const [dimension, setDimension] = useState<(typeof DIMENSIONS)[number]>('query');
+  const [openRow, setOpenRow] = useState<BreakdownRow | null>(null);
+  const { winners, losers } = insights.breakdowns[dimension];
+  const rows = [winners, losers].flatMap((list) => list.rows.slice(0, ROW_COUNT_PER_DIRECTION));
+
+  return (
+    <>
+      <ListCard>
+        <View className="py-3">
+          <SegmentedControl
+            accessibilityLabel={t('dimensionLabel')}
+            surface="card"
+            options={DIMENSIONS.map((value) => ({ value, label: t(`dimensions.${value}`) }))}
+            value={dimension}
+            onChange={setDimension}
+          />
+        </View>
+        {rows.map((row) => (
+          <BreakdownListRow
+            key={row.key}
+            dimension={dimension}
+            row={row}
+            onPress={() => setOpenRow(row)}
+          />
+        ))}
+        {rows.length === 0 && <ListRow title={t('movers.none')} titleColor="muted" />}
+        <ListRow
+          title={t('movers.seeAll')}
+          subtitle={t('movers.seeAllHint')}
+          titleColor="accent"
+          onPress={() =>
+            router.navigate({
+              pathname: '/sites/[siteId]/breakdown',
+              params: { siteId, dimension },
+            })
+          }
+        />
+      </ListCard>
+      <BreakdownRowSheet
+        dimension={dimension}
+        ranges={insights.ranges}
+        row={openRow}
+        onClose={() => setOpenRow(null)}
+      />
+    </>
+  );
+}
