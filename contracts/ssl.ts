@@ -29,7 +29,7 @@ export const fetchErrorSchema = z.enum([
   'redirectLoop',
   // A redirect's target is not an HTTP(S) URL.
   'invalidRedirect',
-  // The body does not decode with its Content-Encoding.
+  // The body does not decode with its Content-Encoding or its character encoding.
   'invalidBody',
 ]);
 export type FetchError = z.infer<typeof fetchErrorSchema>;

@@ -1,4 +1,4 @@
-import type { SecureContextOptions } from 'node:tls';
+import { createSecureContext, type SecureContext } from 'node:tls';
 
 import { generate } from 'selfsigned';
 
@@ -42,15 +42,12 @@ async function createKeyPair(
   return { key, cert };
 }
 
-/** A root and an intermediate that exist only in this process's memory. */
-export async function createCertificateAuthority() {
+async function createCertificateAuthority() {
   const root = await createKeyPair('Sitepano Dev Root', AUTHORITY_EXTENSIONS);
   const intermediate = await createKeyPair('Sitepano Dev CA', AUTHORITY_EXTENSIONS, root);
+  const secureContexts = new Map<string, Promise<SecureContext>>();
 
-  async function issueCertificate(
-    siteHostname: string,
-    options: CertificateOptions = {}
-  ): Promise<SecureContextOptions> {
+  async function issueCertificate(siteHostname: string, options: CertificateOptions) {
     const { hostname = siteHostname, chain = 'complete' } = options;
     const { key, cert } = await createKeyPair(
       hostname,
@@ -58,8 +55,24 @@ export async function createCertificateAuthority() {
       chain === 'selfSigned' ? undefined : intermediate,
       options
     );
-    return { key, cert: chain === 'complete' ? `${cert}\n${intermediate.cert}` : cert };
+    const certificates = chain === 'complete' ? [cert, intermediate.cert] : [cert];
+    return createSecureContext({ key, cert: certificates.join('\n') });
   }
 
-  return { rootCertificate: root.cert, issueCertificate };
+  /** Issues a hostname's certificate on first use. */
+  function getSecureContext(hostname: string, options: CertificateOptions = {}) {
+    const key = JSON.stringify([hostname, options]);
+    const secureContext = secureContexts.get(key) ?? issueCertificate(hostname, options);
+    secureContexts.set(key, secureContext);
+    return secureContext;
+  }
+
+  return { rootCertificate: root.cert, getSecureContext };
+}
+
+let authority: ReturnType<typeof createCertificateAuthority> | undefined;
+
+/** A root and an intermediate that exist only in this process's memory. */
+export function getCertificateAuthority() {
+  return (authority ??= createCertificateAuthority());
 }

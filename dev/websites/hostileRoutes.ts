@@ -1,4 +1,4 @@
-import { gzipSync } from 'node:zlib';
+import { constants, deflateRawSync, gzipSync } from 'node:zlib';
 
 import type { Handler, Route } from './website';
 
@@ -21,10 +21,14 @@ const sendEndlessBody: Handler = (_request, response) => {
   response.on('drain', () => response.write(chunk));
 };
 
-/** Gzip members concatenate, so a gibibyte costs one mebibyte of compression. */
+/** Flushed deflate blocks concatenate, so a gibibyte costs one mebibyte of compression. */
 function createCompressionBomb(prefix: string, filler: string): Route {
-  const member = gzipSync(Buffer.alloc(MEBIBYTE, filler));
-  const body = Buffer.concat([gzipSync(HEAD + prefix), ...Array<Buffer>(1024).fill(member)]);
+  const options = { finishFlush: constants.Z_FULL_FLUSH };
+  const block = deflateRawSync(Buffer.alloc(MEBIBYTE, filler), options);
+  const body = Buffer.concat([
+    gzipSync(HEAD + prefix, options),
+    ...Array<Buffer>(1024).fill(block),
+  ]);
   return { headers: { 'content-encoding': 'gzip' }, body };
 }
 
@@ -35,10 +39,10 @@ export const HOSTILE_ROUTES = {
   compressionBomb: () => createCompressionBomb('<body>', 'a'),
   endlessAttribute: () => createCompressionBomb('<a href="/', 'a b'),
   endlessComment: () => createCompressionBomb('<!--', 'a b'),
-  endlessScript: () => createCompressionBomb('<script>', 'a b '),
+  endlessScript: () => createCompressionBomb('<script>', '"a":1,'),
   nestedElements: () => HEAD + '<div>'.repeat(100_000),
   manyElements: () => HEAD + '<h1><img></h1>'.repeat(250_000),
-  manyAttributes: () => `${HEAD}<div ${repeatIndexed(200_000, (index) => `a${index} `)}>`,
+  manyAttributes: () => `${HEAD}<div ${repeatIndexed(200_000, (index) => `a${index}="" `)}>`,
   reopenedFormatting: () =>
     `${HEAD}<p>${repeatIndexed(1000, (index) => `<b id=${index}>`)}${'<p>x'.repeat(100_000)}`,
 } satisfies Record<string, () => Route>;

@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import http, { type IncomingMessage, type ServerResponse } from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
-import { createSecureContext, TLSSocket, type SecureContext } from 'node:tls';
+import { TLSSocket, type SecureContext } from 'node:tls';
 
 import { LOOPBACK_HOST } from '../ports';
-import { createCertificateAuthority } from './certificateAuthority';
+import { getCertificateAuthority } from './certificateAuthority';
 import { findRoute, sendRoute, type Website } from './website';
 
 interface ServerOptions {
@@ -25,8 +25,7 @@ async function listen(server: http.Server, port = 0): Promise<number> {
  * loopback address returns the root certificate that their certificates chain to.
  */
 export async function startWebsiteServer({ findWebsite, ports, onRequest }: ServerOptions) {
-  const { rootCertificate, issueCertificate } = await createCertificateAuthority();
-  const secureContexts = new Map<string, Promise<SecureContext>>();
+  const { rootCertificate, getSecureContext } = await getCertificateAuthority();
 
   function handleRequest(request: IncomingMessage, response: ServerResponse) {
     const hostname = request.headers.host?.split(':')[0] ?? '';
@@ -38,21 +37,17 @@ export async function startWebsiteServer({ findWebsite, ports, onRequest }: Serv
     setTimeout(() => sendRoute(route, request, response), website.latencyMs ?? 0);
   }
 
-  async function getSecureContext(hostname: string): Promise<SecureContext> {
+  async function selectCertificate(hostname: string): Promise<SecureContext> {
     const certificate = findWebsite(hostname)?.certificate;
     if (certificate === 'none') throw new Error(`${hostname} has no certificate.`);
-    const secureContext =
-      secureContexts.get(hostname) ??
-      issueCertificate(hostname, certificate).then(createSecureContext);
-    secureContexts.set(hostname, secureContext);
-    return secureContext;
+    return getSecureContext(hostname, certificate);
   }
 
   const httpServer = http.createServer(handleRequest);
   const httpsServer = https.createServer(
     {
       SNICallback: (hostname, callback) =>
-        void getSecureContext(hostname).then((context) => callback(null, context), callback),
+        void selectCertificate(hostname).then((context) => callback(null, context), callback),
     },
     handleRequest
   );

@@ -1,4 +1,4 @@
-import { decodeBody } from '../http/body';
+import { decodeBody, isGzip } from '../http/body';
 import { getUrlKey } from '../http/url';
 import { MAX_FILE_BYTES } from '../website/limits';
 import { decodeFileText, isSuccessStatus, type Resource } from '../website/resource';
@@ -7,7 +7,6 @@ import { parseSitemap, type SitemapContent } from './parseSitemap';
 
 const USUAL_PATHS = ['/sitemap.xml', '/sitemap_index.xml', '/wp-sitemap.xml'];
 const MAX_DECLARED_COUNT = 5;
-const GZIP_MAGIC = Buffer.from([0x1f, 0x8b]);
 
 export type SitemapState =
   'working' | 'empty' | 'malformed' | 'childBroken' | 'errorStatus' | 'unverified' | 'absent';
@@ -25,7 +24,7 @@ export function listUsualSitemapUrls(siteUrl: URL): URL[] {
 
 async function readContent({ body }: Resource): Promise<SitemapContent> {
   // A .xml.gz file is compressed in itself, apart from any Content-Encoding.
-  const isGzipFile = body.bytes.subarray(0, 2).equals(GZIP_MAGIC);
+  const isGzipFile = isGzip(body.bytes);
   const { bytes, isTruncated } = isGzipFile ? await decodeBody(body, 'gzip', MAX_FILE_BYTES) : body;
   return parseSitemap(decodeFileText(bytes), isTruncated);
 }

@@ -5,7 +5,13 @@ import { defaultTreeAdapter, parse, type DefaultTreeAdapterTypes as Tree } from 
 import { getSystemErrorCode } from '../http/requestError';
 
 const MAX_DEPTH = 2000;
-const MAX_NODE_COUNT = 200_000;
+const MAX_NODE_COUNT = 150_000;
+/** No check reads further into one text node or one attribute value. */
+const MAX_STRING_LENGTH = 16_384;
+
+/** Neither run can hold the end of a tag or of an attribute value. */
+const LONG_PLAIN_RUN = /[<>"'][^<>"']{20000}[^<>"']*/g;
+const LONG_SCRIPT_RUN = /<(?:script|style)\b[^<>]{0,500}>[^<]{20000}[^<]*/gi;
 
 class MarkupLimitError extends Error {}
 
@@ -40,6 +46,11 @@ function createLimitedTreeAdapter(document: Tree.Document): typeof defaultTreeAd
       countNode();
       return defaultTreeAdapter.createCommentNode(data);
     },
+    insertText(parent, text) {
+      const lastChild = parent.childNodes.at(-1);
+      if (lastChild && 'value' in lastChild && lastChild.value.length > MAX_STRING_LENGTH) return;
+      defaultTreeAdapter.insertText(parent, text);
+    },
     onItemPush() {
       if (++depth > MAX_DEPTH) throw new MarkupLimitError(`Nested deeper than ${MAX_DEPTH}.`);
     },
@@ -49,12 +60,24 @@ function createLimitedTreeAdapter(document: Tree.Document): typeof defaultTreeAd
   };
 }
 
+/**
+ * Shortens inline images, inline data and padding. The parser builds a token one character at a
+ * time, at 32 bytes of memory each.
+ */
+function shortenLongRuns(html: string): string {
+  const shortenRun = (run: string) => run.slice(0, MAX_STRING_LENGTH) + run.slice(-1000);
+  return html.replace(LONG_SCRIPT_RUN, shortenRun).replace(LONG_PLAIN_RUN, shortenRun);
+}
+
 /** Parses as a browser with scripting enabled does. At a limit, returns the tree built so far. */
 export function parseHtml(html: string, timeoutMs: number) {
   const document = defaultTreeAdapter.createDocument();
   const treeAdapter = createLimitedTreeAdapter(document);
   try {
-    runWithTimeout(() => parse(html, { treeAdapter, scriptingEnabled: true }), timeoutMs);
+    runWithTimeout(
+      () => parse(shortenLongRuns(html), { treeAdapter, scriptingEnabled: true }),
+      timeoutMs
+    );
     return { document, isTruncated: false };
   } catch (error) {
     const hasTimedOut = getSystemErrorCode(error) === 'ERR_SCRIPT_EXECUTION_TIMEOUT';

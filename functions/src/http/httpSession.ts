@@ -79,7 +79,8 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
 
   function storeCookies(url: URL, headers: ResponseHeaders) {
     for (const cookie of headers['set-cookie']?.slice(0, MAX_COOKIES_PER_RESPONSE) ?? []) {
-      if (cookie.length > MAX_COOKIE_LENGTH) continue;
+      // Node refuses to send a header with a control character.
+      if (cookie.length > MAX_COOKIE_LENGTH || /[^\t -~\x80-\xff]/.test(cookie)) continue;
       cookieJar.setCookieSync(cookie, url.href, { ignoreError: true });
     }
   }

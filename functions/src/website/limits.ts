@@ -1,4 +1,4 @@
-export const MAX_PAGE_BYTES = 4 * 1024 * 1024;
+export const MAX_PAGE_BYTES = 3 * 1024 * 1024;
 /** For everything that is not a page. Google reads this much of robots.txt. */
 export const MAX_FILE_BYTES = 500 * 1024;
 export const MAX_REDIRECT_COUNT = 10;
@@ -17,7 +17,7 @@ export interface Timeouts {
 
 export const DEFAULT_TIMEOUTS: Timeouts = {
   pageTimeoutMs: 10_000,
-  parseTimeoutMs: 2000,
+  parseTimeoutMs: 3000,
   retryDelayMs: 1000,
   auditTimeoutMs: 60_000,
 };

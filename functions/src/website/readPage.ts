@@ -44,7 +44,8 @@ export function readPage(
   const text = decodeBuffer(body.bytes, {
     transportLayerEncodingLabel: charset,
     defaultEncoding: isXhtml ? 'utf-8' : 'windows-1252',
-    maxBytes: 65_536,
+    // Browsers honour a late meta charset, which matters only when the header names none.
+    maxBytes: charset ? 1024 : 65_536,
   });
   const source = isXhtml ? expandSelfClosingTags(text) : text;
   const { document, isTruncated } = parseHtml(source, parseTimeoutMs);

@@ -73,7 +73,7 @@ export function readResource(response: HttpResponse, parseTimeoutMs: number): Re
   };
 }
 
-/** The text of robots.txt or a sitemap, which is UTF-8 unless a BOM or a declaration says not. */
+/** The text of robots.txt or a sitemap, which is UTF-8 unless a BOM says not. */
 export function decodeFileText(bytes: Buffer): string {
-  return decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
+  return decodeBuffer(bytes, { defaultEncoding: 'utf-8', maxBytes: 4 });
 }

@@ -45,7 +45,13 @@ export function createResourceLoader(options: LoaderOptions, signal: AbortSignal
   async function parseResponse(response: HttpResponse): Promise<Resource | FetchError> {
     // Parsing blocks the thread. Yielding first lets the next requests leave and timers fire.
     await setImmediate();
-    return signal.aborted ? 'timeout' : readResource(response, timeouts.parseTimeoutMs);
+    if (signal.aborted) return 'timeout';
+    try {
+      return readResource(response, timeouts.parseTimeoutMs);
+    } catch {
+      // One page that the decoder or the parser rejects, such as ISO-2022-KR, must not end the audit.
+      return 'invalidBody';
+    }
   }
 
   async function loadOnce(url: URL, timeoutMs: number): Promise<Load> {

@@ -1,0 +1,118 @@
+import { once } from 'node:events';
+
+import { auditResultSchema } from '~/contracts/audit';
+import { createWebsiteServerNetwork } from '~/dev/websites/networks';
+import { renderSitemap } from '~/dev/websites/renderSite';
+import { createFileReply, sendRoute } from '~/dev/websites/website';
+import { startWebsiteServer } from '~/dev/websites/websiteServer';
+import { auditSite } from '~/functions/src/audit/auditSite';
+import { DEFAULT_TIMEOUTS } from '~/functions/src/website/limits';
+import { addCleanup } from '~/tests/support/cleanups';
+
+export const HOST = 'site.example';
+export const ORIGIN = `https://${HOST}`;
+export const TITLE = 'A title of the right length';
+export const DESCRIPTION = 'A description that is long enough to pass, and no longer than that.';
+export const SITEMAP = createFileReply('application/xml', renderSitemap([`${ORIGIN}/`]));
+/** Long enough for a loopback request on a busy machine, short enough to wait for. */
+export const SHORT_TIMEOUTS = { pageTimeoutMs: 1500 };
+
+/** A page that passes every check. Each part replaces its default markup. */
+export function createPage({
+  path = '/',
+  title = `<title>${TITLE}</title>`,
+  description = `<meta name="description" content="${DESCRIPTION}">`,
+  canonical = `<link rel="canonical" href="${ORIGIN}${path}">`,
+  head = '',
+  heading = '<h1>Heading</h1>',
+  body = '',
+  links = [],
+} = {}) {
+  const anchors = links.map((href) => `<a href="${href}">Link</a>`).join('');
+  return `<!doctype html><html><head>${head}${title}${description}${canonical}</head><body>${heading}${body}${anchors}</body></html>`;
+}
+
+export function createTextFile(text) {
+  return createFileReply('text/plain', text);
+}
+
+/** Answers with each route in turn, and then keeps to the last. */
+export function createSequence(...routes) {
+  return (request, response) =>
+    sendRoute(routes.length > 1 ? routes.shift() : routes[0], request, response);
+}
+
+/** Serves `websites` by hostname, over healthy defaults. Any other hostname does not resolve. */
+export async function serveWebsites(websites, timeouts = {}) {
+  const defaultRoutes = {
+    '/': createPage(),
+    '/robots.txt': createTextFile('User-agent: *\nDisallow:'),
+    '/sitemap.xml': SITEMAP,
+  };
+  const traffic = { urls: [], activeCount: 0, maxActiveCount: 0 };
+  const server = await startWebsiteServer({
+    findWebsite: (hostname) =>
+      websites[hostname] && {
+        ...websites[hostname],
+        routes: { ...defaultRoutes, ...websites[hostname].routes },
+      },
+    onRequest(url, response) {
+      traffic.urls.push(url);
+      traffic.maxActiveCount = Math.max(traffic.maxActiveCount, ++traffic.activeCount);
+      response.on('close', () => traffic.activeCount--);
+    },
+  });
+  addCleanup(server.close);
+
+  const serverNetwork = createWebsiteServerNetwork(server);
+  const resolveEndpoint = async (url) => {
+    if (websites[url.hostname]) return serverNetwork.resolveEndpoint(url);
+    throw Object.assign(new Error('No such host.'), { code: 'ENOTFOUND' });
+  };
+  const dependencies = {
+    network: { resolveEndpoint },
+    timeouts: { ...DEFAULT_TIMEOUTS, retryDelayMs: 1, parseTimeoutMs: 30_000, ...timeouts },
+  };
+  return { dependencies, traffic, ports: server.ports };
+}
+
+/** Starts any kind of server on a free loopback port and returns the port. */
+export async function listenOnLoopback(server) {
+  const sockets = [];
+  server.on('connection', (socket) => sockets.push(socket.on('error', () => {})));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  addCleanup(() => {
+    sockets.forEach((socket) => socket.destroy());
+    server.close();
+  });
+  return server.address().port;
+}
+
+export async function auditWebsites(websites, { timeouts, url = ORIGIN } = {}) {
+  const { dependencies, traffic } = await serveWebsites(websites, timeouts);
+  const progress = [];
+  const result = await auditSite(dependencies, new URL(url), (chunk) => progress.push(chunk));
+  return { ...auditResultSchema.parse(result), traffic, progress };
+}
+
+export function auditRoutes(routes, timeouts) {
+  return auditWebsites({ [HOST]: { routes } }, { timeouts });
+}
+
+export function getFinding(result, check) {
+  return result.findings.find((finding) => finding.check === check);
+}
+
+/** A check's severity followed by its reasons, such as "warn titleTooLong". */
+export function getVerdict(result, check) {
+  const { severity, issues } = getFinding(result, check);
+  return [severity, ...issues.map(({ reason }) => reason)].join(' ');
+}
+
+export function getEvidence(result, check) {
+  return getFinding(result, check).issues[0].evidence[0];
+}
+
+export function listPagePaths(result) {
+  return result.pages.map(({ url }) => url.replace(ORIGIN, ''));
+}
