@@ -8,18 +8,29 @@ import { BrandScreen } from '~/components/ui/BrandScreen';
 import { Button } from '~/components/ui/Button';
 import { BackButton } from '~/components/ui/HeaderBar';
 import { useEntitlement } from '~/contexts/EntitlementContext';
+import { getErrorCode } from '~/contracts/errors';
 import { FREE_LIMITS, LIMIT_REASONS } from '~/lib/billing/limits';
-import { useStoreAction } from '~/lib/billing/useStore';
+import { useProduct, useStoreAction } from '~/lib/billing/useStore';
 import { goBack } from '~/lib/navigation/goBack';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 export default function PaywallScreen() {
   const { t } = useTranslation(['billing', 'common']);
   const params = useLocalSearchParams<{ reason?: string }>();
   const { isPro } = useEntitlement();
-  const { runAction, pendingAction, problem } = useStoreAction((action) => {
+  const isCompact = useIsCompactLayout();
+  const productQuery = useProduct();
+  const {
+    runAction,
+    pendingAction,
+    problem: actionProblem,
+  } = useStoreAction((action) => {
     toast.success(t(action === 'purchase' ? 'purchased' : 'restored'));
     goBack();
   });
+  const problem = actionProblem ?? (productQuery.error && getErrorCode(productQuery.error));
+  // The mark gives way when the comparison would otherwise be pushed out of view.
+  const hasMark = !isCompact && (isPro || !problem);
   const reason = isPro ? undefined : LIMIT_REASONS.find((value) => value === params.reason);
   const topic = isPro ? 'active' : (reason ?? 'general');
 
@@ -41,6 +52,7 @@ export default function PaywallScreen() {
           )}
         </>
       }
+      illustration={hasMark ? undefined : false}
       headline={t(`paywall.${topic}.headline`)}
       message={t(`paywall.${topic}.message`, { keywordLimit: FREE_LIMITS.keywordsPerSite })}
       footer={
@@ -48,6 +60,7 @@ export default function PaywallScreen() {
           <Button label={t('common:done')} onPress={goBack} />
         ) : (
           <PurchaseFooter
+            productQuery={productQuery}
             pendingAction={pendingAction}
             problem={problem}
             onPurchase={() => runAction('purchase')}

@@ -4,26 +4,30 @@ import { Pressable, View } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
 import { Text } from '~/components/ui/Text';
-import { getErrorCode } from '~/contracts/errors';
-import { useProduct, type StoreAction, type StoreProblem } from '~/lib/billing/useStore';
+import type { StoreAction, StoreProblem, useProduct } from '~/lib/billing/useStore';
 
 import { StoreProblemBanner } from './StoreProblemBanner';
 
 interface PurchaseFooterProps {
+  productQuery: ReturnType<typeof useProduct>;
   pendingAction: StoreAction | null;
   problem: StoreProblem | null;
   onPurchase: () => void;
 }
 
 /** Nothing can be bought until the store has given its price. */
-export function PurchaseFooter({ pendingAction, problem, onPurchase }: PurchaseFooterProps) {
+export function PurchaseFooter({
+  productQuery,
+  pendingAction,
+  problem,
+  onPurchase,
+}: PurchaseFooterProps) {
   const { t } = useTranslation(['billing', 'common']);
-  const { data: product, error, isFetching, refetch } = useProduct();
-  const visibleProblem = !product && error ? getErrorCode(error) : problem;
+  const { data: product, isFetching, refetch } = productQuery;
 
   return (
     <>
-      {visibleProblem && <StoreProblemBanner problem={visibleProblem} />}
+      {problem && <StoreProblemBanner problem={problem} />}
       {product ? (
         <Button
           label={t('paywall.subscribe', { price: product.priceText })}

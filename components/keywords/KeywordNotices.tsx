@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Plug from 'lucide-react-native/icons/plug';
-import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyBanner } from '~/components/billing/ReadOnlyBanner';
 import { ReconnectBanner } from '~/components/connections/ReconnectBanner';
+import { DisconnectedBanner } from '~/components/search/DisconnectedBanner';
+import { RefreshErrorBanner } from '~/components/search/RefreshErrorBanner';
 import { Banner } from '~/components/ui/Banner';
-import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { useIsSiteReadOnly } from '~/contexts/EntitlementContext';
 import { isReconnectError } from '~/lib/connections/callWithCredentials';
@@ -20,7 +20,7 @@ interface KeywordNoticesProps {
 
 /** The one reason why the figures below are not being updated, if there is one. */
 export function KeywordNotices({ siteId, state }: KeywordNoticesProps) {
-  const { t } = useTranslation(['keywords', 'search', 'common']);
+  const { t } = useTranslation('keywords');
   const isReadOnly = useIsSiteReadOnly(siteId);
   const isOnline = useIsOnline();
   const { list, link, engine, refreshState, refresh } = state;
@@ -29,20 +29,7 @@ export function KeywordNotices({ siteId, state }: KeywordNoticesProps) {
   if (!isOnline) return <OfflineBanner />;
   if (!list?.keywords.length) return null;
 
-  if (!link && list.keywordWindow) {
-    return (
-      <Banner
-        icon={Unplug}
-        tone="warning"
-        title={t('search:stale.title', { engine: t(`common:engines.${engine}`) })}
-        message={t('search:stale.message')}
-        action={{
-          label: t('search:stale.action'),
-          onPress: () => router.navigate({ pathname: '/connect', params: { siteId, engine } }),
-        }}
-      />
-    );
-  }
+  if (!link && list.keywordWindow) return <DisconnectedBanner siteId={siteId} engine={engine} />;
   if (!link) {
     return (
       <Banner
@@ -59,7 +46,13 @@ export function KeywordNotices({ siteId, state }: KeywordNoticesProps) {
   }
   if (link.status !== 'active') return <ReconnectBanner siteId={siteId} />;
   if (refreshState.status === 'failed' && !isReconnectError(refreshState.errorCode)) {
-    return <ErrorBanner errorCode={refreshState.errorCode} onRetry={() => void refresh()} />;
+    return (
+      <RefreshErrorBanner
+        link={link}
+        errorCode={refreshState.errorCode}
+        onRetry={() => void refresh()}
+      />
+    );
   }
   return null;
 }

@@ -7,8 +7,8 @@ import { ListRow } from '~/components/ui/ListRow';
 import { ListSkeleton } from '~/components/ui/Skeleton';
 import { Text } from '~/components/ui/Text';
 import { getErrorCode } from '~/contracts/errors';
-import { getDisplayPath, getDisplayUrl } from '~/lib/audit/pageUrl';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
+import { getShortUrl } from '~/lib/inspection/inspectionUrl';
 import { useKeywordPages } from '~/lib/keywords/useKeywordLookups';
 import { useKeywordText } from '~/lib/keywords/useKeywordText';
 import { useSearchText } from '~/lib/search/useSearchText';
@@ -18,14 +18,11 @@ export function KeywordPages({ link, keyword }: { link: PropertyLink; keyword: s
   const { formatMetric } = useSearchText();
   const { describeTraffic, describePosition } = useKeywordText();
   const { data: pages, error, refetch } = useKeywordPages(link, keyword);
-  // A domain property spans hosts and schemes, whose pages can share a path.
-  const paths = new Set(pages?.map(({ url }) => getDisplayPath(url)));
-  const hasUniquePaths = paths.size === pages?.length;
 
+  /** A page on another host or scheme than the top page keeps its whole URL. */
   function getPageName(url: string): string {
-    if (!hasUniquePaths) return getDisplayUrl(url);
-    const path = getDisplayPath(url);
-    return path === '/' ? t('detail.homePage') : path;
+    const shortUrl = getShortUrl(url, pages?.[0]?.url ?? url);
+    return shortUrl === '/' ? t('detail.homePage') : shortUrl;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Sparkline } from '~/components/ui/Sparkline';
 import { Text } from '~/components/ui/Text';
@@ -7,12 +7,13 @@ import { listPositionPoints } from '~/lib/keywords/keywordTrend';
 import type { KeywordWindow, TrackedKeyword } from '~/lib/keywords/trackedKeyword';
 import { useKeywordText } from '~/lib/keywords/useKeywordText';
 import { useSearchText } from '~/lib/search/useSearchText';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { KeywordChangeChip } from './KeywordChangeChip';
 import { SwipeToDelete } from './SwipeToDelete';
 
-/** Below this width, measured in unscaled text, the sparkline would squeeze the keyword. */
-const MIN_SPARKLINE_LAYOUT_WIDTH_PT = 350;
+/** In places, so that a steady position is drawn as steady. */
+const MIN_SPARKLINE_SPAN = 4;
 
 interface KeywordRowProps {
   keyword: TrackedKeyword;
@@ -32,9 +33,8 @@ export function KeywordRow({
   const { t } = useTranslation('keywords');
   const { formatMetric } = useSearchText();
   const { describeTraffic } = useKeywordText();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const { snapshot } = keyword;
-  const hasRoomForSparkline = width / fontScale >= MIN_SPARKLINE_LAYOUT_WIDTH_PT;
 
   function getSubtitle(): string {
     if (!snapshot) return t(isRefreshing ? 'loadingFigures' : 'noFigures');
@@ -61,15 +61,16 @@ export function KeywordRow({
             {getSubtitle()}
           </Text>
         </View>
-        {snapshot && keywordWindow && hasRoomForSparkline && (
+        {snapshot && keywordWindow && !isCompact && (
           <Sparkline
             values={listPositionPoints(snapshot, keywordWindow).map(({ position }) => position)}
             width={52}
             height={28}
             isInverted
+            minSpan={MIN_SPARKLINE_SPAN}
           />
         )}
-        <View className="min-w-[56px] items-end">
+        <View className="min-w-[60px] items-end">
           <Text variant="title">
             {formatMetric('position', snapshot?.current?.position ?? null)}
           </Text>

@@ -1,17 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EngineSwitch } from '~/components/search/EngineSwitch';
 import { ListCardItem } from '~/components/ui/Card';
+import { ChoiceBar } from '~/components/ui/ChoiceBar';
 import { PullToRefresh } from '~/components/ui/ScrollBody';
 import { SearchField } from '~/components/ui/SearchField';
 import { useLimitGate } from '~/lib/billing/useLimitGate';
 import { useCurrentLanguage } from '~/lib/i18n/useFormatter';
 import { filterKeywords } from '~/lib/keywords/filterKeywords';
-import { sortKeywords, type KeywordSortOrder } from '~/lib/keywords/sortKeywords';
+import {
+  KEYWORD_SORT_ORDERS,
+  sortKeywords,
+  type KeywordSortOrder,
+} from '~/lib/keywords/sortKeywords';
 import type { TrackedKeyword } from '~/lib/keywords/trackedKeyword';
 import { useDeleteKeyword } from '~/lib/keywords/useKeywordActions';
 import { useKeywordList } from '~/lib/keywords/useKeywordList';
@@ -23,7 +29,6 @@ import { KeywordListPlaceholder } from './KeywordListPlaceholder';
 import { KeywordNotices } from './KeywordNotices';
 import { KeywordRow } from './KeywordRow';
 import { KeywordSheet } from './KeywordSheet';
-import { KeywordSortBar } from './KeywordSortBar';
 
 const MIN_FILTERED_KEYWORD_COUNT = 10;
 
@@ -87,9 +92,15 @@ export function KeywordsTab({ siteId }: { siteId: string }) {
             </KeywordHero>
             {rows.length > 0 && (
               <ListCardItem index={0} itemCount={itemCount}>
-                <KeywordSortBar
-                  keywordCount={rows.length}
-                  sortOrder={sortOrder}
+                <ChoiceBar
+                  caption={t('keywordCount', { count: rows.length })}
+                  icon={ArrowUpDown}
+                  title={t('sort.title')}
+                  options={KEYWORD_SORT_ORDERS.map((value) => ({
+                    value,
+                    title: t(`sort.${value}`),
+                  }))}
+                  value={sortOrder}
                   onChange={setSortOrder}
                 />
               </ListCardItem>

@@ -1,11 +1,6 @@
-import { normalizeKeyword } from '~/contracts/keyword';
+import { createSearchKey } from '~/lib/i18n/createSearchKey';
 
 import type { Keyword } from './keywordStore';
-
-/** Looser than keyword identity: a search for `isik` should also find `ışık`. */
-export function createSearchKey(text: string): string {
-  return normalizeKeyword(text).normalize('NFD').replace(/\p{M}/gu, '').replace(/[Iı]/g, 'i');
-}
 
 export function filterKeywords<Row extends Keyword>(
   keywords: readonly Row[],

@@ -1,4 +1,3 @@
-import { AppError } from '~/contracts/errors';
 import {
   getKeywordPagesContract,
   getTopQueriesContract,
@@ -6,7 +5,10 @@ import {
   type TopQueries,
 } from '~/contracts/search';
 import { assertAllowed } from '~/lib/billing/assertAllowed';
-import { callWithCredentials } from '~/lib/connections/callWithCredentials';
+import {
+  callWithCredentials,
+  callWithGoogleCredentials,
+} from '~/lib/connections/callWithCredentials';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import type { Runtime } from '~/lib/services/runtime';
 
@@ -16,13 +18,13 @@ export async function fetchKeywordPages(
   keyword: string
 ): Promise<PageFigures[]> {
   await assertAllowed(runtime.database, { type: 'useSite', siteId: link.siteId });
-  const { pages } = await callWithCredentials(runtime, link, (credentials) => {
-    if (credentials.engine !== 'google') {
-      throw new AppError('invalidInput', `Ranking pages need Google, not ${credentials.engine}.`);
-    }
-    const input = { credentials, propertyId: link.propertyId, keyword };
-    return runtime.backend.call(getKeywordPagesContract, input);
-  });
+  const { pages } = await callWithGoogleCredentials(runtime, link, (credentials) =>
+    runtime.backend.call(getKeywordPagesContract, {
+      credentials,
+      propertyId: link.propertyId,
+      keyword,
+    })
+  );
   return pages;
 }
 
@@ -37,7 +39,7 @@ export async function fetchTopQueries(
     runtime.backend.call(getTopQueriesContract, {
       credentials,
       propertyId: link.propertyId,
-      ...(searchText === '' ? {} : { searchText }),
+      searchText: searchText || undefined,
     })
   );
 }

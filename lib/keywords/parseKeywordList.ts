@@ -1,7 +1,7 @@
 import { createKeywordIndex, isKeywordTooLong } from '~/contracts/keyword';
+import { createSearchKey } from '~/lib/i18n/createSearchKey';
 
 import { extractKeywordColumn } from './extractKeywordColumn';
-import { createSearchKey } from './filterKeywords';
 
 export const SKIP_REASONS = ['tooLong', 'csvRow', 'tracked', 'repeated', 'header'] as const;
 type SkipReason = (typeof SKIP_REASONS)[number];

@@ -5,10 +5,9 @@ import {
   MAX_KEYWORDS_PER_CALL,
   type KeywordReport,
 } from '~/contracts/search';
-import { findLimitReason } from '~/lib/billing/assertAllowed';
+import { findActiveLink } from '~/lib/connections/activeLink';
 import { callWithCredentials } from '~/lib/connections/callWithCredentials';
-import { listPropertyLinks, type PropertyLink } from '~/lib/connections/connectionStore';
-import type { SqlReader } from '~/lib/database/database';
+import type { PropertyLink } from '~/lib/connections/connectionStore';
 import type { Runtime } from '~/lib/services/runtime';
 import type { TaskState } from '~/lib/tasks/taskStore';
 
@@ -17,7 +16,7 @@ import type { KeywordWindow, TrackedKeyword } from './trackedKeyword';
 
 const MAX_FIGURES_AGE_MS = 60 * 60 * 1000;
 
-export interface KeywordSource {
+interface KeywordSource {
   siteId: string;
   engine: Engine;
 }
@@ -69,15 +68,6 @@ async function fetchDueKeywords(
     await saveKeywordReport(transaction, link, report, { fetchedAtMs, isPartial: !isFullRefresh });
   });
   return true;
-}
-
-async function findActiveLink(
-  reader: SqlReader,
-  { siteId, engine }: KeywordSource
-): Promise<PropertyLink | undefined> {
-  if (await findLimitReason(reader, { type: 'useSite', siteId })) return undefined;
-  const links = await listPropertyLinks(reader, siteId);
-  return links.find((link) => link.engine === engine && link.status === 'active');
 }
 
 function isOutdated(keywordWindow: KeywordWindow | null, nowMs: number): boolean {

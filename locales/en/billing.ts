@@ -20,7 +20,7 @@ export default {
     },
     keywords: {
       headline: 'Track all your keywords.',
-      message: 'The free plan tracks {{keywordLimit}} keywords a site.',
+      message: 'The free plan tracks {{keywordLimit}} keywords.',
     },
     competitors: {
       headline: 'See how you compare.',

@@ -37,7 +37,6 @@ export default {
   },
   sort: {
     title: 'Sort by',
-    button: 'Sort by: {{order}}',
     position: 'Best position',
     gain: 'Biggest rise',
     loss: 'Biggest drop',

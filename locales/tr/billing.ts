@@ -16,11 +16,11 @@ export default {
     sites: { headline: 'Tüm siteleriniz tek yerde.', message: 'Ücretsiz plan tek site içindir.' },
     connections: {
       headline: 'Üç arama motoru bir arada.',
-      message: 'Ücretsiz planda tek bağlantı kurulabilir.',
+      message: 'Ücretsiz planda tek bağlantı var.',
     },
     keywords: {
-      headline: 'Her kelimeyi takip edin.',
-      message: 'Ücretsiz planda site başına {{keywordLimit}} anahtar kelime takip edilir.',
+      headline: 'Her kelimeyi takip\u00A0edin.',
+      message: 'Ücretsiz planda sınır {{keywordLimit}} kelimedir.',
     },
     competitors: {
       headline: 'Rakiplerinizle kıyaslayın.',
@@ -62,7 +62,7 @@ export default {
   },
   plan: {
     free: 'Ücretsiz plan',
-    freeDetails: '1 site, 1 arama motoru, {{keywordLimit}} anahtar kelime',
+    freeDetails: '1 site, 1 arama motoru, {{keywordLimit}} kelime',
     pro: 'Sitepano Pro',
     active: 'Etkin',
     paidUntil: '{{date}} tarihine kadar ödendi',

@@ -40,7 +40,6 @@ export default {
   },
   sort: {
     title: 'Sırala',
-    button: 'Sıralama: {{order}}',
     position: 'En iyi konum',
     gain: 'En çok yükselen',
     loss: 'En çok gerileyen',

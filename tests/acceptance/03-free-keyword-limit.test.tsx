@@ -2,9 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedKeywords } from '~/dev/samples/seedKeywords';
 import { listKeywords } from '~/lib/keywords/keywordStore';
+import { pressButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('blocks a sixth keyword with the Paywall, and adds it after a purchase', async () => {
   const { runtime, seeded } = await renderApp({

@@ -4,6 +4,7 @@ import { seedKeywords } from '~/dev/samples/seedKeywords';
 import { verifyEntitlement } from '~/lib/billing/subscription';
 import { listKeywords } from '~/lib/keywords/keywordStore';
 import { createSite } from '~/lib/sites/siteStore';
+import { pressButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 const FIGURES = { 'blue mug': { current: { position: 7.4 }, previous: { position: 9 } } };
@@ -28,7 +29,6 @@ async function renderKeywords({ path = 'keywords', tier, afterSeed, ...options }
 }
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 const typeKeywords = async (text) =>
   fireEvent.changeText(await screen.findByPlaceholderText('One keyword a line'), text);
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
