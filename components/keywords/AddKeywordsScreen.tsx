@@ -1,5 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
@@ -14,8 +13,9 @@ import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { TextField } from '~/components/ui/TextField';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import type { Keyword } from '~/lib/keywords/keywordStore';
-import { parseKeywordList } from '~/lib/keywords/parseKeywordList';
+import type { ParsedKeywordList } from '~/lib/keywords/parseKeywordList';
 import { useAddKeywords } from '~/lib/keywords/useKeywordActions';
+import { useKeywordForm } from '~/lib/keywords/useKeywordForm';
 import { goBack } from '~/lib/navigation/goBack';
 import { useDiscardGuard } from '~/lib/navigation/useDiscardGuard';
 import type { Site } from '~/lib/sites/site';
@@ -45,26 +45,19 @@ export function AddKeywordsScreen({
   const { t } = useTranslation('keywords');
   const [mode, setMode] = useState(initialMode);
   const add = useAddKeywords(site.id);
-  const form = useForm({
-    defaultValues: { text: '', selectedQueries: [] as string[] },
-    onSubmit() {
-      if (keywordCount > 0) add.mutate(parsedList.keywords, { onSuccess: finish });
-      else setMode('typing');
-    },
-  });
-  const { text, selectedQueries } = useStore(form.store, (state) => state.values);
-  const wasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
-  const parsedList = useMemo(
-    () =>
-      parseKeywordList(text, {
-        trackedTexts: trackedKeywords.map((keyword) => keyword.text),
-        selectedQueries,
-      }),
-    [text, selectedQueries, trackedKeywords]
+  const { form, text, selectedQueries, parsedList, wasSubmitted } = useKeywordForm(
+    trackedKeywords,
+    submitList
   );
   const keywordCount = parsedList.keywords.length;
   const skippedCount = parsedList.skippedLines.length;
   const guard = useDiscardGuard(keywordCount + skippedCount > 0);
+
+  function submitList({ keywords }: ParsedKeywordList) {
+    // The field shows why there is nothing to add.
+    if (keywords.length === 0) setMode('typing');
+    else add.mutate(keywords, { onSuccess: finish });
+  }
 
   function finish({ added }: { added: Keyword[] }) {
     toast.success(t('add.added', { count: added.length }), {

@@ -31,9 +31,9 @@ export function KeywordFigures({ snapshot, keywordWindow }: KeywordFiguresProps)
       <Text variant="caption" color="muted" className="-mt-2">
         {t(keywordWindow.isComparable ? 'detail.period' : 'detail.periodAlone', { engine, range })}
       </Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {METRICS.map((metric) => (
-          <View key={metric} accessible className="flex-1 items-start gap-0.5">
+          <View key={metric} accessible className="min-w-[28%] grow items-start gap-0.5">
             <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
               {t(`common:metrics.${metric}`)}
             </Text>

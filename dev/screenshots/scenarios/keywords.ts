@@ -129,9 +129,14 @@ const KEYWORD_SCENARIOS: KeywordScenario[] = [
   { name: 'detail-yandex', options: { engines: ['yandex'] }, steps: openKeyword('pottery vase') },
   {
     name: 'undo',
-    async steps(context) {
-      await openKeyword('tajine pot')(context);
-      await context.page.getByRole('button', { name: context.t('keywords:detail.delete') }).click();
+    async steps({ page, t }) {
+      const box = await page.getByText('ramen bowl', { exact: true }).boundingBox();
+      const y = (box?.y ?? 0) + 10;
+      await page.mouse.move(280, y);
+      await page.mouse.down();
+      await page.mouse.move(40, y, { steps: 8 });
+      await page.mouse.up();
+      await page.getByText(t('common:undo')).waitFor();
     },
   },
   { name: 'add', options: { texts: TEXTS.slice(0, 2) }, path: 'add-keywords' },
