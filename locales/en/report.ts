@@ -1,1 +1,99 @@
-export default {} as const;
+export default {
+  title: 'Report',
+  headline: 'A PDF that’s ready to send.',
+  period: 'Period',
+  recent: 'Last 28 days',
+  periodHints: {
+    recent: 'Search figures are compared with the 28 days before.',
+    month: 'Search figures are compared with the month before.',
+  },
+  summaryHint: 'The verdict, key figures and next steps',
+  noDataYet: 'No data yet',
+  language: 'Report language',
+  note: {
+    label: 'Note (optional)',
+    placeholder: 'Shown at the top of the first page',
+    tooLong: 'The note has {{count, integer}} characters. Shorten it to {{maximum, integer}}.',
+  },
+  logo: {
+    title: 'Your logo',
+    add: 'Add your logo',
+    hint: 'From your photos, for every report',
+    pro: 'Pro',
+    replace: 'Replace',
+    remove: 'Remove',
+    lapsed: 'Without Pro, reports are made without your logo.',
+  },
+  share: 'Create and share PDF',
+  chooseSection: 'Choose a section',
+  document: {
+    title: 'Site report',
+    fileName: '{{domain}}-report-{{date}}.pdf',
+    asOf: 'As of {{date}}',
+    change: 'Change',
+    nextActions: 'What to do next',
+    sections: {
+      summary: 'Summary',
+      search: 'Search performance',
+      movers: 'Winners and losers',
+      keywords: 'Keywords',
+      speed: 'Speed',
+      audit: 'SEO audit',
+      ssl: 'SSL and availability',
+      competitors: 'Competitors',
+    },
+    noData: {
+      summary: 'No data yet.',
+      search: 'No search engine has reported figures for the whole of this period.',
+      movers: 'There are no query or page figures from Google for this period.',
+      keywords: 'No tracked keyword has figures yet.',
+      speed: 'The site’s speed hasn’t been tested yet.',
+      audit: 'The site hasn’t been audited yet.',
+      ssl: 'The certificate hasn’t been checked yet.',
+      competitors: 'No competitor has been compared yet.',
+    },
+    verdict: {
+      allEngines: 'Search engines',
+      visits_one: '{{source}} sent {{count, integer}} visit.',
+      visits_other: '{{source}} sent {{count, integer}} visits.',
+      rise_one: '{{source}} sent {{count, integer}} visit, {{percent}} more than before.',
+      rise_other: '{{source}} sent {{count, integer}} visits, {{percent}} more than before.',
+      drop_one: '{{source}} sent {{count, integer}} visit, {{percent}} fewer than before.',
+      drop_other: '{{source}} sent {{count, integer}} visits, {{percent}} fewer than before.',
+      lengths: 'This month has {{current}} days and the one before has {{previous}}.',
+    },
+    search: {
+      chart: 'Daily clicks',
+      dashed: '(dashed)',
+      glossary:
+        'A click is a visit from the search results, and an impression is an appearance in them. A lower position is better.',
+    },
+    movers: {
+      query: {
+        winners: 'Queries that gained',
+        losers: 'Queries that lost',
+      },
+      page: {
+        winners: 'Pages that gained',
+        losers: 'Pages that lost',
+      },
+      none: 'None',
+    },
+    keywords: {
+      keyword: 'Keyword',
+      caption:
+        '{{engine}} · {{range}}, against the 28 days before. A dash means no data in these days.',
+    },
+    audit: {
+      pageCount_one: 'Nine checks on {{count, integer}} page',
+      pageCount_other: 'Nine checks on {{count, integer}} pages',
+      more_one: 'And {{count, integer}} more',
+      more_other: 'And {{count, integer}} more',
+    },
+    ssl: {
+      expiry: 'Certificate expiry date: {{date}}.',
+    },
+    madeWith: 'Made with Sitepano.',
+    noRankingPromise: 'This report promises no improvement in rankings.',
+  },
+} as const;

@@ -1,4 +1,103 @@
 import type english from '../en/report';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  title: 'Rapor',
+  headline: 'Göndermeye hazır bir PDF.',
+  period: 'Dönem',
+  recent: 'Son 28 gün',
+  periodHints: {
+    recent: 'Arama verileri önceki 28 günle karşılaştırılır.',
+    month: 'Arama verileri bir önceki ayla karşılaştırılır.',
+  },
+  summaryHint: 'Sonuç, temel veriler ve sonraki adımlar',
+  noDataYet: 'Henüz veri yok',
+  language: 'Rapor dili',
+  note: {
+    label: 'Not (isteğe bağlı)',
+    placeholder: 'İlk sayfanın başında yer alır',
+    tooLong: 'Not {{count, integer}} karakter. En fazla {{maximum, integer}} karakter olabilir.',
+  },
+  logo: {
+    title: 'Logonuz',
+    add: 'Logonuzu ekleyin',
+    hint: 'Fotoğraflarınızdan seçilir, her raporda yer alır',
+    pro: 'Pro',
+    replace: 'Değiştir',
+    remove: 'Kaldır',
+    lapsed: 'Pro olmadan raporlar logonuz olmadan oluşturulur.',
+  },
+  share: 'PDF oluştur ve paylaş',
+  chooseSection: 'Bir bölüm seçin',
+  document: {
+    title: 'Site raporu',
+    fileName: '{{domain}}-rapor-{{date}}.pdf',
+    asOf: '{{date}} itibarıyla',
+    change: 'Değişim',
+    nextActions: 'Sonraki adımlar',
+    sections: {
+      summary: 'Özet',
+      search: 'Arama performansı',
+      movers: 'Yükselenler ve düşenler',
+      keywords: 'Anahtar kelimeler',
+      speed: 'Hız',
+      audit: 'SEO denetimi',
+      ssl: 'SSL ve erişilebilirlik',
+      competitors: 'Rakipler',
+    },
+    noData: {
+      summary: 'Henüz veri yok.',
+      search: 'Bu dönemin tamamı için arama motoru verisi yok.',
+      movers: 'Bu dönem için Google’dan sorgu ya da sayfa verisi yok.',
+      keywords: 'Henüz verisi olan bir anahtar kelime yok.',
+      speed: 'Sitenin hızı henüz test edilmedi.',
+      audit: 'Site henüz denetlenmedi.',
+      ssl: 'Sertifika henüz kontrol edilmedi.',
+      competitors: 'Henüz karşılaştırılan bir rakip yok.',
+    },
+    verdict: {
+      allEngines: 'Arama motorları',
+      visits_one: '{{source}} {{count, integer}} ziyaret getirdi.',
+      visits_other: '{{source}} {{count, integer}} ziyaret getirdi.',
+      rise_one: '{{source}} {{count, integer}} ziyaret getirdi; önceki dönemden {{percent}} fazla.',
+      rise_other:
+        '{{source}} {{count, integer}} ziyaret getirdi; önceki dönemden {{percent}} fazla.',
+      drop_one: '{{source}} {{count, integer}} ziyaret getirdi; önceki dönemden {{percent}} az.',
+      drop_other: '{{source}} {{count, integer}} ziyaret getirdi; önceki dönemden {{percent}} az.',
+      lengths: 'Bu ay {{current}}, önceki ay {{previous}} gün.',
+    },
+    search: {
+      chart: 'Günlük tıklama sayısı',
+      dashed: '(kesikli çizgi)',
+      glossary:
+        'Tıklama, arama sonuçlarından gelen bir ziyarettir; gösterim ise sonuçlarda bir kez görünmektir. Konumun küçük olması daha iyidir.',
+    },
+    movers: {
+      query: {
+        winners: 'Yükselen sorgular',
+        losers: 'Düşen sorgular',
+      },
+      page: {
+        winners: 'Yükselen sayfalar',
+        losers: 'Düşen sayfalar',
+      },
+      none: 'Yok',
+    },
+    keywords: {
+      keyword: 'Anahtar kelime',
+      caption:
+        '{{engine}} · {{range}}, önceki 28 güne göre. Tire, bu günlerde veri olmadığını gösterir.',
+    },
+    audit: {
+      pageCount_one: '{{count, integer}} sayfada dokuz kontrol',
+      pageCount_other: '{{count, integer}} sayfada dokuz kontrol',
+      more_one: 'Ve {{count, integer}} tane daha',
+      more_other: 'Ve {{count, integer}} tane daha',
+    },
+    ssl: {
+      expiry: 'Sertifika bitiş tarihi: {{date}}.',
+    },
+    madeWith: 'Sitepano ile hazırlandı.',
+    noRankingPromise: 'Bu rapor sıralamada iyileşme sözü vermez.',
+  },
+} satisfies Translation<typeof english>;
