@@ -1,12 +1,17 @@
-import { auditRoutes, createPage, getEvidence, getVerdict, HOST, ORIGIN } from './testWebsite';
+import {
+  auditRoutes,
+  checkPage,
+  createPage,
+  getEvidence,
+  getVerdict,
+  HOST,
+  ORIGIN,
+} from './testWebsite';
 
 const toLink = (href) => `<link rel="canonical" href="${href}">`;
 const SELF = toLink(`${ORIGIN}/`);
 
-async function getHomeVerdict(parts, headers = {}) {
-  const result = await auditRoutes({ '/': { headers, body: createPage(parts) } });
-  return getVerdict(result, 'canonical');
-}
+const getHomeVerdict = (parts, headers) => getVerdict(checkPage(parts, headers), 'canonical');
 
 describe('canonical', () => {
   it.each([
@@ -22,8 +27,8 @@ describe('canonical', () => {
     [`http://${HOST}/`, 'warn canonicalInsecure'],
     [`https://www.${HOST}/`, 'pass'],
     [` HTTPS://${HOST} `, 'pass'],
-  ])('judges the href "%s" as %s', async (href, verdict) => {
-    expect(await getHomeVerdict({ canonical: toLink(href) })).toBe(verdict);
+  ])('judges the href "%s" as %s', (href, verdict) => {
+    expect(getHomeVerdict({ canonical: toLink(href) })).toBe(verdict);
   });
 
   it.each([
@@ -33,8 +38,8 @@ describe('canonical', () => {
     ['fails a link in the body', { canonical: '', body: SELF }, 'fail canonicalInBody'],
     ['ignores the body when the head has one', { body: toLink(`${ORIGIN}/a`) }, 'pass'],
     ['passes after a noscript image', { head: '<noscript><img src="a"></noscript>' }, 'pass'],
-  ])('%s', async (_name, parts, verdict) => {
-    expect(await getHomeVerdict(parts)).toBe(verdict);
+  ])('%s', (_name, parts, verdict) => {
+    expect(getHomeVerdict(parts)).toBe(verdict);
   });
 
   it.each([
@@ -50,13 +55,13 @@ describe('canonical', () => {
     [`<${ORIGIN}/>; rel="canonical"`],
     [`</a,b.css>; rel=preload; title="x, <y>; rel=canonical", <${ORIGIN}/>; REL=Canonical`],
     [['</a.css>; rel=preload', `<${ORIGIN}/>; rel="shortlink canonical"`]],
-  ])('passes with only the Link header %s', async (link) => {
-    expect(await getHomeVerdict({ canonical: '' }, { link })).toBe('pass');
+  ])('passes with only the Link header %s', (link) => {
+    expect(getHomeVerdict({ canonical: '' }, { link: [link].flat() })).toBe('pass');
   });
 
-  it('fails when the header and the tag disagree', async () => {
+  it('fails when the header and the tag disagree', () => {
     const link = `<${ORIGIN}/a>; rel=canonical`;
-    expect(await getHomeVerdict({}, { link })).toBe('fail canonicalConflicting');
+    expect(getHomeVerdict({}, { link: [link].flat() })).toBe('fail canonicalConflicting');
   });
 
   it.each([
@@ -73,7 +78,7 @@ describe('canonical', () => {
   });
 
   it('warns when the crawl found the target broken', async () => {
-    const verdict = await getHomeVerdict({ path: '/gone', links: ['/gone'] });
-    expect(verdict).toBe('warn canonicalTargetBroken');
+    const result = await auditRoutes({ '/': createPage({ path: '/gone', links: ['/gone'] }) });
+    expect(getVerdict(result, 'canonical')).toBe('warn canonicalTargetBroken');
   });
 });

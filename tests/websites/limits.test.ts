@@ -26,6 +26,21 @@ describe('limits', () => {
     expect(result.notes[0].urls).toContain(`${ORIGIN}/a`);
   });
 
+  it('does not count parsing against the timeout of another page', async () => {
+    const answerAfterParse = (request, response) => {
+      setTimeout(() => sendRoute(createPage(), request, response), 700);
+    };
+    const routes = { '/': createPage({ links: ['/a', '/b'] }), '/b': answerAfterParse };
+    const timeouts = { ...SHORT_TIMEOUTS, parseTimeoutMs: 1600 };
+    const result = await auditLink(HOSTILE_ROUTES.manyAttributes(), timeouts, routes);
+    expect(result.pages[2].state).toBe('checked');
+  });
+
+  it('still fails a tag that is missing from the complete head of a truncated page', async () => {
+    const result = await auditLink(HOSTILE_ROUTES.nestedElements());
+    expect(result.pages[1].reasons).toEqual(['metaMissing', 'h1Unverified', 'canonicalMissing']);
+  });
+
   it('ends a slow drip in an error of that page', async () => {
     const result = await auditLink(HOSTILE_ROUTES.slowDrip(), SHORT_TIMEOUTS);
     expect(result.pages[1]).toMatchObject({ state: 'noResponse', error: 'timeout' });

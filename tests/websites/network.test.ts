@@ -7,7 +7,7 @@ import { createNetwork, isPublicAddress, PUBLIC_POLICY } from '~/functions/src/h
 import { checkSsl } from '~/functions/src/ssl/checkSsl';
 import { DEFAULT_TIMEOUTS } from '~/functions/src/website/limits';
 
-import { createPage, listenOnLoopback, TITLE } from './testWebsite';
+import { createPage, listenOnLoopback, serveWebsites, TITLE } from './testWebsite';
 
 const LOOPBACK = { address: '127.0.0.1', family: 4 };
 
@@ -91,6 +91,14 @@ describe('the URL commands', () => {
   it('check a loopback URL without TLS', async () => {
     const url = `http://127.0.0.1:${(await startCountingServer()).port}`;
     expect(await runOnUrl(checkSsl, url)).toMatchObject({ reachable: true, certExpiresAt: null });
+  });
+
+  it('check a loopback URL whose authority is unknown', async () => {
+    const { ports } = await serveWebsites({ localhost: {} });
+    expect(await runOnUrl(checkSsl, `https://localhost:${ports.https}`)).toMatchObject({
+      reachable: true,
+      certProblem: 'untrusted',
+    });
   });
 
   it('report an argument that is not a web address', async () => {

@@ -1,5 +1,6 @@
 import {
   auditRoutes,
+  checkPage,
   createPage,
   DESCRIPTION,
   getEvidence,
@@ -28,17 +29,17 @@ describe('title', () => {
     ['warns at 9 characters', { title: toTitle('a'.repeat(9)) }, 'warn titleTooShort'],
     ['passes at 10 characters', { title: toTitle('a'.repeat(10)) }, 'pass'],
     ['warns at 61 characters', { title: toTitle('a'.repeat(61)) }, 'warn titleTooLong'],
-  ])('%s', async (_name, parts, verdict) => {
-    expect(getVerdict(await auditPage(parts), 'title')).toBe(verdict);
+  ])('%s', (_name, parts, verdict) => {
+    expect(getVerdict(checkPage(parts), 'title')).toBe(verdict);
   });
 
-  it('decodes, collapses and trims before it counts', async () => {
-    const result = await auditPage({ title: toTitle('\n    Tea &amp;\n    Pie\n  ') });
+  it('decodes, collapses and trims before it counts', () => {
+    const result = checkPage({ title: toTitle('\n    Tea &amp;\n    Pie\n  ') });
     expect(getEvidence(result, 'title')).toMatchObject({ text: 'Tea & Pie', length: 9 });
   });
 
-  it('truncates a long title in the evidence and keeps its length', async () => {
-    const evidence = getEvidence(await auditPage({ title: toTitle('a'.repeat(900)) }), 'title');
+  it('truncates a long title in the evidence and keeps its length', () => {
+    const evidence = getEvidence(checkPage({ title: toTitle('a'.repeat(900)) }), 'title');
     expect([evidence.text.length, evidence.length]).toEqual([300, 900]);
   });
 });
@@ -61,8 +62,8 @@ describe('meta description', () => {
       { description: toDescription('a'.repeat(161)) },
       'warn metaTooLong',
     ],
-  ])('%s', async (_name, parts, verdict) => {
-    expect(getVerdict(await auditPage(parts), 'meta')).toBe(verdict);
+  ])('%s', (_name, parts, verdict) => {
+    expect(getVerdict(checkPage(parts), 'meta')).toBe(verdict);
   });
 });
 
@@ -80,12 +81,12 @@ describe('headings', () => {
     ['takes an image alt as the text', { heading: '<h1><a><img alt="Shop"></a></h1>' }, 'pass'],
     ['warns when the only H1 is empty', { heading: '<h1> <img alt=""> </h1>' }, 'warn h1Empty'],
     ['fails a role', { heading: '<p role="heading" aria-level="1">A</p>' }, 'fail h1Missing'],
-  ])('%s', async (_name, parts, verdict) => {
-    expect(getVerdict(await auditPage(parts), 'headings')).toBe(verdict);
+  ])('%s', (_name, parts, verdict) => {
+    expect(getVerdict(checkPage(parts), 'headings')).toBe(verdict);
   });
 
-  it('states the count and the texts', async () => {
-    const result = await auditPage({ body: '<h1>Second <b>one</b></h1>' });
+  it('states the count and the texts', () => {
+    const result = checkPage({ body: '<h1>Second <b>one</b></h1>' });
     expect(getEvidence(result, 'headings')).toMatchObject({
       count: 2,
       texts: ['Heading', 'Second one'],
@@ -107,8 +108,8 @@ describe('image alt', () => {
     '<img src="a.png" style="display: none">',
     '<noscript><img src="a.png"></noscript>',
     '<template><img src="a.png"></template>',
-  ])('does not flag %s', async (body) => {
-    expect(getVerdict(await auditPage({ body }), 'alt')).toBe('pass');
+  ])('does not flag %s', (body) => {
+    expect(getVerdict(checkPage({ body }), 'alt')).toBe('pass');
   });
 
   it.each([
@@ -119,17 +120,17 @@ describe('image alt', () => {
     '<img data-src="a.png">',
     '<img src="data:," data-src="a.png" width="1" height="1">',
     '<div hidden id="S:0"><img src="a.png"></div>',
-  ])('flags %s and names its URL', async (body) => {
-    expect(getEvidence(await auditPage({ body }), 'alt').imageUrls).toEqual([`${ORIGIN}/a.png`]);
+  ])('flags %s and names its URL', (body) => {
+    expect(getEvidence(checkPage({ body }), 'alt').imageUrls).toEqual([`${ORIGIN}/a.png`]);
   });
 
-  it('warns when half of the images lack alt text', async () => {
-    const result = await auditPage({ body: '<img src="a.png"><img src="b.png" alt="B">' });
+  it('warns when half of the images lack alt text', () => {
+    const result = checkPage({ body: '<img src="a.png"><img src="b.png" alt="B">' });
     expect(getVerdict(result, 'alt')).toBe('warn altSomeMissing');
   });
 
-  it('fails when more than half lack alt text', async () => {
-    const result = await auditPage({ body: '<img src="a"><img src="b"><img src="c" alt="C">' });
+  it('fails when more than half lack alt text', () => {
+    const result = checkPage({ body: '<img src="a"><img src="b"><img src="c" alt="C">' });
     expect(getVerdict(result, 'alt')).toBe('fail altMostMissing');
   });
 });
@@ -145,6 +146,11 @@ describe('pages that scripts fill in', () => {
       'h1NeedsJavaScript',
       'canonicalNeedsJavaScript',
     ]);
+  });
+
+  it('recognizes a shell whose mount element has no known name', async () => {
+    const result = await auditRoutes({ '/': '<div id="shop"></div><script src="a.js"></script>' });
+    expect(getVerdict(result, 'headings')).toBe('warn h1NeedsJavaScript');
   });
 
   it('treats a server-rendered framework page as an ordinary one', async () => {

@@ -10,12 +10,14 @@ import {
   auditRoutes,
   auditWebsites,
   createPage,
+  createTextFile,
   getVerdict,
   HOST,
   listenOnLoopback,
   listPagePaths,
   ORIGIN,
   SHORT_TIMEOUTS,
+  SITEMAP,
   TITLE,
 } from './testWebsite';
 
@@ -123,6 +125,18 @@ describe('response formats', () => {
 });
 
 describe('reaching a page', () => {
+  it('reads robots.txt and the sitemap behind a cookie check', async () => {
+    const requireCookie = (route) => (request, response) =>
+      sendRoute(request.headers.cookie ? route : createRedirect('/gate', 302), request, response);
+    const result = await auditRoutes({
+      '/gate': { status: 302, headers: { location: '/', 'set-cookie': 'seen=1' } },
+      '/': requireCookie(PAGE),
+      '/robots.txt': requireCookie(createTextFile('')),
+      '/sitemap.xml': requireCookie(SITEMAP),
+    });
+    expect(result.score).toBe(100);
+  });
+
   it('returns cookies that a redirect sets', async () => {
     const gate = { status: 302, headers: { location: '/', 'set-cookie': 'seen=1; Secure' } };
     const checkCookie = (request, response) =>

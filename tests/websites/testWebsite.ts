@@ -6,7 +6,9 @@ import { renderSitemap } from '~/dev/websites/renderSite';
 import { createFileReply, sendRoute } from '~/dev/websites/website';
 import { startWebsiteServer } from '~/dev/websites/websiteServer';
 import { auditSite } from '~/functions/src/audit/auditSite';
+import { createFindings, runPageChecks } from '~/functions/src/audit/runChecks';
 import { DEFAULT_TIMEOUTS } from '~/functions/src/website/limits';
+import { readResource } from '~/functions/src/website/resource';
 import { addCleanup } from '~/tests/support/cleanups';
 
 export const HOST = 'site.example';
@@ -16,6 +18,9 @@ export const DESCRIPTION = 'A description that is long enough to pass, and no lo
 export const SITEMAP = createFileReply('application/xml', renderSitemap([`${ORIGIN}/`]));
 /** Long enough for a loopback request on a busy machine, short enough to wait for. */
 export const SHORT_TIMEOUTS = { pageTimeoutMs: 1500 };
+
+/** Never reached, however busy the machine is. */
+const PARSE_TIMEOUT_MS = 30_000;
 
 /** A page that passes every check. Each part replaces its default markup. */
 export function createPage({
@@ -71,7 +76,12 @@ export async function serveWebsites(websites, timeouts = {}) {
   };
   const dependencies = {
     network: { resolveEndpoint },
-    timeouts: { ...DEFAULT_TIMEOUTS, retryDelayMs: 1, parseTimeoutMs: 30_000, ...timeouts },
+    timeouts: {
+      ...DEFAULT_TIMEOUTS,
+      retryDelayMs: 1,
+      parseTimeoutMs: PARSE_TIMEOUT_MS,
+      ...timeouts,
+    },
   };
   return { dependencies, traffic, ports: server.ports };
 }
@@ -97,6 +107,18 @@ export async function auditWebsites(websites, { timeouts, url = ORIGIN } = {}) {
 
 export function auditRoutes(routes, timeouts) {
   return auditWebsites({ [HOST]: { routes } }, { timeouts });
+}
+
+/** Runs the five on-page checks on a home page, without a network. */
+export function checkPage(parts, headers = {}) {
+  const response = {
+    url: new URL(ORIGIN),
+    status: 200,
+    headers: { 'content-type': ['text/html; charset=utf-8'], ...headers },
+    body: { bytes: Buffer.from(createPage(parts)), isTruncated: false },
+  };
+  const crawl = { home: readResource(response, PARSE_TIMEOUT_MS), links: [] };
+  return { findings: createFindings(runPageChecks(crawl.home, crawl), crawl) };
 }
 
 export function getFinding(result, check) {

@@ -9,7 +9,7 @@ import { getVisitOutcome, type Visit, type WebsiteClient } from '../website/webs
 import { crawlLinks, type CrawledLink } from './crawlLinks';
 import { createLinkPolicy } from './linkPolicy';
 import { listUsualSitemapUrls, loadSitemaps, type Sitemap } from './loadSitemaps';
-import { loadRobotsFile, type RobotsFile } from './robotsFile';
+import { getRobotsUrl, loadRobotsFile, type RobotsFile } from './robotsFile';
 
 /** The site's address under each scheme. One is null when a custom port leaves it unknown. */
 export interface SchemeVisits {
@@ -61,15 +61,13 @@ async function visitSchemes(client: WebsiteClient, url: URL): Promise<SchemeVisi
 
 /**
  * Requests the site-wide files beside the home page, while the request slots are free. The client
- * loads a URL once, so the later steps find them ready, and repeat any failure of theirs.
+ * loads a URL once, so the later steps find them ready.
  */
 function prefetchSiteFiles(client: WebsiteClient, url: URL) {
+  const fileUrls = [getRobotsUrl(url), ...listUsualSitemapUrls(url)];
   void Promise.allSettled([
     visitSchemes(client, url),
-    loadRobotsFile(client, url),
-    ...listUsualSitemapUrls(url).map((sitemapUrl) =>
-      client.visitUrl(sitemapUrl, { ignoresRefresh: true })
-    ),
+    ...fileUrls.map((fileUrl) => client.visitUrl(fileUrl, { ignoresRefresh: true })),
   ]);
 }
 

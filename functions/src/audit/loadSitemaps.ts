@@ -30,7 +30,7 @@ async function readContent({ body }: Resource): Promise<SitemapContent> {
 }
 
 async function loadFile(client: WebsiteClient, url: URL) {
-  const visit = await client.visitUrl(url, { ignoresRefresh: true });
+  const visit = await client.visitUrl(url, { ignoresRefresh: true, wasPrefetched: true });
   const withState = (state: SitemapState) => ({ state, visit, childUrl: null });
   const { resource } = visit;
   const { error } = getVisitOutcome(visit);

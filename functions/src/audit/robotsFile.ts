@@ -60,10 +60,15 @@ function parseRules(lines: string[], robotsUrl: URL): RobotsRules {
   };
 }
 
+export function getRobotsUrl(siteUrl: URL): URL {
+  return new URL('/robots.txt', siteUrl);
+}
+
 export async function loadRobotsFile(client: WebsiteClient, siteUrl: URL): Promise<RobotsFile> {
-  const visit = await client.visitUrl(new URL('/robots.txt', siteUrl), {
+  const visit = await client.visitUrl(getRobotsUrl(siteUrl), {
     maxRedirectCount: MAX_ROBOTS_REDIRECT_COUNT,
     ignoresRefresh: true,
+    wasPrefetched: true,
   });
   const { resource } = visit;
   if (!resource || !isSuccessStatus(resource.status) || resource.isBlocked || resource.bodyError) {

@@ -29,9 +29,13 @@ export function listCheckedPages({ home, links }: Crawl): PageResource[] {
   return [home, ...linkedPages.map(({ visit }) => visit.resource).filter(isPageResource)];
 }
 
+export function runPageChecks(page: PageResource, crawl: Crawl): Problem[] {
+  return PAGE_CHECKS.flatMap((run) => run(page, crawl));
+}
+
 export function runChecks(crawl: Crawl): Problem[] {
   return [
-    ...listCheckedPages(crawl).flatMap((page) => PAGE_CHECKS.flatMap((run) => run(page, crawl))),
+    ...listCheckedPages(crawl).flatMap((page) => runPageChecks(page, crawl)),
     ...SITE_CHECKS.flatMap((run) => run(crawl)),
   ];
 }

@@ -34,6 +34,7 @@ export interface PageContent {
   refresh: string | null;
   baseUrl: URL;
   links: PageLink[];
+  hasBodyContent: boolean;
   hasSparseText: boolean;
   /** An empty shell that scripts fill in. */
   needsJavaScript: boolean;
@@ -60,12 +61,14 @@ function findHeadEndingTag(index: DocumentIndex, source: string): string | null 
   return index.getElements('body')[0]?.node.childNodes[0]?.nodeName.replace('#', '') ?? null;
 }
 
-function hasEmptyMount(index: DocumentIndex): boolean {
+function hasEmptyMount(index: DocumentIndex, bodyText: string): boolean {
   const hasScript = index
     .getElements('script')
     .some((s) => !getKeyword(s, 'type').includes('json'));
   const isEmpty = (mount: IndexedElement) => mount.text.length <= MAX_EMPTY_MOUNT_TEXT_LENGTH;
-  return hasScript && index.mounts.length > 0 && index.mounts.every(isEmpty);
+  if (index.mounts.length > 0) return hasScript && index.mounts.every(isEmpty);
+  // On a page with no text at all, any container can be the mount.
+  return hasScript && bodyText.trim() === '' && index.getElements('div').length > 0;
 }
 
 export function extractPage(index: DocumentIndex, source: string, url: URL): PageContent {
@@ -83,7 +86,8 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
   const canonicals = getMetadata('link')
     .filter((link) => hasRelation(link, 'canonical'))
     .map((link) => ({ href: getAttribute(link, 'href') ?? '', isInHead: link.isInHead }));
-  const bodyText = index.getElements('body')[0]?.text ?? '';
+  const [body] = index.getElements('body');
+  const bodyText = body?.text ?? '';
   const hasSparseText = bodyText.length <= MAX_SPARSE_TEXT_LENGTH;
 
   return {
@@ -101,7 +105,8 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
     refresh: refreshMeta ? getContent(refreshMeta) : null,
     baseUrl,
     links: extractLinks(index.links),
+    hasBodyContent: Boolean(body?.node.childNodes.length),
     hasSparseText,
-    needsJavaScript: hasSparseText && hasEmptyMount(index),
+    needsJavaScript: hasSparseText && hasEmptyMount(index, bodyText),
   };
 }

@@ -3,7 +3,9 @@ import { defaultTreeAdapter, html, type DefaultTreeAdapterTypes as Tree } from '
 /** Enough for evidence, and to tell an empty element or page from a filled one. */
 const MAX_TEXT_LENGTH = 500;
 const RAW_TEXT_TAGS = new Set(['script', 'style', 'noscript', 'iframe', 'noframes', 'noembed']);
-const MOUNT_ID = /^(?:_*(?:root|app|next|nuxt|gatsby|svelte)|\w+[-_](?:root|app)|application)$/i;
+// Facebook's SDK and dialog libraries add an empty root to ordinary pages too.
+const MOUNT_ID =
+  /^(?:_*(?:root|app|next|nuxt|gatsby|svelte)|(?!fb|modal|portal)\w+[-_](?:root|app)|application)$/i;
 
 export interface IndexedElement {
   node: Tree.Element;

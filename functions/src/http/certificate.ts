@@ -1,4 +1,4 @@
-import { checkServerIdentity, type DetailedPeerCertificate, type TLSSocket } from 'node:tls';
+import { checkServerIdentity, type PeerCertificate, type TLSSocket } from 'node:tls';
 
 import type { CertificateProblem } from '~/contracts/ssl';
 
@@ -12,7 +12,7 @@ const MAX_CHAIN_LENGTH = 10;
 
 /** Reads the peer's certificate from a socket that stayed open despite failed verification. */
 export function readCertificate(socket: TLSSocket, hostname: string): Certificate | null {
-  const certificate = socket.getPeerCertificate(true);
+  const certificate = socket.getPeerCertificate();
   const expiresAtMs = Date.parse(certificate.valid_to);
   if (Number.isNaN(expiresAtMs)) return null;
   const issuer = certificate.issuer?.O ?? certificate.issuer?.CN;
@@ -26,7 +26,7 @@ export function readCertificate(socket: TLSSocket, hostname: string): Certificat
 // OpenSSL reports one error only, and Node skips the hostname check after it. Testing the faults
 // that browsers refuse first keeps an incomplete chain from hiding them.
 function findProblem(
-  certificate: DetailedPeerCertificate,
+  certificate: PeerCertificate,
   hostname: string,
   socket: TLSSocket
 ): CertificateProblem {
@@ -36,15 +36,15 @@ function findProblem(
   if (errorCode === 'DEPTH_ZERO_SELF_SIGNED_CERT') return 'selfSigned';
   if (checkServerIdentity(hostname, certificate)) return 'wrongHost';
   if (errorCode === 'UNABLE_TO_VERIFY_LEAF_SIGNATURE') return 'incompleteChain';
-  if (errorCode === 'UNABLE_TO_GET_ISSUER_CERT_LOCALLY' && hasIssuerUrl(certificate)) {
+  if (errorCode === 'UNABLE_TO_GET_ISSUER_CERT_LOCALLY' && hasIssuerUrl(socket)) {
     return 'incompleteChain';
   }
   return 'untrusted';
 }
 
 /** Whether the last certificate that the server sent tells browsers where to get its issuer. */
-function hasIssuerUrl(leafCertificate: DetailedPeerCertificate): boolean {
-  let certificate = leafCertificate;
+function hasIssuerUrl(socket: TLSSocket): boolean {
+  let certificate = socket.getPeerCertificate(true);
   for (let index = 0; index < MAX_CHAIN_LENGTH && certificate.issuerCertificate; index++) {
     certificate = certificate.issuerCertificate;
   }

@@ -11,6 +11,7 @@ import { decodeBody, readBody, type Body } from './body';
 import { readCertificate, type Certificate } from './certificate';
 import type { ResponseHeaders } from './headers';
 import type { Endpoint, Network } from './network';
+import { setNetworkTimeout } from './networkClock';
 import { getSystemErrorCode, RequestError } from './requestError';
 import { getBareHostname, isSecure } from './url';
 
@@ -141,7 +142,7 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
   async function sendRequest(url: URL, options: RequestOptions): Promise<HttpResponse> {
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    const timer = setTimeout(abortRequest, options.timeoutMs);
+    const cancelTimeout = setNetworkTimeout(abortRequest, options.timeoutMs);
     sessionSignal.addEventListener('abort', abortRequest);
     try {
       sessionSignal.throwIfAborted();
@@ -150,7 +151,7 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
       if (!controller.signal.aborted && !sessionSignal.aborted) throw error;
       throw new RequestError('timeout', `No response within ${options.timeoutMs} ms.`);
     } finally {
-      clearTimeout(timer);
+      cancelTimeout();
       sessionSignal.removeEventListener('abort', abortRequest);
     }
   }

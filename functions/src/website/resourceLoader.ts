@@ -7,6 +7,7 @@ import type { FetchError } from '~/contracts/ssl';
 import { parseRetryAfterMs } from '../http/headers';
 import { createHttpSession, type HttpResponse } from '../http/httpSession';
 import type { Network } from '../http/network';
+import { getNetworkTimeMs, runWithClockStopped } from '../http/networkClock';
 import { classifyRequestError } from '../http/requestError';
 import { getUrlKey } from '../http/url';
 import { isBlockedResponse } from './botProtection';
@@ -35,11 +36,11 @@ export function createResourceLoader(options: LoaderOptions, signal: AbortSignal
   const cache = new Map<string, { cookieHeader: string; load: Promise<Load> }>();
 
   async function sendRequest(url: URL, timeoutMs: number) {
-    const startMs = performance.now();
+    const startMs = getNetworkTimeMs();
     const outcome = await session
       .sendRequest(url, { timeoutMs, getMaxBodyBytes: skipsBodies ? () => 0 : getMaxBodyBytes })
       .catch(classifyRequestError);
-    return { outcome, durationMs: performance.now() - startMs };
+    return { outcome, durationMs: getNetworkTimeMs() - startMs };
   }
 
   async function parseResponse(response: HttpResponse): Promise<Resource | FetchError> {
@@ -47,7 +48,7 @@ export function createResourceLoader(options: LoaderOptions, signal: AbortSignal
     await setImmediate();
     if (signal.aborted) return 'timeout';
     try {
-      return readResource(response, timeouts.parseTimeoutMs);
+      return runWithClockStopped(() => readResource(response, timeouts.parseTimeoutMs));
     } catch {
       // One page that the decoder or the parser rejects, such as ISO-2022-KR, must not end the audit.
       return 'invalidBody';
@@ -76,8 +77,8 @@ export function createResourceLoader(options: LoaderOptions, signal: AbortSignal
   }
 
   /**
-   * `isRevisit` means that a redirect chain came back to `url`. With new cookies that is a cookie
-   * check and the URL is requested again; with the same ones it is a loop.
+   * With `isRevisit`, as when a redirect chain comes back to `url`, the URL is requested again if
+   * its cookies have changed.
    */
   return function loadResource(url: URL, timeoutMs: number, isRevisit: boolean): Promise<Load> {
     const key = getUrlKey(url);

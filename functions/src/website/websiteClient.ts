@@ -24,6 +24,8 @@ interface VisitOptions {
   maxRedirectCount?: number;
   /** Follow HTTP redirects only, as a crawler does for robots.txt and sitemaps. */
   ignoresRefresh?: boolean;
+  /** The URL may have been requested before the home page set its cookies. */
+  wasPrefetched?: boolean;
   canFollow?: (url: URL) => boolean;
 }
 
@@ -34,6 +36,8 @@ export interface WebsiteClient {
   isPastDeadline(): boolean;
 }
 
+const COOKIE_CHECK_STATUSES = [302, 303, 307, 401, 403];
+
 function createWebsiteClient(options: LoaderOptions, signal: AbortSignal): WebsiteClient {
   const loadResource = createResourceLoader(options, signal);
 
@@ -43,6 +47,13 @@ function createWebsiteClient(options: LoaderOptions, signal: AbortSignal): Websi
     const endVisit = (error: FetchError | null) => ({ url, chain, resource: null, error });
     let remainingMs = options.timeouts.pageTimeoutMs;
     let currentUrl = url;
+
+    if (visitOptions.wasPrefetched) {
+      const { outcome } = await loadResource(url, remainingMs, false);
+      if (typeof outcome !== 'string' && COOKIE_CHECK_STATUSES.includes(outcome.status)) {
+        await loadResource(url, remainingMs, true);
+      }
+    }
 
     while (chain.length <= maxRedirectCount) {
       if (remainingMs <= 0) return endVisit('timeout');
