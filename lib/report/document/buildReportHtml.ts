@@ -8,6 +8,7 @@ import { getSiteName, getSiteSubtitle } from '~/lib/sites/siteName';
 
 import { renderAudit, renderSsl } from './auditSection';
 import { renderCompetitors } from './competitorsSection';
+import { renderBrandRings } from './graphics';
 import { html, type Html } from './html';
 import { renderKeywords } from './keywordsSection';
 import { renderCaption, type Blocks } from './parts';
@@ -62,13 +63,16 @@ function renderCover({ data, t, formatter }: ReportContext, logo: string | null)
   const { site, monthRanges, nowMs } = data;
   const title = [t('title'), monthRanges && formatter.formatMonth(monthRanges.current.startDay)];
   const details = [getSiteSubtitle(site), formatter.formatDate(nowMs)];
-  return html`<header class="cover row">
-    <div class="grow">
-      <h3>${title.filter(Boolean).join(' · ')}</h3>
-      <h1>${getSiteName(site)}</h1>
-      <p>${details.filter(Boolean).join(' · ')}</p>
+  return html`<header class="cover">
+    ${renderBrandRings()}
+    <div class="row">
+      <div class="grow">
+        <h3>${title.filter(Boolean).join(' · ')}</h3>
+        <h1>${getSiteName(site)}</h1>
+        <p>${details.filter(Boolean).join(' · ')}</p>
+      </div>
+      ${logo && html`<div class="logo"><img src="${logo}" alt="" /></div>`}
     </div>
-    ${logo && html`<div class="logo"><img src="${logo}" alt="" /></div>`}
   </header>`;
 }
 

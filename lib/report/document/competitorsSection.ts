@@ -39,8 +39,10 @@ export function renderCompetitors({ data, i18n, language }: ReportContext): Bloc
   ).join(' · ');
 
   return [
-    html`<h3>${describeRank(t, rows)}</h3>
-      <p>${describeLeadsAndTrails(t, rows)}</p>`,
+    html`<div class="before-table">
+      <h3>${describeRank(t, rows)}</h3>
+      <p>${describeLeadsAndTrails(t, rows)}</p>
+    </div>`,
     renderTable(columns, cells),
     renderCaption(`${t('table.note')} ${legend}`),
   ];

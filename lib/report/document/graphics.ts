@@ -5,7 +5,7 @@ import { getScoreTone, TONE_COLORS } from '~/lib/theme/tone';
 import { html, type Html } from './html';
 
 const RING_RADIUS = 44;
-const CHART = { width: 490, height: 140, plotWidth: 452, plotTop: 6, plotBottom: 122 };
+const CHART = { width: 490, height: 112, plotWidth: 452, plotTop: 6, plotBottom: 96 };
 
 export function renderScoreRing(score: number | null, sizePoints: number): Html {
   const { fill, mark } = TONE_COLORS[score === null ? 'neutral' : getScoreTone(score)];
@@ -33,6 +33,14 @@ export function renderScoreRing(score: number | null, sizePoints: number): Html 
       ${score ?? '–'}
     </text>
   </svg>`;
+}
+
+export function renderBrandRings(): Html {
+  const rings = [210, 140, 70].map(
+    (radius) =>
+      html`<circle cx="210" cy="210" r="${radius}" fill="${COLORS.surface}" fill-opacity="0.14" />`
+  );
+  return html`<svg class="rings" width="420pt" height="420pt" viewBox="0 0 420 420">${rings}</svg>`;
 }
 
 interface LineChart {

@@ -42,5 +42,8 @@ export function renderKeywords(context: ReportContext): Blocks | null {
     { title: t('keywords.keyword') },
     ...titles.map((title) => ({ title, width: COLUMN_WIDTH_POINTS })),
   ];
-  return [renderCaption(caption), renderTable(columns, rows)];
+  return [
+    html`<div class="before-table">${renderCaption(caption)}</div>`,
+    renderTable(columns, rows),
+  ];
 }

@@ -70,7 +70,7 @@ export function renderTable(columns: readonly Column[], rows: readonly HtmlValue
 }
 
 /** Blocks of equal width, side by side. */
-export function renderColumns(blocks: readonly HtmlValue[], className = ''): Html {
+export function renderColumns(blocks: readonly HtmlValue[], className = 'column'): Html {
   const columns = blocks.map((block) => html`<div class="${className} grow">${block}</div>`);
   return html`<div class="row top keep">${columns}</div>`;
 }

@@ -68,9 +68,11 @@ export function renderSearch(context: ReportContext): Blocks | null {
   return [
     html`<h3>${t('search.chart')}</h3>
       ${renderCaption(total.previous ? `${caption} ${t('search.dashed')}` : caption)}
-      <div class="block">${chart}</div>
-      ${table}`,
-    renderCaption(t('search.glossary')),
+      <div class="block">${chart}</div>`,
+    html`<div class="keep">
+      ${table}
+      <div class="block">${renderCaption(t('search.glossary'))}</div>
+    </div>`,
   ];
 }
 

@@ -46,7 +46,7 @@ function renderRun({ i18n, language, formatter }: ReportContext, run: SpeedRun):
   const fieldTable =
     field.status === 'available'
       ? renderMetrics(
-          `${t('field.title')} · ${t('field.caption')}`,
+          t('field.title'),
           FIELD_METRICS.map((metric) => [metric, field.metrics[metric]])
         )
       : renderTable([{ title: t('field.title') }], [[t(`field.${field.status}`)]]);

@@ -27,23 +27,28 @@ export const REPORT_STYLES = html`<style>
   .row > * + * { margin-left: 10pt; }
   .block { margin-top: 10pt; }
   .keep, .card, tr { page-break-inside: avoid; }
+  /* Keeps room for a table's first rows under its heading: WebKit has no page-break-after. */
+  .before-table::after { content: ''; display: block; height: 70pt; margin-bottom: -70pt; }
+  .row > .column + .column { margin-left: 20pt; }
   .muted { color: ${COLORS.muted}; font-size: 8.5pt; }
-  .cover { padding: 22pt 24pt; border-radius: 16pt; background-color: ${COLORS.brand}; background-image: radial-gradient(circle at 92% 0, #ffffff55 70pt, #ffffff38 70pt, #ffffff38 140pt, #ffffff1c 140pt, #ffffff1c 210pt, #ffffff00 210pt); }
+  .cover { padding: 22pt 24pt; border-radius: 16pt; position: relative; overflow: hidden; background: ${COLORS.brand}; }
+  .cover > div { position: relative; }
+  .rings { position: absolute; top: -210pt; right: -170pt; }
   .logo { flex: none; padding: 8pt; border-radius: 10pt; background: ${COLORS.surface}; }
   .logo img { display: block; max-width: 120pt; max-height: 52pt; }
   .note { white-space: pre-wrap; }
   .verdict { font-size: 19pt; line-height: 1.2; font-weight: 900; letter-spacing: -0.4pt; }
   .figure { margin: 1pt 0 3pt; font-size: 18pt; font-weight: 900; letter-spacing: -0.4pt; }
-  section { margin-top: 22pt; }
+  section { margin-top: 18pt; }
   .heading { align-items: baseline; padding-bottom: 5pt; border-bottom: 1.5pt solid ${COLORS.foreground}; }
   .card { padding: 11pt 12pt; border: 1pt solid ${COLORS.border}; border-radius: 11pt; }
   .tinted { border-color: ${COLORS.background}; background: ${COLORS.background}; }
   .chip { display: inline-block; padding: 1pt 6pt; border-radius: 9pt; font-size: 8pt; font-weight: 700; white-space: nowrap; }
   .mark { display: inline-block; flex: none; width: 15pt; height: 15pt; border-radius: 8pt; font-size: 8pt; font-weight: 700; line-height: 15pt; text-align: center; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  th, td { padding: 4.5pt 0 4.5pt 4pt; border-bottom: 1pt solid ${COLORS.border}; text-align: right; }
+  th, td { padding: 3.5pt 0 3.5pt 4pt; border-bottom: 1pt solid ${COLORS.border}; text-align: right; }
   th { color: ${COLORS.muted}; font-size: 8pt; font-weight: 400; }
   th:first-child, td:first-child { padding-left: 0; text-align: left; }
-  footer { margin-top: 22pt; page-break-inside: avoid; }
+  footer { page-break-before: avoid; margin-top: 18pt; page-break-inside: avoid; }
   ${TONE_RULES}
 </style>`;
