@@ -71,8 +71,11 @@ describe('the Speed tab', () => {
 
   it('keeps a run going across tabs until it is cancelled', async () => {
     const { runtime, seeded: site } = await openSiteScreen('speed');
-    runtime.backend.call = (_contract, _input, { signal } = {}) =>
-      new Promise((_, reject) => signal?.addEventListener('abort', reject));
+    const { call } = runtime.backend;
+    runtime.backend.call = (contract, input, options) =>
+      contract.name === 'measureSpeed'
+        ? new Promise((_, reject) => options.signal.addEventListener('abort', reject))
+        : call(contract, input, options);
     await pressButton('Run speed test');
     act(() => router.navigate(`/sites/${site.id}/audit`));
     act(() => router.navigate(`/sites/${site.id}/speed`));
