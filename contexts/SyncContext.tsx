@@ -12,6 +12,7 @@ import {
   type SyncController,
   type SyncState,
 } from '~/lib/sync/syncController';
+import { useForegroundEffect } from '~/lib/tasks/useForegroundEffect';
 
 import { useRuntime } from './RuntimeContext';
 
@@ -21,6 +22,12 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   const runtime = useRuntime();
   const controller = useMemo(() => createSyncController(runtime), [runtime]);
   useEffect(() => controller.start(), [controller]);
+  // The user should not have to wait out a retry delay that grew while the app was away.
+  useForegroundEffect(
+    useCallback(() => {
+      if (controller.getState().status.type === 'failed') controller.retry();
+    }, [controller])
+  );
   return <SyncContext value={controller}>{children}</SyncContext>;
 }
 

@@ -1,5 +1,3 @@
-import type { AccountErrorCode } from '~/lib/account/accountErrors';
-
 export default {
   title: 'Account',
   signedInAs: 'Signed in as',
@@ -49,7 +47,7 @@ export default {
       message: 'The problem is on our side. Try again later.',
     },
     unknown: { title: 'That didn’t work', message: 'Your data on this phone is safe. Try again.' },
-  } satisfies Record<AccountErrorCode, { title: string; message: string }>,
+  },
   create: {
     title: 'Create account',
     headline: 'One account for all your devices.',

@@ -12,18 +12,17 @@ import { signOutOfAccount } from '~/lib/account/account';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
 import { listSites } from '~/lib/sites/siteStore';
 import { findSslCheck } from '~/lib/ssl/sslCheckStore';
+import { pressButton, typeInto } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 import { addSite, createSyncedDevice, listServerDomains } from '~/tests/sync/syncDevice';
 
 const SWITCH_NAME = 'Sync across devices';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+// The emulator starts a process for each concurrent function call, which is slow on a busy machine.
+const FUNCTION_WAIT = { timeout: 120_000 };
 
 async function typeCredentials({ email, password }) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await typeInto('E-mail', email);
+  await typeInto('Password', password);
 }
 
 async function seedSyncedSite(runtime) {
@@ -44,6 +43,15 @@ it('starts with sync off, explains it, and turns it on with a new account', asyn
   await screen.findByText('Up to date');
   expect(screen.getByText(email)).toBeVisible();
   expect(await listServerDomains(runtime.firebase.auth.currentUser.uid)).toEqual(['shop.example']);
+});
+
+it('turns sync off and on again without another sign-in', async () => {
+  await renderApp({ url: '/settings', seed: seedSyncedSite });
+
+  fireEvent.press(await screen.findByRole('switch', { name: SWITCH_NAME, checked: true }));
+  fireEvent.press(await screen.findByRole('switch', { name: SWITCH_NAME, checked: false }));
+
+  expect(await screen.findByText('Up to date')).toBeVisible();
 });
 
 it('shows each invalid field’s error', async () => {
@@ -106,7 +114,7 @@ it('shows, checks and links a site that arrives from another device', async () =
   await waitFor(async () => {
     expect(await findSslCheck(runtime.database, site.id)).not.toBeNull();
     expect(await listPropertyLinks(runtime.database, site.id)).toHaveLength(1);
-  });
+  }, FUNCTION_WAIT);
 });
 
 it('disables Run with a notice when Firestore refuses the account', async () => {
@@ -131,10 +139,10 @@ it('deletes the account after saying that the subscription stays', async () => {
   });
   await screen.findByText('Pro isn’t cancelled');
 
-  fireEvent.changeText(screen.getByLabelText('Password'), seeded.password);
+  await typeInto('Password', seeded.password);
   await pressButton('Delete my account');
 
-  await screen.findByRole('switch', { name: SWITCH_NAME, checked: false });
+  await screen.findByRole('switch', { name: SWITCH_NAME, checked: false }, FUNCTION_WAIT);
   expect(runtime.firebase.auth.currentUser?.email).toBeFalsy();
 });
 

@@ -18,7 +18,7 @@ export default function AccountScreen() {
   return (
     <Screen title={t('title')}>
       <ListCard>
-        <AccountAddressRow label={t('signedInAs')} />
+        {status.type !== 'signedOut' && <AccountAddressRow label={t('signedInAs')} />}
         {status.type !== 'off' && <SyncStatusRow />}
       </ListCard>
       <ListCard>
