@@ -6,32 +6,18 @@ import Scale from 'lucide-react-native/icons/scale';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
-import { LegalSection } from '~/components/settings/LegalSection';
-import { Hero } from '~/components/ui/Hero';
-import { Screen } from '~/components/ui/Screen';
+import { LegalScreen } from '~/components/settings/LegalScreen';
 
-const SECTIONS = [
-  { name: 'service', icon: ChartLine },
-  { name: 'independence', icon: Info },
-  { name: 'subscription', icon: CreditCard },
-  { name: 'lapse', icon: Lock },
-  { name: 'fairUse', icon: Scale },
-  { name: 'warranty', icon: ShieldAlert },
-] as const;
+const ICONS = {
+  service: ChartLine,
+  independence: Info,
+  subscription: CreditCard,
+  lapse: Lock,
+  fairUse: Scale,
+  warranty: ShieldAlert,
+};
 
 export default function TermsScreen() {
-  const { t } = useTranslation('legal', { keyPrefix: 'terms' });
-
-  return (
-    <Screen title={t('title')} hero={<Hero headline={t('headline')} caption={t('caption')} />}>
-      {SECTIONS.map(({ name, icon }) => (
-        <LegalSection
-          key={name}
-          icon={icon}
-          title={t(`sections.${name}.title`)}
-          body={t(`sections.${name}.body`)}
-        />
-      ))}
-    </Screen>
-  );
+  const { t } = useTranslation('legal');
+  return <LegalScreen content={t('terms', { returnObjects: true })} icons={ICONS} />;
 }

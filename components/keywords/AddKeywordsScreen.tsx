@@ -113,7 +113,7 @@ export function AddKeywordsScreen({
               label={t('add.label')}
               placeholder={t('add.placeholder')}
               hint={t('add.hint')}
-              error={wasSubmitted && keywordCount === 0 ? emptyListError : null}
+              error={wasSubmitted && keywordCount === 0 && !add.isSuccess ? emptyListError : null}
               value={text}
               onChangeText={(value) => form.setFieldValue('text', value)}
               multiline

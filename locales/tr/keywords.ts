@@ -84,7 +84,7 @@ export default {
   add: {
     source: 'Ekleme yöntemi',
     typing: 'Yaz, yapıştır',
-    topQueries: 'Popüler sorgular',
+    topQueries: 'Listeden seç',
     label: 'Anahtar kelimeler',
     placeholder: 'Her satıra bir tane',
     hint: 'Toplu eklemek için tablodan bir sütun yapıştırın.',
