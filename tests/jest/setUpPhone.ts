@@ -20,6 +20,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// The test renderer has no native views, so every sheet would log this with a long stack trace.
+const SCROLLABLE_WARNING = "Couldn't find the scrollable node handle id!";
+const logWarning = console.warn;
+console.warn = (...args) => {
+  if (args[0] !== SCROLLABLE_WARNING) logWarning(...args);
+};
+
 // A file's first test also transforms every route, which takes minutes with a cold cache.
 jest.setTimeout(300_000);
 configure({ asyncUtilTimeout: 30_000 });
