@@ -96,6 +96,15 @@ it('fetches a keyword that was added during the request', async () => {
   expect(await readPositions()).toEqual([closeTo(7.4), closeTo(2)]);
 });
 
+it('refreshes 100 typical keywords in at most two Search Console requests', async () => {
+  const texts = Array.from({ length: 100 }, (_, index) => `handmade ceramic mugs ${index}`);
+  const { account, refresh, requests } = await setUp({ texts });
+  const initialRequestCount = await account.getRequestCount('google');
+  await refresh();
+  expect(requests).toEqual([texts]);
+  expect((await account.getRequestCount('google')) - initialRequestCount).toBeLessThanOrEqual(2);
+});
+
 it('splits a list that is longer than one call allows', async () => {
   const texts = Array.from({ length: 501 }, (_, index) => `k${index}`);
   const { refresh, requests } = await setUp({ texts });

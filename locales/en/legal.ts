@@ -14,7 +14,7 @@ export default {
       },
       sync: {
         title: 'If you turn sync on',
-        body: 'Sync is off until you turn it on. We then hold your e-mail address, sites, keywords, competitors, report settings, logo and language, so that your other devices get them. Your password is handled by Firebase Authentication. Figures, check results and connections are never synced.',
+        body: 'Sync is off until you turn it on. We then hold your e-mail address, sites, keywords, competitors, report settings, logo and language, so that your other devices get them. Synced data is not end-to-end encrypted. Your password is handled by Firebase Authentication. Figures, check results and connections are never synced.',
       },
       engines: {
         title: 'Search engines and websites',
@@ -22,7 +22,7 @@ export default {
       },
       purchases: {
         title: 'Purchases',
-        body: 'The App Store or Google Play takes the payment, and we never see your card. Our server checks the store’s receipt and notes on your ID until when Pro is paid.',
+        body: 'The App Store or Google Play takes the payment, and we never see your card. To sync competitors or a logo, our server checks the store’s receipt and notes on your ID until when Pro is paid.',
       },
       deletion: {
         title: 'Deleting your data',

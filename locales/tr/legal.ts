@@ -17,7 +17,7 @@ export default {
       },
       sync: {
         title: 'Eşitlemeyi açarsanız',
-        body: 'Eşitleme, siz açana kadar kapalıdır. Açtığınızda e-posta adresinizi, sitelerinizi, anahtar kelimelerinizi, rakiplerinizi, rapor ayarlarınızı, logonuzu ve dil seçiminizi diğer cihazlarınıza aktarmak için saklarız. Şifrenizi Firebase Authentication yönetir. Arama verileri, kontrol sonuçları ve bağlantılar eşitlenmez.',
+        body: 'Eşitleme, siz açana kadar kapalıdır. Açtığınızda e-posta adresinizi, sitelerinizi, anahtar kelimelerinizi, rakiplerinizi, rapor ayarlarınızı, logonuzu ve dil seçiminizi diğer cihazlarınıza aktarmak için saklarız. Eşitlenen veriler uçtan uca şifrelenmez. Şifrenizi Firebase Authentication yönetir. Arama verileri, kontrol sonuçları ve bağlantılar eşitlenmez.',
       },
       engines: {
         title: 'Arama motorları ve siteler',
@@ -25,7 +25,7 @@ export default {
       },
       purchases: {
         title: 'Satın alımlar',
-        body: 'Ödemeyi App Store ya da Google Play alır; kart bilgilerinizi görmeyiz. Sunucumuz mağazanın makbuzunu doğrular ve Pro’nun hangi tarihe kadar ödendiğini kimliğinize işler.',
+        body: 'Ödemeyi App Store ya da Google Play alır; kart bilgilerinizi görmeyiz. Rakipleri ya da logoyu eşitlemek için sunucumuz mağazanın makbuzunu doğrular ve Pro’nun hangi tarihe kadar ödendiğini kimliğinize işler.',
       },
       deletion: {
         title: 'Verilerinizi silme',
