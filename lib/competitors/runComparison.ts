@@ -69,7 +69,12 @@ export function runRow(
         if (!(await isTargetCurrent(database, target)) || signal.aborted) return;
         reportProgress(step);
         const { getTaskKey, run } = STEPS[step];
-        const state = await forwardCancel(tasks, signal, getTaskKey(target), run(runtime, target));
+        const state = await forwardCancel(
+          tasks,
+          signal,
+          [getTaskKey(target)],
+          run(runtime, target)
+        );
         if (state.status === 'failed') {
           failure ??= new AppError(state.errorCode, `The ${step} step of the row failed.`);
         }
@@ -117,29 +122,30 @@ export function runAllRows(
     getRunAllTaskKey(site.id),
     async ({ signal, reportProgress }) => {
       if (signal.aborted) return;
-      const totalCount = entries.length;
+      const targets = entries.map((entry) => getRowTarget(site, entry));
+      const totalCount = targets.length;
       let completedCount = 0;
       reportProgress({ completedCount, totalCount });
-      await Promise.all(
-        entries.map(async (entry) => {
-          const target = getRowTarget(site, entry);
-          await forwardCancel(tasks, signal, getRowTaskKey(target), runRow(runtime, target));
+      const allRowsDone = Promise.all(
+        targets.map(async (target) => {
+          await runRow(runtime, target);
           completedCount += 1;
           reportProgress({ completedCount, totalCount });
         })
       );
+      await forwardCancel(tasks, signal, targets.map(getRowTaskKey), allRowsDone);
     }
   );
 }
 
-/** Awaits the task under `taskKey`, and cancels it if `signal` aborts first. */
-function forwardCancel(
+/** Awaits `done`, and cancels the tasks under `taskKeys` if `signal` aborts first. */
+function forwardCancel<Result>(
   tasks: TaskStore,
   signal: AbortSignal,
-  taskKey: string,
-  done: Promise<TaskState>
-): Promise<TaskState> {
-  const cancelTask = () => tasks.cancel(taskKey);
-  signal.addEventListener('abort', cancelTask);
-  return done.finally(() => signal.removeEventListener('abort', cancelTask));
+  taskKeys: string[],
+  done: Promise<Result>
+): Promise<Result> {
+  const cancelTasks = () => taskKeys.forEach((taskKey) => tasks.cancel(taskKey));
+  signal.addEventListener('abort', cancelTasks);
+  return done.finally(() => signal.removeEventListener('abort', cancelTasks));
 }
