@@ -12,7 +12,9 @@ export interface ImageSummary {
 }
 
 function getStyleValue(image: IndexedElement, property: string): string | undefined {
-  const declarations = getKeyword(image, 'style').replace(/\s|!important/g, '');
+  const style = getAttribute(image, 'style');
+  if (!style) return undefined;
+  const declarations = style.toLowerCase().replace(/\s|!important/g, '');
   return new RegExp(`(?:^|;)${property}:([^;]*)`).exec(declarations)?.[1];
 }
 

@@ -44,9 +44,10 @@ function extractLinks(elements: IndexedElement[]): PageLink[] {
   const linksByHref = new Map<string, PageLink>();
   for (const element of elements) {
     const href = getAttribute(element, 'href')?.trim();
+    if (!href || href.startsWith('#') || linksByHref.has(href)) continue;
     // A script sends these links with another method, so a GET says nothing about them.
     const isScripted = !['', 'get'].includes(getKeyword(element, 'data-method'));
-    if (!href || href.startsWith('#') || isScripted || linksByHref.has(href)) continue;
+    if (isScripted) continue;
     const label = getAttribute(element, 'aria-label') ?? getAttribute(element, 'alt') ?? '';
     linksByHref.set(href, { href, text: element.text.trim() || label });
     if (linksByHref.size === MAX_LINK_COUNT_PER_PAGE) break;

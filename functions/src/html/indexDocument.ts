@@ -2,6 +2,8 @@ import { defaultTreeAdapter, html, type DefaultTreeAdapterTypes as Tree } from '
 
 /** Enough for evidence, and to tell an empty element or page from a filled one. */
 const MAX_TEXT_LENGTH = 500;
+const MAX_COLLECTOR_COUNT = 8;
+const TEXT_COLLECTING_TAGS = new Set(['body', 'h1', 'a']);
 const RAW_TEXT_TAGS = new Set(['script', 'style', 'noscript', 'iframe', 'noframes', 'noembed']);
 // Facebook's SDK and dialog libraries add an empty root to ordinary pages too.
 const MOUNT_ID =
@@ -28,12 +30,13 @@ export interface DocumentIndex {
 }
 
 interface Scope extends Pick<IndexedElement, 'isInHead' | 'isInShadowTree' | 'isHidden'> {
-  /** The innermost open element of each kind that collects text. */
-  collectors: Partial<Record<'body' | 'h1' | 'a' | 'mount', IndexedElement>>;
+  /** The open elements that collect text, innermost first. */
+  collectors: IndexedElement[];
 }
 
 export function getAttribute({ node }: Pick<IndexedElement, 'node'>, name: string): string | null {
-  return node.attrs.find((attribute) => attribute.name === name)?.value ?? null;
+  for (const attribute of node.attrs) if (attribute.name === name) return attribute.value;
+  return null;
 }
 
 /** An attribute that holds a case-insensitive keyword; empty when absent. */
@@ -56,11 +59,12 @@ function isHiddenElement(node: Tree.Element): boolean {
 }
 
 function isMountElement(node: Tree.Element): boolean {
-  return MOUNT_ID.test(node.tagName) || MOUNT_ID.test(getAttribute({ node }, 'id') ?? '');
+  const name = node.tagName.includes('-') ? node.tagName : getAttribute({ node }, 'id');
+  return name !== null && MOUNT_ID.test(name);
 }
 
 function collectText({ collectors }: Scope, text: string) {
-  for (const collector of Object.values(collectors)) {
+  for (const collector of collectors) {
     if (collector.text.length >= MAX_TEXT_LENGTH) continue;
     const joinedText = (collector.text + text).replace(/\s+/g, ' ');
     collector.text = joinedText.slice(0, MAX_TEXT_LENGTH);
@@ -89,14 +93,13 @@ export function indexDocument(document: Tree.Document): DocumentIndex {
       elementsByTagName.set(tagName, elements);
       elements.push(element);
     }
-    let { collectors } = parentScope;
+    const isMount = isMountElement(node);
+    if (isMount) mounts.push(element);
     if (tagName === 'a' || tagName === 'area') links.push(element);
-    if (tagName === 'body' || tagName === 'h1' || tagName === 'a') {
-      collectors = { ...collectors, [tagName]: element };
-    } else if (isMountElement(node)) {
-      mounts.push(element);
-      collectors = { ...collectors, mount: element };
-    }
+    const collectors =
+      isMount || TEXT_COLLECTING_TAGS.has(tagName)
+        ? [element, ...parentScope.collectors].slice(0, MAX_COLLECTOR_COUNT)
+        : parentScope.collectors;
     const scope = { isInHead, isHidden, isInShadowTree, collectors };
     // These attributes stand in for the text of an image or an inline logo.
     if (tagName === 'img') collectText(scope, getAttribute(element, 'alt') ?? '');
@@ -121,7 +124,7 @@ export function indexDocument(document: Tree.Document): DocumentIndex {
     }
   }
 
-  const rootScope = { isInHead: false, isInShadowTree: false, isHidden: false, collectors: {} };
+  const rootScope = { isInHead: false, isInShadowTree: false, isHidden: false, collectors: [] };
   visitChildren(document, rootScope);
   return { getElements: (name) => elementsByTagName.get(name) ?? [], links, mounts, comments };
 }

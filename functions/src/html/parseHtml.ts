@@ -9,6 +9,8 @@ const MAX_NODE_COUNT = 150_000;
 /** No check reads further into one text node or one attribute value. */
 const MAX_STRING_LENGTH = 16_384;
 
+/** A smaller page is cheaper to parse than to scan first. */
+const MIN_SHORTENED_PAGE_LENGTH = 100_000;
 /** Neither run can hold the end of a tag or of an attribute value. */
 const LONG_PLAIN_RUN = /[<>"'][^<>"']{20000}[^<>"']*/g;
 const LONG_SCRIPT_RUN = /<(?:script|style)\b[^<>]{0,500}>[^<]{20000}[^<]*/gi;
@@ -65,6 +67,7 @@ function createLimitedTreeAdapter(document: Tree.Document): typeof defaultTreeAd
  * time, at 32 bytes of memory each.
  */
 function shortenLongRuns(html: string): string {
+  if (html.length < MIN_SHORTENED_PAGE_LENGTH) return html;
   const shortenRun = (run: string) => run.slice(0, MAX_STRING_LENGTH) + run.slice(-1000);
   return html.replace(LONG_SCRIPT_RUN, shortenRun).replace(LONG_PLAIN_RUN, shortenRun);
 }
