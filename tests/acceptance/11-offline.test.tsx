@@ -1,0 +1,56 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { addLinkedSites } from '~/dev/samples/linkedSites';
+import { runAudit } from '~/lib/audit/runAudit';
+import { addCompetitor } from '~/lib/competitors/competitorStore';
+import { refreshSites } from '~/lib/dashboard/refreshSites';
+import { runSpeedTest } from '~/lib/speed/runSpeedTest';
+import { renderApp } from '~/tests/support/renderApp';
+
+const DOMAIN = 'lunaceramics.example';
+
+async function seedCachedResults(runtime) {
+  const { site } = await addLinkedSites(runtime, [{ domain: DOMAIN, displayName: null }], {
+    overrides: { [DOMAIN]: { weeks: [{ clicks: 120 }, { clicks: 100 }] } },
+  });
+  await addCompetitor(runtime, site.id, 'trailnotes.example');
+  await Promise.all([
+    refreshSites(runtime),
+    runSpeedTest(runtime, { site }, 'mobile'),
+    runAudit(runtime, { site }),
+  ]);
+  runtime.network.setOnline(false);
+  return site;
+}
+
+const findButton = (name) => screen.findByRole('button', { name });
+const openTab = (name) => userEvent.press(screen.getByRole('tab', { name }));
+
+it('shows cached values with "Last updated", and disables every Run button until it is online', async () => {
+  const { runtime, seeded: site } = await renderApp({ tier: 'pro', seed: seedCachedResults });
+  await userEvent.press(await screen.findByText(DOMAIN));
+
+  expect(await screen.findByLabelText('Now 120')).toBeOnTheScreen();
+  expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+
+  await openTab('Speed');
+  expect(await findButton('Run speed test')).toBeDisabled();
+  expect(await screen.findByLabelText('82 out of 100')).toBeOnTheScreen();
+  expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+
+  await openTab('Audit');
+  expect(await findButton('Run audit')).toBeDisabled();
+  expect(await screen.findByLabelText('67 out of 100')).toBeOnTheScreen();
+  expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+
+  await openTab('Inspect');
+  expect(await findButton('Inspect page')).toBeDisabled();
+
+  act(() => router.navigate(`/sites/${site.id}/competitors`));
+  expect(await findButton('Run all')).toBeDisabled();
+
+  act(() => runtime.network.setOnline(true));
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Run all' })).toBeEnabled());
+});

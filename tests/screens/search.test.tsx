@@ -1,0 +1,189 @@
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { RefreshControl } from 'react-native';
+
+import { addLinkedSites } from '~/dev/samples/linkedSites';
+import { createFlatSeries, insertLink } from '~/dev/samples/searchSeries';
+import { unlinkProperty } from '~/lib/connections/propertyLinks';
+import { refreshSites } from '~/lib/dashboard/refreshSites';
+import { saveSeries } from '~/lib/search/seriesStore';
+import { createSite } from '~/lib/sites/siteStore';
+import { renderApp } from '~/tests/support/renderApp';
+
+jest.mock('expo-haptics');
+
+const END_DAY = '2027-01-07';
+const SHOP = { domain: 'shop.example', displayName: null };
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => userEvent.press(await findButton(name));
+const pressRadio = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
+const getOverviewUrl = ({ site }) => `/sites/${site.id}`;
+
+/** Stores a site's figures and turns the network off, so that no request replaces them. */
+async function seedCachedSite(runtime, seriesByEngine, input = SHOP) {
+  const site = await createSite(runtime, input);
+  await runtime.database.runTransaction(async (transaction) => {
+    for (const [engine, series] of Object.entries(seriesByEngine)) {
+      const source = await insertLink(transaction, site.id, engine);
+      await saveSeries(transaction, source, series, runtime.clock.getTimeMs());
+    }
+  });
+  runtime.network.setOnline(false);
+  return { site };
+}
+
+const openCachedOverview = (seriesByEngine) =>
+  renderApp({ seed: (runtime) => seedCachedSite(runtime, seriesByEngine), url: getOverviewUrl });
+
+describe('the Dashboard', () => {
+  async function seedFourSites(runtime) {
+    for (const [index, name] of ['Delta', 'Bravo', 'Alpha', 'Echo'].entries()) {
+      const series = createFlatSeries(END_DAY, 14, { clicks: index + 1 });
+      await seedCachedSite(
+        runtime,
+        { google: series },
+        { domain: `site${index}.example`, displayName: name }
+      );
+    }
+  }
+  const queryNames = () =>
+    screen.queryAllByText(/^(Alpha|Bravo|Delta|Echo)$/).map(({ children }) => children[0]);
+
+  it('narrows the cards to a search, and keeps the total of all sites', async () => {
+    await renderApp({ tier: 'pro', seed: seedFourSites });
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'brav');
+
+    await waitFor(() => expect(queryNames()).toEqual(['Bravo']));
+    expect(screen.getByText('70 clicks')).toBeOnTheScreen();
+  });
+
+  it('lets the user move a site without a gesture', async () => {
+    await renderApp({ tier: 'pro', seed: seedFourSites });
+    await pressButton('Sort by: Needs attention');
+    await pressButton('Edit my order');
+    await pressButton('Move Echo to the top');
+
+    await waitFor(async () => expect(await findButton('Move Echo up')).toBeDisabled());
+    await pressButton('Done');
+    expect(await findButton('Sort by: My order')).toBeOnTheScreen();
+  });
+
+  it('fetches the figures and checks SSL again on pull to refresh', async () => {
+    const { runtime } = await renderApp({
+      seed: (device) => addLinkedSites(device, [SHOP]).then(() => refreshSites(device)),
+    });
+    await screen.findByText('clicks in 7 days · Google');
+    const call = jest.spyOn(runtime.backend, 'call');
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    await waitFor(() =>
+      expect(call.mock.calls.map(([{ name }]) => name).sort()).toEqual([
+        'checkSsl',
+        'getDailyFigures',
+      ])
+    );
+  });
+
+  it('fetches the first figures when the phone comes online, and names an engine that fails', async () => {
+    const { runtime } = await renderApp({
+      tier: 'pro',
+      async seed(device) {
+        const { account } = await addLinkedSites(device, [SHOP], { engines: ['google', 'bing'] });
+        await account.setFault('noAccess', 'bing');
+        device.network.setOnline(false);
+      },
+    });
+    await screen.findByText('No search figures yet.');
+    act(() => runtime.network.setOnline(true));
+
+    expect(await screen.findByText('clicks in 7 days · Google')).toBeOnTheScreen();
+    expect(await screen.findByText('Bing: No access to this property')).toBeOnTheScreen();
+  });
+});
+
+describe('Overview', () => {
+  it('shows "new" and marks a position as based on little data', async () => {
+    const series = createFlatSeries(END_DAY, 14, { clicks: 0, impressions: 2 });
+    series.days[13].clicks = 1;
+    await openCachedOverview({ google: series });
+
+    expect(within(await findButton('Clicks')).getByText('new')).toBeOnTheScreen();
+    expect(screen.getByText(/within this site’s normal variation/)).toBeOnTheScreen();
+    expect(screen.getByText('Based on little data')).toBeOnTheScreen();
+  });
+
+  it('adds up the engines, and shows Bing’s position as unavailable', async () => {
+    await openCachedOverview({
+      google: createFlatSeries(END_DAY, 28),
+      bing: createFlatSeries('2027-01-05', 28, { clicks: 1, position: null }),
+    });
+    expect(await screen.findByLabelText('Now 77')).toBeOnTheScreen();
+    expect(screen.getByText('30 Dec–5 Jan against 23–29 Dec')).toBeOnTheScreen();
+
+    await pressRadio('Bing');
+    expect(within(await findButton('Position')).getByText('Unavailable')).toBeOnTheScreen();
+  });
+
+  it('switches the chart’s metric and period offline', async () => {
+    await openCachedOverview({ google: createFlatSeries(END_DAY, 400) });
+    await pressButton('Chart shows: Daily clicks');
+    await pressRadio('Impressions');
+    await pressButton('Period: 28 days');
+    await pressRadio('12 months');
+
+    const name = 'Weekly impressions, 9 Jan 2026–7 Jan 2027: 72,800 impressions.';
+    expect(await screen.findByRole('slider', { name })).toBeOnTheScreen();
+  });
+
+  it('snaps a drag on the chart to a day, with a haptic tick', async () => {
+    await openCachedOverview({ google: createFlatSeries(END_DAY, 56) });
+    const chart = await screen.findByRole('slider');
+    fireEvent(screen.getByText('7 Jan · 10 clicks'), 'layout', {
+      nativeEvent: { layout: { width: 270 } },
+    });
+    const [plot] = chart.findAll(({ props }) => props.onResponderMove);
+    jest.mocked(selectionAsync).mockClear();
+    act(() =>
+      plot.props.onResponderMove({
+        preventDefault() {},
+        nativeEvent: { locationX: 32, locationY: 50 },
+      })
+    );
+
+    expect(screen.getByText('13 Dec · 10 clicks')).toBeOnTheScreen();
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the figures, marked stale, after a disconnect', async () => {
+    const { runtime, seeded } = await openCachedOverview({ google: createFlatSeries(END_DAY, 14) });
+    await act(() => unlinkProperty(runtime, seeded.site.id, 'google'));
+
+    expect(await screen.findByText('Google is disconnected')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Now 70')).toBeOnTheScreen();
+  });
+
+  it('says "Try again later" on a quota error, and recovers on a retry', async () => {
+    const { seeded } = await renderApp({
+      async seed(runtime) {
+        const linked = await addLinkedSites(runtime, [SHOP]);
+        await linked.account.setFault('quota');
+        return linked;
+      },
+      url: getOverviewUrl,
+    });
+    await screen.findByText('Try again later');
+    await seeded.account.setFault(null);
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Daily clicks')).toBeOnTheScreen();
+  });
+
+  it('leads to the next action without an engine', async () => {
+    const { seeded, getPathname } = await openCachedOverview({});
+    await findButton('Connect Google');
+    await pressButton('Run your first audit');
+
+    expect(getPathname()).toBe(`/sites/${seeded.site.id}/audit`);
+  });
+});
