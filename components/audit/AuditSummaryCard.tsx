@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '~/components/ui/Card';
 import { ChangeChip } from '~/components/ui/ChangeChip';
@@ -16,6 +16,7 @@ import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
 
 import { AuditRunControl } from './AuditRunControl';
 
+const MIN_LARGE_RING_WIDTH = 360;
 const SEGMENT_CLASSES = {
   fail: 'bg-danger-mark',
   warn: 'bg-warning-mark',
@@ -29,11 +30,12 @@ interface AuditSummaryCardProps {
 
 export function AuditSummaryCard({ run, previousRun }: AuditSummaryCardProps) {
   const { t } = useTranslation('audit');
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_RING_WIDTH;
   const lastUpdatedText = useLastUpdatedText(run.ranAtMs);
   return (
     <Card className="gap-3.5">
       <View className="flex-row items-center gap-4">
-        <ScoreRing score={run.score} />
+        <ScoreRing score={run.score} size={isNarrow ? 'medium' : 'large'} />
         <View className="flex-1 items-start gap-1">
           <Text variant="subheadline" role="heading">
             {summarizeFindings(t, run.findings)}

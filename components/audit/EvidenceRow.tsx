@@ -28,8 +28,8 @@ export function EvidenceRow({ reason, evidence, onInspect }: EvidenceRowProps) {
 
   return (
     <View className="py-1.5">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <View className="min-w-36 flex-1">
           <WebLink url={url} label={label} caption={detail} />
         </View>
         {isPage && onInspect && (
@@ -43,7 +43,8 @@ export function EvidenceRow({ reason, evidence, onInspect }: EvidenceRowProps) {
         )}
       </View>
       {excerpts.length > 0 && (
-        <View className="my-1.5 rounded-tile bg-background px-3 py-1">
+        <View
+          className={`mt-1 rounded-tile bg-background px-3 py-1 ${sourceUrl ? 'mb-0' : 'mb-2'}`}>
           {excerpts.map((excerpt, index) =>
             evidence.kind === 'images' ? (
               <WebLink key={index} url={excerpt} label={getFileName(excerpt)} variant="caption" />

@@ -1,8 +1,10 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { SeparatedRows } from '~/components/ui/Card';
-import { ChoiceRow } from '~/components/ui/ChoiceRow';
+import { Icon } from '~/components/ui/Icon';
+import { Text } from '~/components/ui/Text';
 import type { AuditIssue } from '~/contracts/audit';
 import { AUDIT_REASONS, type AuditReason } from '~/contracts/auditReasons';
 
@@ -19,22 +21,25 @@ interface IssueSelectorProps {
 export function IssueSelector({ issues, getTitle, value, onChange }: IssueSelectorProps) {
   const { t } = useTranslation('audit');
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('finding.problems')}
-      className="rounded-2xl border border-border px-3.5">
-      <SeparatedRows>
-        {issues.map((issue) => (
-          <ChoiceRow
+    <View role="radiogroup" aria-label={t('finding.problems')} className="gap-2">
+      {issues.map((issue) => {
+        const isSelected = issue.reason === value;
+        return (
+          // Not a `ChoiceRow`: its check mark would read as "this problem is fixed".
+          <Pressable
             key={issue.reason}
             role="radio"
-            leading={<SeverityTile severity={AUDIT_REASONS[issue.reason].severity} />}
-            title={getTitle(issue)}
-            isChecked={issue.reason === value}
+            aria-checked={isSelected}
             onPress={() => onChange(issue.reason)}
-          />
-        ))}
-      </SeparatedRows>
+            className={`flex-row items-center gap-3 rounded-2xl border-2 p-2 pr-3 active:opacity-60 ${isSelected ? 'border-foreground' : 'border-border'}`}>
+            <SeverityTile severity={AUDIT_REASONS[issue.reason].severity} />
+            <Text variant={isSelected ? 'strong' : 'body'} className="flex-1">
+              {getTitle(issue)}
+            </Text>
+            <Icon icon={isSelected ? ChevronDown : ChevronRight} size={18} color="muted" />
+          </Pressable>
+        );
+      })}
     </View>
   );
 }

@@ -20,9 +20,9 @@ export function WebLink({ url, label, caption, variant = 'label' }: WebLinkProps
     <Pressable
       role="link"
       onPress={() => openWebUrl(url)}
-      className="min-h-11 justify-center active:opacity-60">
+      className="min-h-11 justify-center py-1 active:opacity-60">
       <View className="flex-row items-center gap-1">
-        <Text variant={variant} color="accent" numberOfLines={2} className="shrink">
+        <Text variant={variant} color="accent" numberOfLines={3} className="min-w-0 shrink">
           {label}
         </Text>
         <Icon icon={ArrowUpRight} size={15} color="accent" />

@@ -30,7 +30,7 @@ export function SetupSteps({ method }: { method: VerificationMethod }) {
         />
         <View className="rounded-tile bg-background p-3">
           <Text variant="caption" color="muted">
-            {t('address')}
+            {t(`address.${method}`)}
           </Text>
           <Text variant="label" selectable>
             {getPropertyAddress(site.domain, method)}

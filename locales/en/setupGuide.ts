@@ -1,6 +1,6 @@
 export default {
   title: 'Setup guide',
-  headline: 'Show Google that this site is yours.',
+  headline: 'Show Google that you own this site.',
   caption: 'Search Console is free, and you only set it up once.',
   platforms: {
     wordpress: 'WordPress',
@@ -21,7 +21,10 @@ export default {
   },
   methods: { label: 'Verification method', platform: 'On your site', dns: 'With DNS' },
   openSearchConsole: 'Open Search Console',
-  address: 'Address to enter',
+  address: {
+    platform: 'Address to enter, unless the site forwards elsewhere',
+    dns: 'Domain to enter',
+  },
   addProperty: {
     title: 'In Search Console',
     platform: [

@@ -24,7 +24,10 @@ export default {
   },
   methods: { label: 'Doğrulama yöntemi', platform: 'Siteden', dns: 'DNS ile' },
   openSearchConsole: 'Search Console’u aç',
-  address: 'Girilecek adres',
+  address: {
+    platform: 'Site başka adrese yönlenmiyorsa girilecek adres',
+    dns: 'Girilecek alan adı',
+  },
   addProperty: {
     title: 'Search Console’da',
     platform: [

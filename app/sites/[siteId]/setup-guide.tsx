@@ -24,7 +24,7 @@ export default function SetupGuideScreen() {
     <Screen
       title={t('title')}
       subtitle={getSiteName(site)}
-      hero={<Hero headline={t('headline')} caption={t('caption')} />}
+      hero={<Hero headline={t('headline')} caption={t('caption')} overlap={32} />}
       footer={
         <Button
           label={t('send')}

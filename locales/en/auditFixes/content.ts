@@ -48,8 +48,8 @@ export default {
     },
     altSomeMissing: {
       label: 'Some images undescribed',
-      headline_one: 'Some images on 1 page have no description',
-      headline_other: 'Some images on {{count}} pages have no description',
+      headline_one: '1 page has undescribed images',
+      headline_other: '{{count}} pages have undescribed images',
       why: 'Image search and screen readers rely on a short description (alt text) to know what a picture shows.',
       action: 'Say what the picture shows in a few words, such as “Blue stoneware mug”.',
     },

@@ -50,8 +50,8 @@ export default {
     },
     altSomeMissing: {
       label: 'Bazı görsellerde alternatif metin yok',
-      headline_one: '{{count}} sayfada bazı görsellerin alternatif metni yok',
-      headline_other: '{{count}} sayfada bazı görsellerin alternatif metni yok',
+      headline_one: '{{count}} sayfada alternatif metin eksik',
+      headline_other: '{{count}} sayfada alternatif metin eksik',
       why: 'Görsel araması ve ekran okuyucular, resimde ne olduğunu alternatif metin denen kısa açıklamadan öğrenir.',
       action: 'Resimde ne olduğunu birkaç sözcükle yazın: “Mavi seramik kupa” gibi.',
     },
