@@ -7,11 +7,10 @@ import { View } from 'react-native';
 import { SeparatedRows } from '~/components/ui/Card';
 import { Chip } from '~/components/ui/Chip';
 import { Text } from '~/components/ui/Text';
-import type { IndexStatus } from '~/contracts/inspection';
 import { useCurrentLanguage, useFormatter } from '~/lib/i18n/useFormatter';
 import { compareCanonicals, diagnoseUrl, type CanonicalState } from '~/lib/inspection/diagnosis';
 import type { Inspection } from '~/lib/inspection/inspectionStore';
-import { getDisplayUrl } from '~/lib/inspection/inspectionUrl';
+import { getDisplayUrl, getShortUrl } from '~/lib/inspection/inspectionUrl';
 
 /** What Google reported: the coverage state, the last crawl and the two canonicals. */
 export function InspectionFacts({ inspection }: { inspection: Inspection }) {
@@ -41,15 +40,22 @@ export function InspectionFacts({ inspection }: { inspection: Inspection }) {
         <FactGroup>
           <Fact label={t('facts.lastCrawl')} value={crawlText} />
         </FactGroup>
-        {canonicalState && <Canonicals status={status} state={canonicalState} />}
+        {canonicalState && <Canonicals inspection={inspection} state={canonicalState} />}
       </SeparatedRows>
     </View>
   );
 }
 
-function Canonicals({ status, state }: { status: IndexStatus; state: CanonicalState }) {
+function Canonicals({ inspection, state }: { inspection: Inspection; state: CanonicalState }) {
   const { t } = useTranslation('inspection', { keyPrefix: 'canonical' });
-  const describeUrl = (url: string | null) => (url ? getDisplayUrl(url) : t('none'));
+  const { status } = inspection;
+
+  function describeUrl(url: string | null): string {
+    if (!url) return t('none');
+    const shortUrl = getShortUrl(url, inspection.url);
+    return shortUrl === '/' ? getDisplayUrl(url) : shortUrl;
+  }
+
   return (
     <FactGroup>
       <Fact label={t('google')} value={describeUrl(status.googleCanonical)} />

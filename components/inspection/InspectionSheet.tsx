@@ -54,7 +54,7 @@ export function InspectionSheet(props: InspectionSheetProps) {
         />
       }>
       <View className="-mt-1">
-        <Text variant="label" color="accent" selectable>
+        <Text variant="label" selectable>
           {url && getDisplayUrl(url)}
         </Text>
         {lastUpdatedText && (

@@ -1,9 +1,8 @@
-import { googleCredentialsSchema } from '~/contracts/credentials';
 import { AppError } from '~/contracts/errors';
 import { inspectUrlContract } from '~/contracts/inspection';
 import type { Language } from '~/contracts/language';
 import { assertAllowed } from '~/lib/billing/assertAllowed';
-import { callWithCredentials } from '~/lib/connections/callWithCredentials';
+import { callWithGoogleCredentials } from '~/lib/connections/callWithCredentials';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import type { Runtime } from '~/lib/services/runtime';
 import type { Site } from '~/lib/sites/site';
@@ -39,12 +38,8 @@ export function runInspection(
     if ('problem' in resolveInspectionUrl(url, { propertyId, homeUrl: url })) {
       throw new AppError('noAccess', 'url is outside the linked property.');
     }
-    const status = await callWithCredentials(runtime, link, (credentials) =>
-      backend.call(
-        inspectUrlContract,
-        { credentials: googleCredentialsSchema.parse(credentials), propertyId, url, language },
-        { signal }
-      )
+    const status = await callWithGoogleCredentials(runtime, link, (credentials) =>
+      backend.call(inspectUrlContract, { credentials, propertyId, url, language }, { signal })
     );
     await database.runTransaction(async (transaction) => {
       if (!(await isSiteCurrent(transaction, site))) return;

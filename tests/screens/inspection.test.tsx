@@ -8,6 +8,7 @@ import { listInspectedPages } from '~/lib/inspection/inspectionStore';
 import { runInspection } from '~/lib/inspection/runInspection';
 import { setLanguage } from '~/lib/preferences/preferencesStore';
 import { createSite } from '~/lib/sites/siteStore';
+import { pressButton, typeInto } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 const DOMAIN = 'shop.example';
@@ -32,13 +33,13 @@ async function renderInspect({ isLinked = true, inspectedPath, isOnline = true }
 }
 
 async function submitAddress(address) {
-  fireEvent.changeText(await screen.findByLabelText('Page address or path'), address);
-  fireEvent.press(screen.getByRole('button', { name: 'Inspect page' }));
+  await typeInto('Page address or path', address);
+  await pressButton('Inspect page');
 }
 
 it('leads to the Google connection when the site has none', async () => {
   const { getPathname } = await renderInspect({ isLinked: false });
-  fireEvent.press(await screen.findByRole('button', { name: /Connect Google/ }));
+  await pressButton(/Connect Google/);
   await waitFor(() => expect(getPathname()).toBe('/connect'));
 });
 
@@ -61,7 +62,7 @@ it('explains a canonical mismatch beside both addresses', async () => {
   await renderInspect({ inspectedPath: '/mug-copy' });
   fireEvent.press(await screen.findByText('/mug-copy'));
   expect(await screen.findByText('They differ')).toBeOnTheScreen();
-  expect(screen.getByText(`https://${DOMAIN}/mug`)).toBeOnTheScreen();
+  expect(screen.getByText('/mug')).toBeOnTheScreen();
 });
 
 it('inspects a URL that another tab passes, once', async () => {

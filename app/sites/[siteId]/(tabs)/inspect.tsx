@@ -1,4 +1,5 @@
-import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation, useRoute } from 'expo-router';
+import { z } from 'zod';
 
 import { ReconnectBanner } from '~/components/connections/ReconnectBanner';
 import { InspectionError } from '~/components/inspection/InspectionError';
@@ -14,11 +15,14 @@ import { useSite } from '~/contexts/SiteContext';
 import { isReconnectError } from '~/lib/connections/callWithCredentials';
 import { useInspections } from '~/lib/inspection/useInspections';
 
+const paramsSchema = z.object({ url: z.string() });
+
 export default function InspectScreen() {
   const site = useSite();
   const isFocused = useIsFocused();
   const navigation = useNavigation<{ setParams(params: { url: undefined }): void }>();
-  const { url: incomingUrl } = useLocalSearchParams<{ url?: string }>();
+  // `useLocalSearchParams` decodes a second time, which would turn the URL's `%26` into `&`.
+  const incomingUrl = paramsSchema.safeParse(useRoute().params).data?.url;
   const { overview, canInspect, inspectUrl, request, openUrl, openState, setOpenUrl } =
     useInspections();
 
