@@ -62,9 +62,12 @@ export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
   return (
     <Screen
       title={t(`${mode}.title`)}
-      hero={<Hero headline={t(`${mode}.headline`)} caption={t(`${mode}.caption`)} />}
+      hero={
+        <Hero headline={t(`${mode}.headline`)} caption={t(`${mode}.caption`)}>
+          <AccountErrorBanner error={authentication.error} />
+        </Hero>
+      }
       footer={<Button label={t(`${mode}.submit`)} isLoading={isBusy} onPress={submit} />}>
-      <AccountErrorBanner error={authentication.error} />
       <Card className="gap-4">
         <form.Field name="email">
           {(field) => (

@@ -41,10 +41,7 @@ export function SyncSwitchRow() {
         leading={<IconTile icon={RefreshCw} />}
         trailing={
           <View aria-hidden className="pointer-events-none">
-            <Switch
-              value={isOn}
-              trackColor={{ false: colors.outline, true: colors['success-mark'] }}
-            />
+            <Switch value={isOn} trackColor={{ false: colors.outline, true: colors.accent }} />
           </View>
         }
       />

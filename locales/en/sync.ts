@@ -2,7 +2,7 @@ export default {
   title: 'Sync',
   switchLabel: 'Sync across devices',
   switchOff: 'Your data stays on this phone.',
-  switchOn: 'Sites, keywords, competitors and settings',
+  switchOn: 'Sites, keywords and settings',
   turnedOn: 'Sync is on',
   status: {
     upToDate: 'Up to date',
@@ -53,7 +53,7 @@ export default {
       title: 'Stored in your account',
       records: {
         title: 'Sites, keywords and competitors',
-        message: 'Their addresses, names and your order',
+        message: 'As you entered and ordered them',
       },
       settings: { title: 'Report settings and language', message: 'Including your logo' },
       email: { title: 'Your e-mail address', message: 'Only to sign you in' },

@@ -5,7 +5,7 @@ export default {
   title: 'Eşitleme',
   switchLabel: 'Cihazlar arası eşitleme',
   switchOff: 'Verileriniz bu telefonda kalır.',
-  switchOn: 'Siteler, anahtar kelimeler, rakipler ve ayarlar',
+  switchOn: 'Siteler, kelimeler ve ayarlar',
   turnedOn: 'Eşitleme açıldı',
   status: {
     upToDate: 'Her şey güncel',
@@ -56,7 +56,7 @@ export default {
       title: 'Hesabınızda saklananlar',
       records: {
         title: 'Siteler, anahtar kelimeler ve rakipler',
-        message: 'Adresleri, adları ve sıralamanız',
+        message: 'Girdiğiniz ve dizdiğiniz haliyle',
       },
       settings: { title: 'Rapor ayarları ve dil', message: 'Logonuz dahil' },
       email: { title: 'E-posta adresiniz', message: 'Yalnızca giriş yapmanız için' },
@@ -72,7 +72,7 @@ export default {
         message: 'Her cihaz kendi verisini alır',
       },
     },
-    note: 'Veri istekleri sunucumuzdan geçer ama orada saklanmaz. Pro kullanıyorsanız hesabınızda aboneliğinizin bitiş tarihi de tutulabilir.',
+    note: 'Veri istekleri sunucumuzdan geçer ama saklanmaz. Pro’nun bitiş tarihi de hesabınızda tutulabilir.',
     createAccount: 'Hesap oluştur',
     signIn: 'Zaten hesabım var',
   },

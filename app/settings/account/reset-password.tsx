@@ -55,9 +55,12 @@ export default function ResetPasswordScreen() {
   return (
     <Screen
       title={t('reset.title')}
-      hero={<Hero headline={t('reset.headline')} caption={t('reset.caption')} />}
+      hero={
+        <Hero headline={t('reset.headline')} caption={t('reset.caption')}>
+          <AccountErrorBanner error={reset.error} />
+        </Hero>
+      }
       footer={<Button label={t('reset.submit')} isLoading={reset.isPending} onPress={submit} />}>
-      <AccountErrorBanner error={reset.error} />
       <Card>
         <form.Field name="email">
           {(field) => <EmailField field={field} returnKeyType="send" onSubmitEditing={submit} />}
