@@ -6,7 +6,7 @@ const STANDARD_DEVIATION_COUNT = 2;
 const MIN_POSITION_SHIFT_RATIO = 0.1;
 
 /** A position averaged over fewer impressions than this is marked as based on little data. */
-export const MIN_POSITION_IMPRESSIONS = 20;
+const MIN_POSITION_IMPRESSIONS = 20;
 
 export type ChangeDriver = 'impressions' | 'position' | 'ctr';
 

@@ -6,7 +6,7 @@ import { combineSeries, compareLastDays, WEEK_DAY_COUNT, type Comparison } from 
 import type { EngineSeries } from './seriesStore';
 
 /** How far figures may end before the newest ones and still be added to them. */
-export const MAX_LAG_DAY_COUNT = 7;
+const MAX_LAG_DAY_COUNT = 7;
 
 export type EngineOption = Engine | 'all';
 

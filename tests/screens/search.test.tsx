@@ -172,9 +172,11 @@ describe('Overview', () => {
       },
       url: getOverviewUrl,
     });
-    await screen.findByText('Try again later');
+    await screen.findByText('No figures yet.');
     await seeded.account.setFault(null);
-    await pressButton('Try again');
+    // The winners and losers further down have a request, and a banner, of their own.
+    const [banner] = screen.getAllByRole('button', { name: 'Try again later' });
+    await userEvent.press(banner);
 
     expect(await screen.findByText('Daily clicks')).toBeOnTheScreen();
   });
