@@ -12,6 +12,17 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
+// The preset's mock returns empty values, and the provider stand-in verifies the PKCE challenge.
+jest.mock('expo-crypto', () => {
+  const { createHash, webcrypto } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    getRandomValues: (array) => webcrypto.getRandomValues(array),
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      createHash(algorithm).update(text).digest(encoding),
+  };
+});
+
 // Without a measured size FlashList renders no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
