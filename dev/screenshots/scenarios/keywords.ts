@@ -1,10 +1,8 @@
 import { seedKeywords, type KeywordSeedOptions } from '~/dev/samples/seedKeywords';
 import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
-import { verifyEntitlement } from '~/lib/billing/subscription';
 import { disconnectAccount } from '~/lib/connections/manageConnections';
 import { refreshKeywords } from '~/lib/keywords/refreshKeywords';
-import { createSite } from '~/lib/sites/siteStore';
 
 type Seeded = Awaited<ReturnType<typeof seedKeywords>>;
 type Steps = (context: StepContext<Seeded>) => Promise<unknown>;
@@ -107,16 +105,7 @@ const KEYWORD_SCENARIOS: KeywordScenario[] = [
     afterSeed: (runtime, { connectionIds }) =>
       Promise.all(connectionIds.map((id) => disconnectAccount(runtime, id))),
   },
-  {
-    name: 'read-only',
-    tier: 'pro',
-    async afterSeed(runtime) {
-      runtime.clock.advanceTime(-TWO_HOURS_MS);
-      await createSite(runtime, { domain: 'trailnotes.example', displayName: null });
-      runtime.billing.setTier('expired');
-      await verifyEntitlement(runtime);
-    },
-  },
+  { name: 'read-only', tier: 'pro', options: { isReadOnly: true } },
   { name: 'bing', tier: 'pro', options: allEngines, steps: selectEngine('Bing') },
   {
     name: 'sort',
