@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '~/components/ui/Banner';
 import { ListCard } from '~/components/ui/Card';
-import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { ListRow } from '~/components/ui/ListRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
@@ -22,7 +23,7 @@ const ROW_COUNT_PER_DIRECTION = 3;
 
 /** Overview's winners and losers. It needs Google, and renders nothing without it. */
 export function Movers({ state }: { state: SiteInsights }) {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'errors', 'common']);
   const { formatDayRange } = useFormatter();
   const { insights, errorCode } = state;
   if (!insights && !errorCode && !state.isFetchingFirst) return null;
@@ -35,7 +36,14 @@ export function Movers({ state }: { state: SiteInsights }) {
         description={range ? t('movers.description', { range }) : undefined}
       />
       {insights && <MoversCard insights={insights} />}
-      {!insights && errorCode && <ErrorBanner errorCode={errorCode} onRetry={state.refresh} />}
+      {!insights && errorCode && (
+        <Banner
+          icon={CircleAlert}
+          title={t('movers.failed')}
+          message={t(`errors:${errorCode}.message`)}
+          action={{ label: t('common:retry'), onPress: state.refresh }}
+        />
+      )}
       {state.isFetchingFirst && <ListSkeleton rowCount={4} />}
     </>
   );

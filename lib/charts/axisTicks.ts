@@ -12,10 +12,8 @@ export function getAxisTicks(values: readonly number[], precision: number): Axis
   return [0, step, 2 * step];
 }
 
-/** Whole positions around `values`, with the best position at the top. */
+/** Whole positions from 1, at the top, down to the worst of `values`. */
 export function getInvertedAxisTicks(values: readonly number[]): AxisTicks {
-  if (values.length === 0) return [3, 2, 1];
-  const top = Math.floor(Math.min(...values));
-  const step = Math.max(1, Math.ceil((Math.max(...values) - top) / 2));
-  return [top + 2 * step, top + step, top];
+  const step = Math.max(1, Math.ceil((Math.max(1, ...values) - 1) / 2));
+  return [1 + 2 * step, 1 + step, 1];
 }

@@ -3,6 +3,7 @@ export default {
     title: 'Winners and losers',
     description: 'Largest change in Google clicks, {{range}} against the 28 days before.',
     none: 'No change in clicks to show yet.',
+    failed: 'These couldn’t be loaded',
     seeAll: 'See the full lists',
     seeAllHint: 'New and lost, countries and devices',
   },

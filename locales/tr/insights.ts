@@ -6,6 +6,7 @@ export default {
     title: 'Yükselenler ve düşenler',
     description: 'Google tıklamalarında önceki 28 güne göre en büyük değişimler, {{range}}.',
     none: 'Henüz gösterilecek bir tıklama değişimi yok.',
+    failed: 'Bu veriler yüklenemedi',
     seeAll: 'Tüm listeleri gör',
     seeAllHint: 'Yeniler, kaybedilenler, ülkeler ve cihazlar',
   },

@@ -174,9 +174,7 @@ describe('Overview', () => {
     });
     await screen.findByText('No figures yet.');
     await seeded.account.setFault(null);
-    // The winners and losers further down have a request, and a banner, of their own.
-    const [banner] = screen.getAllByRole('button', { name: 'Try again later' });
-    await userEvent.press(banner);
+    await pressButton('Try again later');
 
     expect(await screen.findByText('Daily clicks')).toBeOnTheScreen();
   });
