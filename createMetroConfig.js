@@ -7,9 +7,13 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
 
-  // A module is evaluated on first use, which keeps Firestore out of a launch with sync off.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: {
+      // Expo's own import transform adds a getter function for every export; Babel's adds none.
+      experimentalImportSupport: false,
+      // A module is evaluated on first use, which keeps Firestore out of a launch with sync off.
+      inlineRequires: true,
+    },
   });
 
   return withNativeWind(config, {

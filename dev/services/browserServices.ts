@@ -1,7 +1,6 @@
 import { browserLocalPersistence } from 'firebase/auth';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
-import { createEmitter } from '~/lib/emitter';
 import { createImagePicker } from '~/lib/services/phone/imagePicker';
 import type {
   DocumentService,
@@ -11,6 +10,7 @@ import type {
 } from '~/lib/services/services';
 
 import { SECRET_KEY_PREFIX } from './launchOptions';
+import { createSwitchableNetwork } from './switchableNetwork';
 
 const POPUP_POLL_INTERVAL_MS = 100;
 
@@ -56,17 +56,20 @@ const popupOAuthBrowser: OAuthBrowser = {
     }),
 };
 
+/** Starts online whatever `navigator.onLine` says, since the dev services are on loopback. */
 function createBrowserNetwork(): NetworkStatus {
-  const changes = createEmitter();
-  window.addEventListener('online', changes.emit);
-  window.addEventListener('offline', changes.emit);
-  return { isOnline: () => navigator.onLine, subscribe: changes.subscribe };
+  const network = createSwitchableNetwork();
+  window.addEventListener('online', () => network.setOnline(true));
+  window.addEventListener('offline', () => network.setOnline(false));
+  return network;
 }
 
 /** Replacements for the native modules that a browser lacks. */
 export function createBrowserServices() {
   // The bottom sheet's text input calls this on blur; react-native-web has only its older name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // Sheets move the screen reader's focus with this, which react-native-web lacks.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 
   return {
     secrets,
