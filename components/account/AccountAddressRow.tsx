@@ -15,7 +15,7 @@ export function AccountAddressRow({ label }: { label: string }) {
         <Text variant="caption" color="muted">
           {label}
         </Text>
-        <Text variant="title">{email}</Text>
+        <Text variant="strong">{email}</Text>
       </View>
     </View>
   );

@@ -97,7 +97,7 @@ export default {
     subtitle: 'Removes everything from the server.',
     headline: 'This can’t be undone.',
     server: {
-      title: 'Your account is deleted',
+      title: 'Your account will be deleted',
       message: 'With every synced site, keyword, competitor and logo',
     },
     devices: { title: 'Your devices keep their data', message: 'They only stop syncing' },

@@ -17,7 +17,7 @@ import { readReportSettings } from '~/lib/report/reportSettingsStore';
 import { getSiteName, getSiteSubtitle } from '~/lib/sites/siteName';
 import { listSites } from '~/lib/sites/siteStore';
 
-const MAX_LISTED_SITE_COUNT = 4;
+const MAX_LISTED_SITE_COUNT = 3;
 
 export default function MergeAccountScreen() {
   const { t } = useTranslation('account');
@@ -48,8 +48,6 @@ export default function MergeAccountScreen() {
       }>
       <ListCard>
         <AccountAddressRow label={t('merge.destination')} />
-      </ListCard>
-      <ListCard>
         {sites.slice(0, MAX_LISTED_SITE_COUNT).map((site) => (
           <ListRow
             key={site.id}
