@@ -79,7 +79,7 @@ export function SyncStatusRow() {
         <StatusRow
           icon={CloudAlert}
           tone="danger"
-          title={t('status.failed')}
+          title={t('common:runBlockers.syncError.title')}
           message={t(`failures.${FAILURE_KEYS[status.errorCode] ?? 'unknown'}`)}
           action={{ label: t('common:retry'), onPress: retry }}
         />

@@ -48,7 +48,7 @@ Visitors and search engines who follow such a link hit a dead end.
 How to fix it in Shopify
 1. Open the page that holds the link. Menu links are in Content › Menus.
 2. Point the link to the right page, or remove it.
-3. If the page has moved, forward its old address in Content › Menus › URL redirects.
+3. If the page has moved, redirect its old address in Content › Menus › URL redirects.
 
 Sent from Sitepano`);
 });

@@ -45,7 +45,7 @@ it('words one stored improvement in either language', () => {
     byteSavings: 2048,
   };
   expect(english.describeImprovement(improvement)).toMatchObject({
-    title: 'Make pictures lighter',
+    title: 'Make images lighter',
     savings: ['Saves about 1.2\u00A0s', '2\u00A0KB lighter'],
   });
   expect(turkish.describeImprovement(improvement)).toMatchObject({

@@ -41,7 +41,8 @@ export function createSpeedText(t: TFunction<'speed'>, formatter: Formatter) {
 
   /** The verdict, and a sentence on the weakest metric or, when all are good, on LCP. */
   function describeScore({ score, lab }: Pick<SpeedResult, 'score' | 'lab'>) {
-    if (score === null) return { verdict: t('score.verdict.none'), sentence: t('score.none') };
+    if (score === null)
+      return { verdict: t('noScore', { ns: 'common' }), sentence: t('score.none') };
     const getPosition = (metric: keyof typeof lab) => getBarPosition(metric, lab[metric] ?? 0);
     const [weakestMetric = 'lcp'] = LAB_METRICS.filter(
       (metric) => rateMetric(metric, lab[metric] ?? 0) !== 'good'

@@ -41,7 +41,10 @@ export default {
       title: 'Your session ended',
       message: 'Try again, or sign in again in Settings.',
     },
-    network: { title: 'Can’t reach the server', message: 'Check your connection and try again.' },
+    network: {
+      title: 'Can’t reach the server',
+      message: 'Check your internet connection and try again.',
+    },
     unavailable: {
       title: 'Accounts aren’t available right now',
       message: 'The problem is on our side. Try again later.',

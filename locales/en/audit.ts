@@ -27,7 +27,7 @@ export default {
     },
     alt: {
       name: 'Image descriptions',
-      question: 'Can search engines tell what pictures show?',
+      question: 'Can search engines tell what images show?',
       passed: 'No image lacks a description',
       about:
         'Image search and screen readers rely on a short description (alt text). Images marked as decoration don’t need one.',
@@ -64,7 +64,7 @@ export default {
       name: 'Secure connection',
       question: 'Do visitors always get HTTPS?',
       passed: 'Visitors always get HTTPS',
-      about: 'The http:// address forwards to https://, and browsers trust the certificate.',
+      about: 'The http:// address redirects to https://, and browsers trust the certificate.',
     },
   },
   firstRun: {
@@ -154,7 +154,7 @@ export default {
       'The site was slow, so time ran out before {{count}} links were checked.',
   },
   history: {
-    title: 'Score over time',
+    title: 'Score history',
     runCount: 'Last {{count}} audits',
     point: '{{day}} · Score {{score}}',
     summary: 'The score went from {{first}} to {{last}} over the last {{count}} audits.',
@@ -177,7 +177,7 @@ export default {
       checked: 'No problems',
       noindex: 'Hidden from search, so not checked',
       notHtml: 'A file, not a page. The link works',
-      redirectsAway: 'Forwards to an address outside the audit',
+      redirectsAway: 'Redirects to an address outside the audit',
       broken: 'Doesn’t open',
       blocked: 'Bot protection stopped the check',
       noResponse: 'Not checked',

@@ -33,7 +33,7 @@ export default {
   runBlockers: {
     offline: {
       title: 'You’re offline',
-      message: 'Saved results stay here. New checks need a connection.',
+      message: 'Saved results stay here. New checks need the internet.',
     },
     syncError: {
       title: 'Sync has a problem',

@@ -100,7 +100,7 @@ export default {
     labelHint: 'Only you see it. It tells your accounts apart.',
     labelInvalid: 'Enter a name of 1 to {{maximum}} characters.',
     saveLabel: 'Save name',
-    noSitesHint: 'A site is linked as soon as its address matches a verified property.',
+    noSitesHint: 'A site you add is linked automatically if it matches a verified property.',
     importSites: 'Import sites from this account',
     disconnect: 'Disconnect',
     disconnectTitle: 'Disconnect this account?',

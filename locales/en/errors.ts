@@ -4,7 +4,7 @@ export default {
   offline: { title: 'You’re offline', message: 'Connect to the internet and try again.' },
   serverUnreachable: {
     title: 'Can’t reach Sitepano',
-    message: 'Our server didn’t answer. Check your connection and try again.',
+    message: 'Our server didn’t answer. Check your internet connection and try again.',
   },
   timeout: {
     title: 'That took too long',

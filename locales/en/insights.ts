@@ -57,7 +57,7 @@ export default {
     },
     new: {
       title: 'New',
-      rule: 'Has clicks now, and never appeared before.',
+      rule: 'Has clicks now, and didn’t appear in the 28 days before.',
       empty: 'Nothing new brought clicks.',
     },
     lost: {

@@ -63,8 +63,8 @@ export default {
     crawlers: { mobile: 'as a phone', desktop: 'as a computer' },
   },
   canonical: {
-    google: 'Main address Google chose (canonical)',
-    declared: 'Main address the page declares',
+    google: 'Preferred address Google chose (canonical)',
+    declared: 'Preferred address the page declares',
     none: 'None',
     match: 'They match',
     mismatch: 'They differ',
@@ -72,7 +72,7 @@ export default {
       different:
         'Google takes your canonical tag as a hint. It found the other address a better fit for this content, and shows that one in results.',
       undeclared: 'The page has no canonical tag, so Google picked an address by itself.',
-      unselected: 'Google chooses a main address only for content that it indexes.',
+      unselected: 'Google chooses a preferred address only for content that it indexes.',
     },
   },
   nextSteps: 'What to do next',
@@ -99,9 +99,9 @@ export default {
       label: 'Points to another address',
       title: 'Google uses another address',
       explanation:
-        'This address redirects or points to the main one below, and Google follows that. This is usually what you want.',
+        'This address redirects or points to the preferred one below, and Google follows that. This is usually what you want.',
       steps:
-        'Inspect the main address to see whether it is indexed.\nUse the main address in your own links and sitemap.',
+        'Inspect the preferred address to see whether it is indexed.\nUse the preferred address in your own links and sitemap.',
     },
     duplicate: {
       label: 'Seen as a duplicate',

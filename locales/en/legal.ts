@@ -1,7 +1,7 @@
 export default {
   privacy: {
     title: 'Privacy',
-    headline: 'Your figures stay on your phone.',
+    headline: 'Your figures are saved only on your phone.',
     caption: 'No analytics, no ads, no tracking. Nothing is sold.',
     sections: {
       device: {
@@ -14,7 +14,7 @@ export default {
       },
       sync: {
         title: 'If you turn sync on',
-        body: 'Sync is off until you turn it on. We then hold your e-mail address, sites, keywords, competitors, report settings, logo and language, so that your other devices get them. Synced data is not end-to-end encrypted. Your password is handled by Firebase Authentication. Figures, check results and connections are never synced.',
+        body: 'Sync is off until you turn it on. We then hold your e-mail address, sites, keywords, competitors, report settings, logo and language, so that your other devices get them. That copy stays until you delete the account, even if you turn sync off. Synced data is not end-to-end encrypted. Your password is handled by Firebase Authentication. Figures, check results and connections are never synced.',
       },
       engines: {
         title: 'Search engines and websites',
@@ -22,7 +22,7 @@ export default {
       },
       purchases: {
         title: 'Purchases',
-        body: 'The App Store or Google Play takes the payment, and we never see your card. To sync competitors or a logo, our server checks the store’s receipt and notes on your ID until when Pro is paid.',
+        body: 'The App Store or Google Play takes the payment, and we never see your card. To sync competitors or a logo, our server checks the store’s receipt and records on your account when the subscription ends.',
       },
       deletion: {
         title: 'Deleting your data',

@@ -41,7 +41,7 @@ export default {
     ranges: '{{current}} against {{previous}}',
     explain: 'How we read a change',
     explanation:
-      'Visits go up and down by chance, most of all on small sites. We call a change real only when it is at least 5 clicks and larger than chance gives in about 19 weeks out of 20.',
+      'Visits go up and down by chance, most of all on small sites. We call a change real only when it is at least 5 clicks and so large that chance alone would cause it only about one week in 20.',
     lag: 'Search engines publish their figures about three days late, so “this week” is the last 7 complete days.',
   },
   loading: { title: 'Getting your figures…', caption: 'This takes a few seconds the first time.' },
@@ -120,7 +120,7 @@ export default {
       explanation:
         'Where your site stood in the results, on average. 1 is the top, and 1 to 10 is usually the first page, so a lower number is better. Days with more impressions count for more.',
       reading:
-        'It can get worse for a good reason: appearing far down for new searches pulls the average down. Under 20 impressions it is based on little data. Bing gives no daily position.',
+        'It can get worse for a good reason: appearing far down for new searches makes the average worse. Under 20 impressions it is based on little data. Bing gives no daily position.',
     },
   },
   stale: {

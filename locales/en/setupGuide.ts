@@ -22,7 +22,7 @@ export default {
   methods: { label: 'Verification method', platform: 'On your site', dns: 'With DNS' },
   openSearchConsole: 'Open Search Console',
   address: {
-    platform: 'Address to enter, unless the site forwards elsewhere',
+    platform: 'Address to enter, unless the site redirects elsewhere',
     dns: 'Domain to enter',
   },
   addProperty: {

@@ -17,13 +17,13 @@ export default {
   },
   score: {
     label: 'Performance score',
-    verdict: { good: 'Fast', needsWork: 'A little slow', poor: 'Slow', none: 'No score' },
-    none: 'PageSpeed could not measure everything it needs for a score.',
+    verdict: { good: 'Fast', needsWork: 'A little slow', poor: 'Slow' },
+    none: 'PageSpeed couldn’t measure everything it needs for a score.',
     change: '{{change}} since {{date}}',
     explanation:
       'Google combines the five lab measurements into one score. Blocked time counts for 30%, main content and layout shifts for 25% each, and the other two for 10% each.',
     variance:
-      'A few points up or down between runs is normal. A higher score does not guarantee a higher ranking.',
+      'A few points up or down between runs is normal. A higher score doesn’t guarantee a higher ranking.',
   },
   lab: {
     title: 'Lab test',
@@ -40,7 +40,7 @@ export default {
     period: '{{range}} · 75th percentile',
     insufficient: 'Not enough real-user data',
     insufficientHint: 'Chrome reports these figures only for sites with enough visits.',
-    failed: 'Real-user data could not be loaded',
+    failed: 'Real-user data couldn’t be loaded',
     failedHint: 'The lab results are complete. Run the test again to get these figures too.',
     noData: 'No data',
     verdict: {
@@ -57,8 +57,8 @@ export default {
       fullName: 'Largest Contentful Paint',
       sentence: 'Main content takes {{value}} to appear.',
       explanation:
-        'How long a visitor waits for the largest picture or block of text. This is when the page starts to feel loaded.',
-      advice: 'Make the top picture smaller, and load it before anything else.',
+        'How long a visitor waits for the largest image or block of text. This is when the page starts to feel loaded.',
+      advice: 'Make the top image smaller, and load it before anything else.',
     },
     cls: {
       name: 'Layout shifts',
@@ -71,14 +71,14 @@ export default {
       },
       explanation:
         'How much the page moves by itself while it loads. When it jumps, people lose their place or tap the wrong thing. Zero means nothing moved.',
-      advice: 'Reserve space for pictures, ads and banners before they load.',
+      advice: 'Reserve space for images, ads and banners before they load.',
     },
     fcp: {
       name: 'First content',
       acronym: 'FCP',
       fullName: 'First Contentful Paint',
       sentence: 'The screen stays blank for {{value}}.',
-      explanation: 'How long the screen stays blank before the first text or picture appears.',
+      explanation: 'How long the screen stays blank before the first text or image appears.',
       advice: 'Turn on caching at your host, and load fewer fonts and style files up front.',
     },
     tbt: {
@@ -106,7 +106,7 @@ export default {
       sentence: 'The page takes {{value}} to react to a tap.',
       explanation:
         'How long the page takes to react to a tap, click or key press. It needs real visitors, because a lab test never touches the page.',
-      advice: 'Remove scripts that you do not need, especially chat, ad and tracking widgets.',
+      advice: 'Remove scripts that you don’t need, especially chat, ad and tracking widgets.',
     },
   },
   sheet: {
@@ -130,19 +130,19 @@ export default {
   /** Keyed by Lighthouse audit id. */
   audit: {
     'image-delivery-insight': {
-      title: 'Make pictures lighter',
+      title: 'Make images lighter',
       advice:
-        'Some pictures are much larger than they are shown. Resize them before uploading, and save them as WebP or AVIF.',
+        'Some images are much larger than they are shown. Resize them before uploading, and save them as WebP or AVIF.',
     },
     'render-blocking-insight': {
       title: 'Show the page before loading extras',
       advice:
-        'The browser waits for some style and script files before it shows anything. Load the ones that are not needed at first later.',
+        'The browser waits for some style and script files before it shows anything. Load the ones that aren’t needed at first later.',
     },
     'cache-insight': {
       title: 'Let browsers keep your files',
       advice:
-        'Returning visitors download the same files again. Give pictures, fonts and scripts a long cache lifetime at your host or CDN.',
+        'Returning visitors download the same files again. Give images, fonts and scripts a long cache lifetime at your host or CDN.',
     },
     'document-latency-insight': {
       title: 'Speed up the server’s first reply',
@@ -167,7 +167,7 @@ export default {
     'bootup-time': {
       title: 'Run less JavaScript',
       advice:
-        'Scripts keep the page too busy to react. Remove sliders and widgets that you do not need, and load the rest after the page appears.',
+        'Scripts keep the page too busy to react. Remove sliders and widgets that you don’t need, and load the rest after the page appears.',
     },
     'mainthread-work-breakdown': {
       title: 'Give the browser less work',
@@ -177,7 +177,7 @@ export default {
     'unused-css-rules': {
       title: 'Remove unused styles',
       advice:
-        'The page downloads CSS that it does not use, often from a theme or page builder. Switch off the features that you do not need.',
+        'The page downloads CSS that it doesn’t use, often from a theme or page builder. Switch off the features that you don’t need.',
     },
     'unminified-css': {
       title: 'Shrink style files',
@@ -190,9 +190,9 @@ export default {
         'Some JavaScript files still contain spaces and comments. Turn on minification in your platform, caching plugin or CDN.',
     },
     'lcp-discovery-insight': {
-      title: 'Load the top picture first',
+      title: 'Load the top image first',
       advice:
-        'The browser finds the most important picture late. Do not lazy-load it, and give it a high loading priority.',
+        'The browser finds the most important image late. Don’t lazy-load it, and give it a high loading priority.',
     },
     'cls-culprits-insight': {
       title: 'Stop the page from jumping',
@@ -200,9 +200,9 @@ export default {
         'Content moves when something loads above it. Reserve space for ads, banners and embedded videos.',
     },
     'unsized-images': {
-      title: 'Reserve space for pictures',
+      title: 'Reserve space for images',
       advice:
-        'Some pictures have no width and height, so the page moves when they arrive. Set both on every picture.',
+        'Some images have no width and height, so the page moves when they arrive. Set both on every image.',
     },
     'font-display-insight': {
       title: 'Show text while fonts load',
@@ -221,7 +221,7 @@ export default {
     'third-parties-insight': {
       title: 'Cut back on outside services',
       advice:
-        'Chat, ad, video and tracking services slow the page down. Remove those that you do not need, and delay the others.',
+        'Chat, ad, video and tracking services slow the page down. Remove those that you don’t need, and delay the others.',
     },
   },
   unknownAudit: {

@@ -4,7 +4,7 @@ export default {
     badge: 'SSL –',
     title: 'Not checked yet',
     message:
-      'Sitepano checks the certificate, and whether the site responds, when you open the app with a connection.',
+      'Sitepano checks the certificate, and whether the site responds, when you open the app while online.',
   },
   checking: { badge: 'SSL…', title: 'Checking the site' },
   badges: {
@@ -90,7 +90,7 @@ export default {
   schedule:
     'Checked when you open the app, at most once an hour. Sitepano doesn’t watch the site in the background.',
   notices: {
-    offline: 'Your phone is offline. Connect to check again.',
+    offline: 'Your phone is offline. Connect to the internet to check again.',
     readOnly: 'This site is read-only, so it isn’t checked. Pro turns checks back on.',
     failed: '{{cause}}. The check didn’t run, which says nothing about your site.',
   },

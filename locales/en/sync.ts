@@ -15,7 +15,6 @@ export default {
     resumesOnline: 'Sync resumes when you’re back online.',
     signedOut: 'Sign in again',
     signedOutMessage: 'Your session ended. Your data is safe on this phone.',
-    failed: 'Sync has a problem',
   },
   failures: {
     unreachable: 'The server isn’t answering. Your changes are safe on this phone.',
@@ -62,7 +61,7 @@ export default {
       title: 'Kept only on this phone',
       secrets: {
         title: 'Search engine sign-ins and keys',
-        message: 'Each device connects by itself',
+        message: 'You connect them on each device',
       },
       results: { title: 'Figures, audits and reports', message: 'Each device fetches its own' },
     },

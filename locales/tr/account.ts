@@ -25,15 +25,15 @@ export default {
     },
     emailInUse: {
       title: 'Bu adresle açılmış bir hesap var',
-      message: 'Bu adresle giriş yapın veya başka bir adres kullanın.',
+      message: 'Bu adresle giriş yapın ya da başka bir adres kullanın.',
     },
     weakPassword: {
       title: 'Bu şifre kolayca tahmin edilir',
       message: 'Harf, rakam ve sembol içeren daha uzun bir şifre seçin.',
     },
     wrongCredentials: {
-      title: 'E-posta veya şifre yanlış',
-      message: 'Yazdıklarınızı kontrol edin veya şifrenizi sıfırlayın.',
+      title: 'E-posta ya da şifre yanlış',
+      message: 'Yazdıklarınızı kontrol edin ya da şifrenizi sıfırlayın.',
     },
     accountDisabled: {
       title: 'Bu hesap devre dışı',
@@ -45,14 +45,14 @@ export default {
     },
     sessionEnded: {
       title: 'Oturumunuz sona erdi',
-      message: 'Tekrar deneyin veya Ayarlar’dan yeniden giriş yapın.',
+      message: 'Tekrar deneyin ya da Ayarlar’dan yeniden giriş yapın.',
     },
     network: {
       title: 'Sunucuya ulaşılamıyor',
-      message: 'Bağlantınızı kontrol edip tekrar deneyin.',
+      message: 'İnternet bağlantınızı kontrol edip tekrar deneyin.',
     },
     unavailable: {
-      title: 'Hesaplar şu anda kullanılamıyor',
+      title: 'Hesap işlemleri şu an yapılamıyor',
       message: 'Sorun bizden kaynaklanıyor. Daha sonra tekrar deneyin.',
     },
     unknown: {
@@ -75,7 +75,7 @@ export default {
   reset: {
     link: 'Şifrenizi mi unuttunuz?',
     title: 'Şifreyi sıfırla',
-    headline: 'Size bir bağlantı gönderelim.',
+    headline: 'Size bir sıfırlama bağlantısı gönderelim.',
     caption: 'Bu bağlantıyla yeni şifrenizi belirleyebilirsiniz.',
     submit: 'Bağlantıyı gönder',
     sentTitle: 'Gelen kutunuza bakın',
@@ -107,7 +107,7 @@ export default {
   unsyncedChanges_other: '{{count, integer}} değişiklik henüz hesabınıza ulaşmadı.',
   delete: {
     title: 'Hesabı sil',
-    subtitle: 'Sunucudaki her şeyi kaldırır.',
+    subtitle: 'Sunucudaki tüm verilerinizi siler.',
     headline: 'Bu işlem geri alınamaz.',
     server: {
       title: 'Hesabınız silinir',
@@ -116,7 +116,7 @@ export default {
     devices: { title: 'Cihazlarınızdaki veriler kalır', message: 'Yalnızca eşitleme durur' },
     subscription: {
       title: 'Pro iptal edilmez',
-      message: 'Aboneliği App Store veya Google Play’den ayrıca iptal edin',
+      message: 'Aboneliği App Store ya da Google Play’den ayrıca iptal edin',
     },
     passwordHint: 'Hesabın size ait olduğunu doğrular',
     submit: 'Hesabımı sil',
@@ -126,8 +126,8 @@ export default {
     action: 'Bu telefondaki verileri sil',
     title: 'Bu telefondaki veriler silinsin mi?',
     message:
-      'Siteleriniz, anahtar kelimeleriniz, sonuçlarınız, raporlarınız ve arama motoru bağlantılarınız bu telefondan kaldırılır. Aboneliğiniz etkilenmez.',
-    withAccount: 'Oturumunuz kapatılır. Hesabınızdaki kopya kalır.',
+      'Siteleriniz, anahtar kelimeleriniz, sonuçlarınız, raporlarınız ve bağlı arama motoru hesaplarınız bu telefondan kaldırılır. Aboneliğiniz etkilenmez.',
+    withAccount: 'Hesabınızdan çıkış yapılır. Hesabınızdaki kopya kalır.',
     withoutAccount: 'Eşitlenmemiş veriler geri getirilemez.',
     confirm: 'Verileri sil',
     done: 'Bu telefondaki veriler silindi',

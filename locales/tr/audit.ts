@@ -12,7 +12,7 @@ export default {
       question: 'Her sayfanın net bir başlığı var mı?',
       passed: 'Her sayfanın başlığı uygun',
       about:
-        'Başlık, arama sonuçlarında dokunulan bağlantıdır. Kontrol edilen her sayfada 10–60 karakterlik bir başlık var.',
+        'Başlık, arama sonuçlarında tıklanan bağlantıdır. Kontrol edilen her sayfada 10–60 karakterlik bir başlık var.',
     },
     meta: {
       name: 'Meta tanım',
@@ -30,15 +30,15 @@ export default {
     },
     alt: {
       name: 'Alternatif metin',
-      question: 'Resimlerde ne olduğu anlaşılıyor mu?',
+      question: 'Görsellerde ne olduğu anlaşılıyor mu?',
       passed: 'Alternatif metni eksik görsel yok',
       about:
         'Görsel araması ve ekran okuyucular, alternatif metin denen kısa açıklamayı kullanır. Süs olarak işaretlenen görsellerde gerekmez.',
     },
     canonical: {
       name: 'Standart URL',
-      question: 'Her sayfa asıl adresini belirtiyor mu?',
-      passed: 'Her sayfa asıl adresini belirtiyor',
+      question: 'Her sayfa tercih ettiği adresi belirtiyor mu?',
+      passed: 'Her sayfanın standart URL’si var',
       about:
         'Bir sayfa birden fazla adresten açılabilir. Kontrol edilen her sayfada, arama motorlarına hangisini göstereceklerini söyleyen canonical etiketi var.',
     },
@@ -47,7 +47,7 @@ export default {
       question: 'robots.txt arama motorlarına izin veriyor mu?',
       passed: 'Site arama motorlarına açık',
       about:
-        'robots.txt dosyanız açılıyor ve Google, Bing ya da Yandex’in ana sayfayı almasını engelleyen bir kural yok.',
+        'robots.txt dosyanız açılıyor ve Google, Bing ya da Yandex’in ana sayfayı taramasını ya da dizine eklemesini engelleyen bir kural yok.',
     },
     sitemap: {
       name: 'Site haritası',
@@ -64,7 +64,7 @@ export default {
         'Denetim, ana sayfadan başlayarak site içindeki en fazla 20 bağlantıyı izler. Hiçbiri hata vermedi.',
     },
     https: {
-      name: 'Güvenli bağlantı',
+      name: 'HTTPS güvenliği',
       question: 'Site her zaman HTTPS ile açılıyor mu?',
       passed: 'Site her zaman HTTPS ile açılıyor',
       about: 'http:// adresi https:// adresine yönlendiriyor ve tarayıcılar sertifikaya güveniyor.',
@@ -73,7 +73,7 @@ export default {
   firstRun: {
     title: 'Neyi düzelteceğinizi öğrenin',
     message:
-      'Sitepano ana sayfanızı ve en fazla {{count}} bağlantısını okur, neyi değiştirmeniz gerektiğini adım adım gösterir.',
+      'Sitepano ana sayfanızı ve site içindeki en fazla {{count}} bağlantıyı okur, neyi değiştirmeniz gerektiğini adım adım gösterir.',
     checks: 'Neler kontrol edilir?',
   },
   progress: {
@@ -147,9 +147,9 @@ export default {
     noindexPages_other:
       '{{count}} sayfa “noindex” ile aramadan gizlenmiş. Bu genellikle bilerek yapıldığı için içerikleri kontrol edilmedi.',
     needsJavaScript_one:
-      '{{count}} sayfa JavaScript ile doluyor. Bu denetim kod çalıştırmaz; Google daha fazlasını görüyor olabilir.',
+      '{{count}} sayfanın içeriği JavaScript ile yükleniyor. Bu denetim kod çalıştırmaz; Google daha fazlasını görüyor olabilir.',
     needsJavaScript_other:
-      '{{count}} sayfa JavaScript ile doluyor. Bu denetim kod çalıştırmaz; Google daha fazlasını görüyor olabilir.',
+      '{{count}} sayfanın içeriği JavaScript ile yükleniyor. Bu denetim kod çalıştırmaz; Google daha fazlasını görüyor olabilir.',
     truncatedPages_one: '{{count}} sayfa çok büyük olduğu için yalnızca başı kontrol edildi.',
     truncatedPages_other: '{{count}} sayfa çok büyük olduğu için yalnızca başları kontrol edildi.',
     deadlineReached_one: 'Site yavaş olduğu için {{count}} bağlantıyı kontrol etmeye süre yetmedi.',

@@ -12,18 +12,21 @@ export default {
   },
   cancelled: { title: 'İşlem iptal edildi', message: 'Sizden ücret alınmadı.' },
   paywall: {
-    general: { headline: 'Resmin tamamını görün.', message: 'Pro, tüm sınırları kaldırır.' },
+    general: {
+      headline: 'Büyük resmi görün.',
+      message: 'Pro, ücretsiz plan sınırlarını kaldırır.',
+    },
     sites: { headline: 'Tüm siteleriniz tek yerde.', message: 'Ücretsiz plan tek site içindir.' },
     connections: {
       headline: 'Üç arama motoru bir arada.',
-      message: 'Ücretsiz planda tek bağlantı var.',
+      message: 'Ücretsiz planda tek hesap bağlanır.',
     },
     keywords: {
       headline: 'Her kelimeyi takip\u00A0edin.',
       message: 'Ücretsiz planda sınır {{keywordLimit}} kelimedir.',
     },
     competitors: {
-      headline: 'Rakiplerinizle kıyaslayın.',
+      headline: 'Kimin önde olduğunu görün.',
       message: 'Rakip karşılaştırması bir Pro özelliğidir.',
     },
     logo: {
@@ -34,8 +37,11 @@ export default {
       headline: 'Her siteniz güncel kalsın.',
       message: 'Pro olmadan yalnızca ilk siteniz etkin kalır.',
     },
-    active: { headline: 'Pro sizde.', message: 'Aşağıdakilerin hepsini kullanabilirsiniz.' },
-    subscribe: 'Ayda {{price}} ile abone ol',
+    active: {
+      headline: 'Pro planınız etkin.',
+      message: 'Aşağıdakilerin hepsini kullanabilirsiniz.',
+    },
+    subscribe: 'Abone ol · ayda {{price}}',
     loadingPrice: 'Fiyat alınıyor',
     renewalTerms: 'Mağaza hesabınızdan iptal edene kadar her ay yenilenir.',
     terms: 'Koşullar',

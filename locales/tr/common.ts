@@ -15,7 +15,7 @@ export default {
   loading: 'Yükleniyor',
   clearSearch: 'Aramayı temizle',
   dismissSheet: 'Paneli kapat',
-  lastUpdated: 'Son güncelleme {{time}}',
+  lastUpdated: 'Son güncelleme: {{time}}',
   scoreOutOf100: '100 üzerinden {{score}}',
   noScore: 'Puan yok',
   language: 'Dil',
@@ -32,22 +32,22 @@ export default {
     worse: 'Geriledi: {{change}}',
     unchanged: 'Değişmedi: {{change}}',
   },
-  offline: { title: 'Çevrimdışısınız', message: 'Bu telefona en son kaydedilenler gösteriliyor.' },
+  offline: { title: 'Çevrimdışısınız', message: 'Telefondaki son kayıtlı veriler gösteriliyor.' },
   runBlockers: {
     offline: {
       title: 'Çevrimdışısınız',
-      message: 'Kayıtlı sonuçlar duruyor. Yeni kontrol için bağlantı gerekir.',
+      message: 'Kayıtlı sonuçlar duruyor. Yeni kontrol için internet gerekir.',
     },
     syncError: {
       title: 'Eşitlemede sorun var',
       message:
         'Verileriniz bu telefonda güvende. Yeni kontroller, eşitleme düzelince ya da kapatılınca yapılabilir.',
-      action: 'Eşitlemeye git',
+      action: 'Eşitleme ayarları',
     },
   },
   discardChanges: {
-    title: 'Yazdıklarınız silinsin mi?',
-    message: 'Henüz kaydedilmedi.',
+    title: 'Kaydetmeden çıkılsın mı?',
+    message: 'Yazdıklarınız henüz kaydedilmedi.',
     confirm: 'Kaydetmeden çık',
     cancel: 'Düzenlemeye devam et',
   },

@@ -19,9 +19,9 @@ export default {
     pro: 'Pro',
   },
   locked: {
-    headline: 'Kim önde, görün.',
+    headline: 'Kimin önde olduğunu görün.',
     message: 'Sitenizi rakiplerinizin yanına koyun. Adreslerini bilmeniz yeterli.',
-    action: 'Pro ile açın',
+    action: 'Pro ile aç',
   },
   benefits: {
     scores: { title: 'Hız ve denetim puanları', subtitle: 'Lideri gösteren tek bir tablo' },
@@ -34,7 +34,7 @@ export default {
   lapsed: {
     title: 'Rakipler salt okunur',
     message: 'Görüntüleyebilir ve kaldırabilirsiniz. Eklemek ve test etmek için Pro gerekir.',
-    action: 'Pro’yu inceleyin',
+    action: 'Pro’yu incele',
   },
   empty: {
     headline: 'Rakipleriniz kim?',
@@ -51,13 +51,13 @@ export default {
   },
   run: {
     all: 'Tümünü test et',
-    progress: '{{completedCount, integer}}/{{totalCount, integer}} site bitti',
+    progress: '{{completedCount, integer}}/{{totalCount, integer}} site tamamlandı',
     hint: 'Bu ekrandan ayrılabilirsiniz.',
     queued: 'Sırada…',
     audit: 'Denetleniyor…',
     speed: 'Hız ölçülüyor…',
     notRun: 'Henüz test edilmedi',
-    retry: '{{domain}} için yeniden dene',
+    retry: '{{domain}} için tekrar dene',
     one: 'Bu siteyi test et',
     cancelOne: 'Testi iptal et',
   },
@@ -103,7 +103,7 @@ export default {
     canonical: 'standart URL',
     robots: 'tarama izni',
     sitemap: 'site haritası',
-    brokenLinks: 'bağlantılar',
-    https: 'güvenli bağlantı',
+    brokenLinks: 'çalışan bağlantılar',
+    https: 'HTTPS güvenliği',
   },
 } satisfies Translation<typeof english>;

@@ -2,10 +2,10 @@ import type english from '../en/connections';
 import type { Translation } from '../translation';
 
 export default {
-  title: 'Bağlantılar',
+  title: 'Bağlı hesaplar',
   headline_one: '{{count, integer}} hesap bağlı',
   headline_other: '{{count, integer}} hesap bağlı',
-  caption: 'Girişler ve anahtarlar yalnızca bu telefonda saklanır.',
+  caption: 'Giriş bilgileri ve anahtarlar yalnızca bu telefonda saklanır.',
   add: 'Hesap bağla',
   empty: {
     title: 'Bağlı hesap yok',
@@ -16,7 +16,7 @@ export default {
     active: 'Etkin',
     expired: 'Süresi doldu',
     revoked: 'İzin yok',
-    error: 'Engelli',
+    error: 'Engellendi',
   },
   siteCount_zero: 'Bağlı site yok',
   siteCount_one: '{{count, integer}} bağlı site',
@@ -27,9 +27,9 @@ export default {
     yandex: 'Yandex Webmaster',
   },
   access: {
-    google: 'Salt okunur erişimle giriş yaparsınız.',
-    bing: 'API anahtarınızı yapıştırırsınız. Sitepano yalnızca okur.',
-    yandex: 'Yandex daha geniş izin ister. Sitepano yalnızca okur.',
+    google: 'Salt okunur erişimle giriş yapın.',
+    bing: 'API anahtarınızı yapıştırın. Sitepano yalnızca veri okur.',
+    yandex: 'Yandex daha geniş izin ister. Sitepano yalnızca veri okur.',
   },
   connect: {
     google: 'Google’ı bağla',
@@ -50,10 +50,10 @@ export default {
   card: {
     title: 'Sizi nasıl bulduklarını görün',
     message:
-      'Tıklama, gösterim ve konum verileri için Search Console’u bağlayın. Sitepano yalnızca okur.',
+      'Tıklama, gösterim ve konum verileri için Search Console’u bağlayın. Sitepano yalnızca veri okur.',
     otherEngines: 'Bing ya da Yandex kullan',
     setupGuide: 'Kurulum rehberi',
-    setupGuideHint: 'Search Console’da değil misiniz? Buradan başlayın.',
+    setupGuideHint: 'Siteniz Search Console’da yok mu? Buradan başlayın.',
   },
   reconnect: {
     action: 'Yeniden bağla',
@@ -65,12 +65,12 @@ export default {
   },
   bing: {
     headline: 'Bing API anahtarınızı yapıştırın.',
-    caption: 'Yalnızca bu telefonda saklanır; Sitepano onunla yalnızca okur.',
+    caption: 'Yalnızca bu telefonda saklanır, veri okumak dışında kullanılmaz.',
     key: 'API anahtarı',
     save: 'Kontrol et ve kaydet',
     problems: {
       empty: 'Bing Webmaster Tools’taki anahtarı yapıştırın.',
-      malformed: 'Anahtar tek parça harf ve rakamdan oluşur. Yalnızca anahtarı kopyalayın.',
+      malformed: 'Anahtar boşluksuz harf ve rakamlardan oluşur. Yalnızca anahtarı kopyalayın.',
     },
     stepsTitle: 'Anahtar nerede?',
     steps: [
@@ -81,19 +81,19 @@ export default {
     open: 'Bing Webmaster Tools’u aç',
   },
   picker: {
-    title: 'Mülk seçin',
+    title: 'Mülk seç',
     headline: 'Hangisi bu site?',
     caption: '{{label}} hesabındaki doğrulanmış mülkler',
     others: 'Diğer mülkler',
-    othersHint: 'Bunlar başka adreslere ait; verileri bu sitenin değildir.',
+    othersHint: 'Bunlar başka adreslere ait; bu sitenin verilerini içermez.',
     kinds: {
       domain: 'Alan adı: tüm alt alan adları ve sayfalar',
       prefix: 'Bu adresin altındaki sayfalar',
     },
     use: 'Bu mülkü kullan',
-    unlink: 'Bu siteyle bağlantıyı kaldır',
+    unlink: 'Mülkü bu siteden kaldır',
     noMatch: {
-      title: 'Bu site o hesapta yok',
+      title: 'Site bu hesapta yok',
       message:
         '{{domain}} adresini {{service}} hesabınıza ekleyip doğrulayın ya da sitenin bulunduğu hesabı bağlayın.',
       checkAgain: 'Yeniden kontrol et',
@@ -105,8 +105,8 @@ export default {
     labelHint: 'Yalnızca siz görürsünüz; hesaplarınızı ayırt etmenizi sağlar.',
     labelInvalid: '1 ile {{maximum}} karakter arasında bir ad girin.',
     saveLabel: 'Adı kaydet',
-    noSitesHint: 'Adresi doğrulanmış bir mülkle eşleşen siteler kendiliğinden bağlanır.',
-    importSites: 'Bu hesaptan site içe aktar',
+    noSitesHint: 'Eklediğiniz site doğrulanmış bir mülkle eşleşirse kendiliğinden bağlanır.',
+    importSites: 'Bu hesaptaki siteleri içe aktar',
     disconnect: 'Bağlantıyı kes',
     disconnectTitle: 'Bu hesabın bağlantısı kesilsin mi?',
     disconnectMessage:

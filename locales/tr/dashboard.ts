@@ -15,8 +15,8 @@ export default {
     sites_one: '{{count, integer}} site',
     sites_other: '{{count, integer}} site',
     latestWeek: 'Son 7 gün',
-    attention_one: '{{count, integer}} site ilgi bekliyor',
-    attention_other: '{{count, integer}} site ilgi bekliyor',
+    attention_one: '{{count, integer}} sitede sorun var',
+    attention_other: '{{count, integer}} sitede sorun var',
     noFigures: 'Henüz arama verisi yok',
   },
   card: {
@@ -30,7 +30,7 @@ export default {
     blocked: 'Arama motorlarına kapalı',
     stale: 'Bağlantı kesildi',
     readOnly: 'Pro olmadan salt okunur',
-    needsReconnect: '{{engine}}: güncellemek için yeniden bağlanın',
+    needsReconnect: '{{engine}}: güncellemek için yeniden bağlayın',
   },
   search: {
     label: 'Site ara',
@@ -38,11 +38,11 @@ export default {
     emptyMessage: 'Sitenin adının ya da alan adının bir bölümünü deneyin.',
   },
   sort: {
-    title: 'Sıralama',
-    button: 'Sıralama: {{sort}}',
+    title: 'Sırala',
+    button: 'Sırala: {{sort}}',
     attention: {
       short: 'Öncelik',
-      title: 'İlgi bekleyenler',
+      title: 'Sorunlu siteler',
       subtitle: 'Önce erişim, SSL, engel ve düşüş sorunları',
     },
     clicks: {

@@ -5,7 +5,7 @@ export default {
   offline: { title: 'Çevrimdışısınız', message: 'İnternete bağlanıp tekrar deneyin.' },
   serverUnreachable: {
     title: 'Sitepano’ya ulaşılamıyor',
-    message: 'Sunucumuz yanıt vermedi. Bağlantınızı kontrol edip tekrar deneyin.',
+    message: 'Sunucumuz yanıt vermedi. İnternet bağlantınızı kontrol edip tekrar deneyin.',
   },
   timeout: {
     title: 'İşlem çok uzun sürdü',
@@ -30,24 +30,25 @@ export default {
   },
   internal: { title: 'Bir sorun oluştu', message: 'Kayıtlı verileriniz güvende. Tekrar deneyin.' },
   credentialsExpired: {
-    title: 'Bağlantının süresi doldu',
+    title: 'Hesap bağlantısının süresi doldu',
     message: 'Yeni verileri almak için hesabı yeniden bağlayın.',
   },
   scopeMissing: {
     title: 'İzin eksik',
-    message: 'Yeniden bağlanın ve arama verilerinize erişim izni verin.',
+    message: 'Hesabı yeniden bağlayıp arama verilerinize erişim izni verin.',
   },
   invalidApiKey: {
     title: 'Bu anahtar geçerli değil',
-    message: 'Bing anahtarı kabul etmedi. Tamamını yeniden kopyalayıp yapıştırın.',
+    message: 'Bing bu anahtarı kabul etmedi. Tamamını yeniden kopyalayıp yapıştırın.',
   },
   authorizationFailed: {
     title: 'Giriş tamamlanamadı',
-    message: 'Hiçbir hesap bağlanmadı. Girişi yeniden başlatın.',
+    message: 'Hiçbir hesap bağlanmadı. Yeniden giriş yapmayı deneyin.',
   },
   accountBlocked: {
     title: 'Bu hesap kullanılamıyor',
-    message: 'Arama motoru hesabı engellemiş ya da kapatmış. Kendi sitesinden kontrol edin.',
+    message:
+      'Arama motoru hesabı engellemiş ya da kapatmış. Ayrıntılar için arama motorunun sitesine bakın.',
   },
   noAccess: {
     title: 'Bu mülke erişiminiz yok',
@@ -67,18 +68,18 @@ export default {
   },
   siteUnreachable: {
     title: 'Site yanıt vermedi',
-    message: 'Tarayıcıda açıldığını kontrol edip tekrar deneyin.',
+    message: 'Sitenin tarayıcıda açıldığından emin olup tekrar deneyin.',
   },
   siteNotFound: {
     title: 'Bu adreste site yok',
-    message: 'Yazımı ve alan adının süresinin dolmadığını kontrol edin.',
+    message: 'Adresi doğru yazdığınızdan ve alan adının süresinin dolmadığından emin olun.',
   },
   siteTimeout: {
     title: 'Site çok yavaş yanıt verdi',
     message: 'Ana sayfa zamanında yüklenmedi. Birkaç dakika sonra tekrar deneyin.',
   },
   siteBlocked: {
-    title: 'Site kontrolümüzü engelledi',
+    title: 'Site, kontrolümüzü engelledi',
     message: 'Sitenin bot koruması bizi durdurdu. Bu, Google’ın da engellendiği anlamına gelmez.',
   },
   siteHttpError: {
@@ -120,7 +121,7 @@ export default {
   },
   proRequired: {
     title: 'Bunun için Pro gerekir',
-    message: 'Ücretsiz planın sınırlarını aşmak için abone olun.',
+    message: 'Ücretsiz planın sınırlarını kaldırmak için abone olun.',
   },
   recordNotFound: { title: 'Bu kayıt artık yok', message: 'Başka bir cihazda silinmiş olabilir.' },
   databaseTooNew: {

@@ -12,7 +12,7 @@ export default {
   },
   breakdownTitle: 'Google ayrıntıları',
   comparedRanges: '{{current}} · önceki dönem {{previous}}',
-  before: 'Önce: {{value}}',
+  before: 'Önceki: {{value}}',
   dimensionLabel: 'Liste',
   dimensions: {
     query: 'Sorgular',
@@ -77,9 +77,9 @@ export default {
     hiddenQueries:
       'Google nadir sorguları gizlilik nedeniyle göstermez; bu yüzden satırların toplamı genel toplamdan azdır.',
     truncated:
-      'Google bu sitenin yalnızca en üst satırlarını listeler; listede olmayanlar yeni ya da kaybedilmiş sayılmaz. Kalanlar için arama yapın.',
+      'Google bu site için yalnızca en çok tıklananları listeler; listede olmayanlar yeni ya da kaybedilmiş sayılmaz. Kalanlar için arama yapın.',
     storedOnly:
-      'Bunlar telefonda kayıtlı ilk satırlar. Kalanı için internet ve çalışan bir Google bağlantısı gerekir.',
+      'Bunlar telefonda kayıtlı ilk satırlar. Kalanı için internet ve bağlı bir Google hesabı gerekir.',
   },
   devices: {
     MOBILE: 'Mobil',
@@ -89,8 +89,8 @@ export default {
   unknownCountry: 'Bilinmeyen bölge',
   homePage: 'Ana sayfa',
   trackThis: 'Bu kelimeyi takip et',
-  tracked: 'Anahtar kelimelerde takipte',
-  inspectThis: 'Bu sayfayı denetle',
+  tracked: 'Takip ediliyor',
+  inspectThis: 'URL’yi denetle',
   needsGoogle: {
     title: 'Bu veriler Google’dan gelir',
     message: 'Sorguları ve sayfaları görmek için bu siteyi Search Console’a bağlayın.',
@@ -103,28 +103,28 @@ export default {
     caption: 'Google · {{range}}',
     estimate: {
       title: 'Bunlar tahmindir',
-      message: 'Emeğin karşılık bulabileceği yerleri gösterir; daha iyi sıralama sözü vermez.',
+      message: 'Üzerinde çalışmaya değebilecek aramaları gösterir; sıralamada yükselme vaat etmez.',
     },
     empty: {
-      title: 'Takip edilmeyen fırsat yok',
-      message: 'Google sitenizi daha çok aramada gösterdikçe yenileri burada belirir.',
+      title: 'Yeni fırsat yok',
+      message: 'Google sitenizi daha çok aramada gösterdikçe yenileri burada görünür.',
     },
     nearFirstPage: {
       title: 'İlk sayfaya yakın',
-      summary: 'Bu aramalarda zaten görünüyorsunuz. Bir tahmindir.',
+      summary: 'Bu aramalarda zaten görünüyorsunuz. Bu bir tahmindir.',
       advice:
         'Aramayı ilgili sayfada daha kapsamlı yanıtlayın ve o sayfaya diğer sayfalarınızdan bağlantı verin.',
       row: 'Konum {{position}} · {{impressions}} gösterim',
     },
     rarelyClicked: {
       title: 'Görülüyor ama az tıklanıyor',
-      summary: 'Bu konumun genelde aldığından çok daha az tıklama. Bir tahmindir.',
+      summary: 'Bu konumda beklenenden çok daha az tıklanıyor. Bu bir tahmindir.',
       advice: 'Sayfanın başlığını ve meta tanımını aramayı yanıtlayacak şekilde yeniden yazın.',
-      row: 'Konum {{position}} · {{impressions}} gösterim · {{clickRate}} TO',
+      row: 'Konum {{position}} · {{impressions}} gösterimde {{clickRate}} tıklama',
     },
     track: 'Takip et: {{query}}',
     seeAll: 'Tümünü ve yapılacakları gör',
     rules:
-      'İlk sayfaya yakın: en az 20 gösterimle 10’dan sonraki, en çok 20. konum. Az tıklanan: ilk sayfada olup genelde en az 5 tıklama getirmesi beklenirken bunun yarısından azını alan sorgu.',
+      'İlk sayfaya yakın: konumu 10 ile 20 arasında olan ve en az 20 gösterim alan sorgular. Az tıklanan: ilk sayfada çıkıp en az 5 tıklama getirmesi beklenen ama beklenenin yarısına ulaşamayan sorgular.',
   },
 } satisfies Translation<typeof english>;

@@ -8,25 +8,25 @@ export default {
   hero: {
     question: 'Sayfanız Google’da mı?',
     caption: 'Google’ın bu sitedeki bir sayfa hakkında ne bildiğini görün.',
-    allIndexed_one: 'Denetlediğiniz sayfa Google’da.',
-    allIndexed_other: 'Denetlediğiniz {{count, integer}} sayfanın hepsi Google’da.',
-    noneIndexed_one: 'Denetlediğiniz sayfa Google’da yok.',
-    noneIndexed_other: 'Denetlediğiniz {{count, integer}} sayfanın hiçbiri Google’da yok.',
+    allIndexed_one: 'Kontrol ettiğiniz sayfa Google’da.',
+    allIndexed_other: 'Kontrol ettiğiniz {{count, integer}} sayfanın hepsi Google’da.',
+    noneIndexed_one: 'Kontrol ettiğiniz sayfa Google’da yok.',
+    noneIndexed_other: 'Kontrol ettiğiniz {{count, integer}} sayfanın hiçbiri Google’da yok.',
     someIndexed_one: '{{total}} sayfadan {{count, integer}} tanesi Google’da.',
     someIndexed_other: '{{total}} sayfadan {{count, integer}} tanesi Google’da.',
   },
   form: {
-    label: 'Sayfa adresi veya yolu',
+    label: 'Sayfa adresi ya da yolu',
     placeholder: '/hakkimizda',
     hint: '{{property}} içindeki bir sayfa',
     clear: 'Adresi temizle',
-    submit: 'Sayfayı denetle',
+    submit: 'URL’yi denetle',
   },
   problems: {
     empty: 'Bir sayfa adresi ya da /hakkimizda gibi bir yol girin.',
     invalid: 'Bu bir web adresi değil. Adresi tarayıcınızın adres çubuğundan kopyalayın.',
     severalUrls: 'Her seferinde tek bir adres girin.',
-    unsupportedScheme: 'Yalnızca http veya https ile başlayan adresler denetlenebilir.',
+    unsupportedScheme: 'Yalnızca http ya da https ile başlayan adresler denetlenebilir.',
     tooLong: 'Bu adres denetlenemeyecek kadar uzun.',
     outsideDomain: 'Bu sayfa başka bir sitede. {{property}} ya da bir alt alan adını kullanın.',
     outsideHost:
@@ -41,17 +41,17 @@ export default {
       'Bir sayfanın dizine eklenip eklenmediğini ve nedenini görmek için bu siteyi Search Console’a bağlayın.',
   },
   dailyQuota:
-    'Google her mülk için günde 2.000 denetime izin verir ve art arda gelen istekleri sınırlar. Bir dakika beklemek işe yaramazsa yarın deneyin.',
+    'Google her mülk için günde 2.000 URL denetimine izin verir ve art arda gelen istekleri sınırlar. Bir dakika beklemek işe yaramazsa yarın deneyin.',
   homePage: 'Ana sayfa',
-  history: 'Denetlenen sayfalar',
+  history: 'Kontrol edilen sayfalar',
   suggestions: {
     title: 'Bakmaya değer',
-    description: 'Ana sayfanız ve son site denetiminizdeki sayfalar.',
+    description: 'Ana sayfanız ve son SEO denetiminizdeki sayfalar.',
   },
   sheet: {
     running: 'Google’a soruluyor…',
     failed: 'Bu kez yanıt alınamadı',
-    inspectAgain: 'Yeniden denetle',
+    inspectAgain: 'URL’yi yeniden denetle',
   },
   outcomes: {
     indexed: 'Dizine eklendi',
@@ -67,8 +67,8 @@ export default {
     crawlers: { mobile: 'mobil', desktop: 'masaüstü' },
   },
   canonical: {
-    google: 'Google’ın seçtiği asıl adres (standart URL)',
-    declared: 'Sayfanın bildirdiği asıl adres',
+    google: 'Google’ın seçtiği standart URL',
+    declared: 'Sayfanın bildirdiği standart URL',
     none: 'Yok',
     match: 'İkisi aynı',
     mismatch: 'İkisi farklı',
@@ -76,7 +76,7 @@ export default {
       different:
         'Google, canonical etiketinizi yalnızca bir öneri sayar. Bu içerik için diğer adresi daha uygun buldu ve sonuçlarda onu gösteriyor.',
       undeclared: 'Sayfada canonical etiketi olmadığı için adresi Google kendisi seçti.',
-      unselected: 'Google yalnızca dizine eklediği içerikler için asıl adres seçer.',
+      unselected: 'Google yalnızca dizine eklediği içerikler için standart URL seçer.',
     },
   },
   nextSteps: 'Ne yapabilirsiniz?',
@@ -92,8 +92,8 @@ export default {
         'Düzeltilecek bir şey yok.\nSayfayı son taramadan sonra değiştirdiyseniz Search Console’da açıp **Dizine eklenmesini iste** seçeneğine dokunun.',
     },
     indexedButBlocked: {
-      label: 'Google’da ama engelli',
-      title: 'Google’da ama Google okuyamıyor',
+      label: 'Google’da ama taranamıyor',
+      title: 'Sayfa Google’da ama okunamıyor',
       explanation:
         'robots.txt dosyanız Google’ı engellediği için sayfa açıklamasız listelenebilir.',
       steps:
@@ -103,9 +103,9 @@ export default {
       label: 'Başka adresi gösteriyor',
       title: 'Google başka bir adresi kullanıyor',
       explanation:
-        'Bu adres aşağıdaki asıl adrese yönlendiriyor ya da onu gösteriyor; Google da buna uyuyor. Genellikle istenen budur.',
+        'Bu adres aşağıdaki standart URL’ye yönlendiriyor ya da onu gösteriyor; Google da buna uyuyor. Genellikle istenen budur.',
       steps:
-        'Dizine eklenip eklenmediğini görmek için asıl adresi denetleyin.\nKendi bağlantılarınızda ve site haritanızda asıl adresi kullanın.',
+        'Dizine eklenip eklenmediğini görmek için standart URL’yi denetleyin.\nKendi bağlantılarınızda ve site haritanızda standart URL’yi kullanın.',
     },
     duplicate: {
       label: 'Kopya sayılıyor',
@@ -123,13 +123,13 @@ export default {
     },
     blockedByNoindex: {
       label: 'noindex ile gizli',
-      title: 'Bu sayfa gizli kalmak istiyor',
-      explanation: 'Sayfada noindex yönergesi olduğu için Google onu sonuçlarda göstermiyor.',
-      steps: `Bulunmasını istiyorsanız sayfanın “arama motorlarından gizle” ayarını kapatın ya da **noindex** yönergesini kaldırın.\n${REQUEST_INDEXING}`,
+      title: 'Bu sayfa aramadan gizlenmiş',
+      explanation: 'Sayfada noindex kuralı olduğu için Google onu sonuçlarda göstermiyor.',
+      steps: `Bulunmasını istiyorsanız sayfanın “arama motorlarından gizle” ayarını kapatın ya da **noindex** kuralını kaldırın.\n${REQUEST_INDEXING}`,
     },
     neverCrawled: {
       label: 'Henüz taranmadı',
-      title: 'Google bu sayfaya henüz uğramadı',
+      title: 'Google bu sayfayı henüz taramadı',
       explanation:
         'Yeni sayfaların bulunması günler ya da haftalar alabilir; bağlantı verilmediyse daha da uzun sürer.',
       steps: `www ve sondaki eğik çizgi dahil adresin yazımını kontrol edin.\nMenüden ya da başka bir sayfadan bağlantı verin ve sayfayı site haritanıza ekleyin.\n${REQUEST_INDEXING}`,
@@ -138,9 +138,9 @@ export default {
       label: 'Tarandı, eklenmedi',
       title: 'Google taradı ama dizine eklemedi',
       explanation:
-        'Google yönlendiren, içeriği az olan ya da başkalarına benzeyen sayfaları dışarıda bırakabilir. Bu sayfayı ileride yine de ekleyebilir.',
+        'Google; yönlendiren, içeriği az olan ya da başkalarına benzeyen sayfaları dışarıda bırakabilir. Bu sayfayı ileride yine de ekleyebilir.',
       steps:
-        'Sayfayı açıp başka bir yere yönlendirmediğinden emin olun.\nKendine özgü, yararlı içerik ekleyin ve ilgili sayfalardan bağlantı verin.\nBir iki hafta sonra yeniden denetleyin.',
+        'Sayfayı açıp başka bir yere yönlendirmediğinden emin olun.\nKendine özgü, yararlı içerik ekleyin ve ilgili sayfalardan bağlantı verin.\nBir iki hafta sonra URL’yi yeniden denetleyin.',
     },
     notFound: {
       label: 'Sayfa bulunamadı',
@@ -159,7 +159,7 @@ export default {
     accessDenied: {
       label: 'Erişim reddedildi',
       title: 'Siteniz Google’ı geri çevirdi',
-      explanation: 'Sayfa oturum açılmasını istedi ya da Google’ın isteğini reddetti.',
+      explanation: 'Sayfa giriş yapılmasını istedi ya da Google’ın isteğini reddetti.',
       steps: `Sayfayı gizli pencerede açın; şifre soruyorsa şifreyi kaldırın.\nBarındırma firmanıza güvenlik duvarının **Googlebot** erişimini engelleyip engellemediğini sorun.\n${REQUEST_INDEXING}`,
     },
     serverError: {
@@ -186,7 +186,7 @@ export default {
       label: 'Sonuç yok',
       title: 'Google bir sonuç bildirmedi',
       explanation: 'Yanıtında bu sayfanın dizine eklenip eklenmediği yer almıyor.',
-      steps: 'Daha sonra yeniden denetleyin.\nDeğişmezse sayfaya Search Console’dan bakın.',
+      steps: 'Daha sonra URL’yi yeniden denetleyin.\nDeğişmezse sayfaya Search Console’dan bakın.',
     },
   },
 } satisfies Translation<typeof english>;

@@ -17,7 +17,7 @@ export default {
   noFigures: 'Henüz veri yok',
   headline: {
     title: 'Anahtar kelimeler',
-    emptyCaption: 'Bulunmak istediğiniz aramalar',
+    emptyCaption: 'Görünmek istediğiniz aramalar',
     improved: '{{matchCount, integer}}/{{totalCount, integer}} kelime yükseldi',
     declined: '{{matchCount, integer}}/{{totalCount, integer}} kelime geriledi',
     unchanged: 'Konumlar sabit',
@@ -29,7 +29,7 @@ export default {
   empty: {
     title: 'İlk kelimenizi takip edin',
     message:
-      'İnsanların aradığı kelimeleri ekleyin; sitenizin kaçıncı sırada çıktığını ve nereye gittiğini görün.',
+      'İnsanların aradığı kelimeleri ekleyin; sitenizin kaçıncı sırada çıktığını, yükselip yükselmediğini görün.',
     pick: 'Popüler sorgulardan seç',
   },
   list: {
@@ -78,12 +78,12 @@ export default {
       anonymized: 'Google, arayanları korumak için nadir sorguları gizler.',
       topQueries: '{{engine}} yalnızca popüler sorguları bildirir; bu kelime onlardan biri değil.',
     },
-    noFigures: 'Verileri, bağlı bir arama motorundan alınacak ilk güncellemeyle görünür.',
+    noFigures: 'Bu kelimenin verileri, bağlı bir arama motorundan gelen ilk güncellemeyle görünür.',
     delete: 'Kelimeyi sil',
   },
   add: {
     source: 'Ekleme yöntemi',
-    typing: 'Yaz, yapıştır',
+    typing: 'Yaz/yapıştır',
     topQueries: 'Listeden seç',
     label: 'Anahtar kelimeler',
     placeholder: 'Her satıra bir tane',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export default {
   headline: 'Sitenizin durumunu net görün.',
   message:
-    'Arama trafiği, hız ve site sağlığı sade bir dille; önce neyi düzelteceğinizle birlikte.',
+    'Arama trafiğini, hızı ve site sağlığını sade bir dille okuyun; önce neyi düzelteceğinizi bilin.',
   start: 'Başlayalım',
-  promise: 'Yalnızca okur. Takip yok. Hesap gerekmez.',
+  promise: 'Yalnızca okur. İzleme yok. Hesap gerekmez.',
 } satisfies Translation<typeof english>;

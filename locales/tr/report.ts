@@ -10,31 +10,32 @@ export default {
     recent: 'Arama verileri önceki 28 günle karşılaştırılır.',
     month: 'Arama verileri bir önceki ayla karşılaştırılır.',
   },
-  summaryHint: 'Sonuç, temel veriler ve sonraki adımlar',
+  summaryHint: 'Sonuç, temel veriler ve sıradaki adımlar',
   noDataYet: 'Henüz veri yok',
   language: 'Rapor dili',
   note: {
     label: 'Not (isteğe bağlı)',
     placeholder: 'İlk sayfanın başında yer alır',
-    tooLong: 'Not {{count, integer}} karakter. En fazla {{maximum, integer}} karakter olabilir.',
+    tooLong:
+      'Notunuz {{count, integer}} karakter. En fazla {{maximum, integer}} karakter olabilir.',
   },
   logo: {
     title: 'Logonuz',
-    add: 'Logonuzu ekleyin',
+    add: 'Logo ekle',
     hint: 'Fotoğraflarınızdan seçilir, her raporda yer alır',
     pro: 'Pro',
     replace: 'Değiştir',
     remove: 'Kaldır',
-    lapsed: 'Pro olmadan raporlar logonuz olmadan oluşturulur.',
+    lapsed: 'Ücretsiz planda raporlara logonuz eklenmez.',
   },
   share: 'PDF oluştur ve paylaş',
-  chooseSection: 'Bir bölüm seçin',
+  chooseSection: 'Bir bölüm seç',
   document: {
     title: 'Site raporu',
     fileName: '{{domain}}-rapor-{{date}}.pdf',
     asOf: '{{date}} itibarıyla',
     change: 'Değişim',
-    nextActions: 'Sonraki adımlar',
+    nextActions: 'Sıradaki adımlar',
     sections: {
       summary: 'Özet',
       search: 'Arama performansı',
@@ -42,7 +43,7 @@ export default {
       keywords: 'Anahtar kelimeler',
       speed: 'Hız',
       audit: 'SEO denetimi',
-      ssl: 'SSL ve erişilebilirlik',
+      ssl: 'SSL ve erişim',
       competitors: 'Rakipler',
     },
     noData: {
@@ -70,7 +71,7 @@ export default {
       chart: 'Günlük tıklama sayısı',
       dashed: '(kesikli çizgi)',
       glossary:
-        'Tıklama, arama sonuçlarından gelen bir ziyarettir; gösterim ise sonuçlarda bir kez görünmektir. Konumun küçük olması daha iyidir.',
+        'Tıklama, arama sonuçlarından gelen bir ziyarettir; gösterim ise sonuçlarda bir kez görünmektir. Konum değeri ne kadar küçükse o kadar iyidir.',
     },
     movers: {
       query: {
@@ -98,6 +99,6 @@ export default {
       expiry: 'Sertifika bitiş tarihi: {{date}}.',
     },
     madeWith: 'Sitepano ile hazırlandı.',
-    noRankingPromise: 'Bu rapor sıralamada iyileşme sözü vermez.',
+    noRankingPromise: 'Bu rapor sıralamada yükselme vaat etmez.',
   },
 } satisfies Translation<typeof english>;

@@ -44,14 +44,14 @@ export default {
     ranges: '{{current}}, önceki hafta {{previous}}',
     explain: 'Değişimi nasıl yorumluyoruz?',
     explanation:
-      'Ziyaretler, özellikle küçük sitelerde, rastlantıyla da artıp azalır. Bir değişimi ancak en az 5 tıklamaysa ve 20 haftanın yaklaşık 19’unda rastlantıyla görülenden büyükse gerçek sayarız.',
-    lag: 'Arama motorları verileri yaklaşık üç gün gecikmeyle yayımlar. Bu yüzden “bu hafta”, tamamlanmış son 7 gündür.',
+      'Ziyaretler, özellikle küçük sitelerde, kendiliğinden de artıp azalır. Bir değişimi gerçek saymamız için en az 5 tıklama olması ve rastlantıyla ancak 20 haftada bir görülecek kadar büyük olması gerekir.',
+    lag: 'Arama motorları verileri yaklaşık üç gün gecikmeyle yayınlar. Bu yüzden “bu hafta”, tamamlanmış son 7 gündür.',
   },
   loading: { title: 'Verileriniz alınıyor…', caption: 'İlk seferde birkaç saniye sürer.' },
   unavailable: { title: 'Henüz veri yok.', caption: 'İlk güncellemeden sonra burada görünür.' },
   notConnected: {
-    title: 'Aramalardan ne geldiğini görün.',
-    caption: 'Hız, Denetim ve SSL bağlanmadan da çalışır.',
+    title: 'Aramadan gelen ziyaretleri görün.',
+    caption: 'Hız, Denetim ve SSL, hesap bağlamadan da çalışır.',
   },
   chart: {
     titles: {
@@ -119,24 +119,24 @@ export default {
     },
     position: {
       title: 'Ortalama konum',
-      summary: 'Sonuçlardaki sıranız; küçük olan iyidir',
+      summary: 'Sonuçlardaki sıranız; küçüldükçe iyileşir',
       explanation:
-        'Sitenizin sonuçlardaki ortalama sırası. 1 en üsttür, 1–10 arası genellikle ilk sayfadır; yani sayı küçüldükçe iyidir. Gösterimi çok olan günler daha ağır basar.',
+        'Sitenizin sonuçlardaki ortalama sırası. 1 en üsttür, 1–10 arası genellikle ilk sayfadır; yani sayı ne kadar küçükse o kadar iyidir. Gösterimi çok olan günler daha ağır basar.',
       reading:
-        'İyi bir nedenle de gerileyebilir: yeni aramalarda alt sıralarda görünmek ortalamayı aşağı çeker. 20 gösterimin altında az veriye dayanır. Bing günlük konum vermez.',
+        'İyi bir nedenle de gerileyebilir: yeni aramalarda alt sıralarda görünmek ortalamayı kötüleştirir. 20 gösterimin altında az veriye dayanır. Bing günlük konum vermez.',
     },
   },
   stale: {
     title: '{{engine}} bağlantısı kesildi',
     message: 'Bu veriler saklanıyor ama artık güncellenmiyor.',
-    action: 'Yeniden bağlan',
+    action: 'Yeniden bağla',
   },
   engineError: '{{engine}}: {{error}}',
   chooseProperty: 'Başka bir mülk seç',
   status: {
     title: 'Bu site',
     ssl: 'SSL ve erişim',
-    connections: 'Bağlantılar',
+    connections: 'Bağlı hesaplar',
     noLink: 'Bağlı arama motoru yok',
   },
   nextActions: {
@@ -144,11 +144,11 @@ export default {
     availability: 'Ne anlama geldiğine ve çözümüne bakın',
     indexingBlocked: {
       title: 'Sitenizin dizine eklenmesine izin verin',
-      subtitle: 'Son denetimde ana sayfanız engelli çıktı',
+      subtitle: 'Son denetimde ana sayfanız aramaya kapalı çıktı',
     },
     trafficDrop: {
       title: '{{percent}} oranındaki düşüşü inceleyin',
-      subtitle: 'Bu sitenin olağan dalgalanmasından fazla',
+      subtitle: 'Bu site için olağan dalgalanmanın ötesinde',
     },
     failedChecks_one: 'Denetimdeki {{count}} hatayı düzeltin',
     failedChecks_other: 'Denetimdeki {{count}} hatayı düzeltin',
@@ -162,7 +162,7 @@ export default {
     },
     firstAudit: {
       title: 'İlk denetiminizi yapın',
-      subtitle: 'Arama motorlarının gördükleri için dokuz kontrol',
+      subtitle: 'Arama motorlarının gözünden dokuz kontrol',
     },
     firstSpeedTest: {
       title: 'Sitenizin hızını ölçün',

@@ -25,18 +25,18 @@ export default {
   methods: { label: 'Doğrulama yöntemi', platform: 'Siteden', dns: 'DNS ile' },
   openSearchConsole: 'Search Console’u aç',
   address: {
-    platform: 'Site başka adrese yönlenmiyorsa girilecek adres',
+    platform: 'Girilecek adres (site başka yere yönlenmiyorsa)',
     dns: 'Girilecek alan adı',
   },
   addProperty: {
     title: 'Search Console’da',
     platform: [
-      'Search Console’u açıp Sitepano’ya bağlayacağınız Google hesabıyla oturum açın.',
+      'Search Console’u açıp Sitepano’ya bağlayacağınız Google hesabıyla giriş yapın.',
       '**Mülk ekle**’ye dokunun, **URL ön eki**’ni seçip adresi tarayıcıda göründüğü gibi, varsa **www** ile birlikte yazın.',
       '**Diğer doğrulama yöntemleri** altında **HTML etiketi**’ni açıp etiketi kopyalayın. Bu sayfayı kapatmayın.',
     ],
     dns: [
-      'Search Console’u açıp Sitepano’ya bağlayacağınız Google hesabıyla oturum açın.',
+      'Search Console’u açıp Sitepano’ya bağlayacağınız Google hesabıyla giriş yapın.',
       '**Mülk ekle**’ye dokunun, **Alan adı**’nı seçip alan adınızı yazın.',
       '**google-site-verification** ile başlayan **TXT** kaydını kopyalayın. Bu sayfayı kapatmayın.',
     ],
@@ -52,7 +52,7 @@ export default {
     shopify: [
       '**Online Mağaza › Temalar › ⋯ › Kodu düzenle**’ye gidip **theme.liquid** dosyasını açın.',
       'Etiketi **<head>** satırının hemen altına yapıştırıp **Kaydet**’e dokunun.',
-      '**Online Mağaza › Tercihler**’de parola korumasının kapalı olduğuna bakın.',
+      '**Online Mağaza › Tercihler**’de parola korumasının kapalı olduğundan emin olun.',
     ],
     wix: [
       'Kontrol panelinde **SEO**’yu, sonra **Site Doğrulama**’yı açın.',
@@ -79,7 +79,7 @@ export default {
     title: 'Alan adı sağlayıcınızda',
     note: 'Bu yöntem her altyapıda çalışır ve www olsun olmasın sitenin tüm adreslerini kapsar.',
     steps: [
-      'Alan adınızın yönetildiği firmada (genellikle satın aldığınız yer) oturum açıp **DNS** ayarlarına gidin.',
+      'Alan adınızın yönetildiği firmanın (genellikle satın aldığınız yer) sitesine giriş yapıp **DNS** ayarlarına gidin.',
       'Bir **TXT** kaydı ekleyin. Ad olarak **@** yazın; alt alan adıysa **magaza** gibi ilk bölümünü yazın.',
       'Google’ın verdiği metni değer olarak yapıştırıp kaydedin. Diğer kayıtlara dokunmayın.',
     ],
@@ -91,7 +91,7 @@ export default {
       'Google’ı Sitepano’ya bağlayın. İlk verilerin gelmesi birkaç gün sürebilir.',
     ],
     dns: [
-      'Search Console’a dönüp **Doğrula**’ya dokunun. Olmazsa sonra yeniden deneyin; DNS değişiklikleri iki günü bulabilir.',
+      'Search Console’a dönüp **Doğrula**’ya dokunun. Olmazsa daha sonra tekrar deneyin; DNS değişikliklerinin yayılması iki günü bulabilir.',
       'Google’ı Sitepano’ya bağlayın. İlk verilerin gelmesi birkaç gün sürebilir.',
     ],
   },
@@ -101,7 +101,7 @@ export default {
     request:
       '{{domain}} için Google Search Console kurulumunu yapabilir misiniz? Aşağıdaki iki yöntemden biri yeterli.',
     methods: { platform: 'Yöntem A: HTML etiketi', dns: 'Yöntem B: DNS kaydı' },
-    open: '{{url}} adresinde oturum açın.',
+    open: '{{url}} adresini açıp giriş yapın.',
     addProperty: {
       platform:
         '{{address}} (ya da yönlendirdiği adres) için URL ön eki mülkü ekleyip HTML etiketini kopyalayın.',

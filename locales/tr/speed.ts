@@ -23,7 +23,7 @@ export default {
   },
   score: {
     label: 'Performans puanı',
-    verdict: { good: 'Hızlı', needsWork: 'Biraz yavaş', poor: 'Yavaş', none: 'Puan yok' },
+    verdict: { good: 'Hızlı', needsWork: 'Biraz yavaş', poor: 'Yavaş' },
     none: 'PageSpeed, puan için gereken ölçümlerin hepsini yapamadı.',
     change: '{{change}} ({{date}})',
     explanation:
@@ -34,20 +34,20 @@ export default {
   lab: {
     title: 'Laboratuvar testi',
     caption: {
-      mobile: 'Ortalama telefon ve yavaş 4G ile tek ziyaret',
-      desktop: 'Kablolu bağlantıdaki bir bilgisayarda tek ziyaret',
+      mobile: 'Orta seviye telefon ve yavaş 4G ile tek ziyaret',
+      desktop: 'Kablolu internetli bir bilgisayarda tek ziyaret',
     },
     desktopNote:
-      'Google masaüstünü bu sınırlardan daha sıkı puanlar; bu yüzden puan, renklerin düşündürdüğünden düşük olabilir.',
+      'Google masaüstünü bu sınırlardan daha sıkı puanlar; bu yüzden puan, renklere bakarak beklediğinizden düşük çıkabilir.',
   },
   field: {
     title: 'Gerçek ziyaretçiler',
     caption: '28 gün · 75. yüzdelik dilim',
     period: '{{range}} · 75. yüzdelik dilim',
     insufficient: 'Yeterli gerçek kullanıcı verisi yok',
-    insufficientHint: 'Chrome bu değerleri yalnızca yeterince ziyaret alan siteler için yayımlar.',
+    insufficientHint: 'Chrome bu değerleri yalnızca yeterince ziyaret alan siteler için yayınlar.',
     failed: 'Gerçek kullanıcı verileri alınamadı',
-    failedHint: 'Laboratuvar sonuçları eksiksiz. Bu değerler için testi yeniden çalıştırın.',
+    failedHint: 'Laboratuvar sonuçları eksiksiz. Bu değerler için testi tekrarlayın.',
     noData: 'Veri yok',
     verdict: {
       good: 'Ziyaretçilerin çoğu iyi bir deneyim yaşıyor.',
@@ -63,7 +63,7 @@ export default {
       fullName: 'Largest Contentful Paint',
       sentence: 'Ana içerik {{value}} sonra görünüyor.',
       explanation:
-        'Ziyaretçinin en büyük görseli ya da metin bloğunu ne kadar beklediğini gösterir. Sayfa, bu anda açılmış gibi hissettirir.',
+        'Ziyaretçinin en büyük görseli ya da metin bloğunu ne kadar beklediğini gösterir. Ziyaretçi sayfanın açıldığını bu anda hisseder.',
       advice: 'En üstteki görseli küçültün ve her şeyden önce yüklenmesini sağlayın.',
     },
     cls: {
@@ -163,12 +163,12 @@ export default {
     'legacy-javascript-insight': {
       title: 'Eski tarayıcı kodlarını kaldırın',
       advice:
-        'Bazı JavaScript kodları artık neredeyse hiç kullanılmayan tarayıcılar için yazılmış. Temanızı ve eklentilerinizi güncelleyin veya bir geliştiriciden destek alın.',
+        'Bazı JavaScript kodları artık neredeyse hiç kullanılmayan tarayıcılar için yazılmış. Temanızı ve eklentilerinizi güncelleyin ya da bir geliştiriciden destek alın.',
     },
     'duplicated-javascript-insight': {
       title: 'Aynı kodu iki kez yüklemeyin',
       advice:
-        'Aynı JavaScript kodu, çoğunlukla aynı işi yapan eklentiler yüzünden birden çok kez iniyor. Yalnızca birini bırakın.',
+        'Aynı JavaScript kodu, çoğunlukla aynı işi yapan eklentiler yüzünden birden fazla kez indiriliyor. Yalnızca birini bırakın.',
     },
     'bootup-time': {
       title: 'Daha az JavaScript çalıştırın',
@@ -188,12 +188,12 @@ export default {
     'unminified-css': {
       title: 'Stil dosyalarını küçültün',
       advice:
-        'Bazı CSS dosyalarında hâlâ boşluklar ve yorumlar var. Platformunuzda, önbellek eklentinizde ya da CDN’de küçültmeyi (minify) açın.',
+        'Bazı CSS dosyalarında hâlâ boşluklar ve yorumlar var. Site altyapınızda, önbellek eklentinizde ya da CDN’de küçültmeyi (minify) açın.',
     },
     'unminified-javascript': {
       title: 'Komut dosyalarını küçültün',
       advice:
-        'Bazı JavaScript dosyalarında hâlâ boşluklar ve yorumlar var. Platformunuzda, önbellek eklentinizde ya da CDN’de küçültmeyi (minify) açın.',
+        'Bazı JavaScript dosyalarında hâlâ boşluklar ve yorumlar var. Site altyapınızda, önbellek eklentinizde ya da CDN’de küçültmeyi (minify) açın.',
     },
     'lcp-discovery-insight': {
       title: 'Önce en üstteki görseli yükleyin',
@@ -221,7 +221,7 @@ export default {
         'Bazı dosyalar ancak başka dosyalar geldikten sonra isteniyor. Önemli olanları önceden yükleyin, gerisini kaldırın.',
     },
     'modern-http-insight': {
-      title: 'Güncel bir bağlantı kullanın',
+      title: 'Güncel bir HTTP sürümü kullanın',
       advice:
         'Dosyalar HTTP/1.1 ile sunuluyor. Barındırma firmanızdan HTTP/2 ya da HTTP/3 desteğini açmasını isteyin.',
     },

@@ -2,7 +2,7 @@ import type english from '../en/ssl';
 import type { Translation } from '../translation';
 
 export default {
-  badgeLabel: 'SSL ve erişilebilirlik: {{status}}',
+  badgeLabel: 'SSL ve erişim: {{status}}',
   unchecked: {
     badge: 'SSL –',
     title: 'Henüz kontrol edilmedi',
@@ -71,8 +71,8 @@ export default {
   availabilitySteps: {
     domain: [
       'Alan adını Sitepano’ya doğru yazdığınızdan emin olun.',
-      'Alan adını aldığınız firmada oturum açıp süresinin dolmadığını kontrol edin.',
-      '**DNS** ayarlarında **A** ya da **CNAME** kaydının, barındırma firmanızın ya da site altyapınızın istediği değerle aynı olduğuna bakın.',
+      'Alan adını aldığınız firmanın sitesine giriş yapıp süresinin dolmadığından emin olun.',
+      '**DNS** ayarlarında **A** ya da **CNAME** kaydının, barındırma firmanızın ya da site altyapınızın istediği değerle aynı olduğundan emin olun.',
     ],
     server: [
       'Siteyi tarayıcınızda açın. Açılıyorsa sorun kısa sürmüş ya da bir güvenlik duvarı kontrolümüzü durdurmuştur.',
@@ -80,7 +80,7 @@ export default {
       'Hâlâ kapalıysa firmanın destek ekibine yazın ve bu kontrolün saatini iletin.',
     ],
   },
-  whatToDo: 'Ne yapmalı?',
+  whatToDo: 'Ne yapabilirsiniz?',
   facts: {
     domain: 'Alan adı',
     response: 'Ana sayfa',

@@ -18,7 +18,6 @@ export default {
     resumesOnline: 'İnternete bağlandığınızda eşitleme devam eder.',
     signedOut: 'Yeniden giriş yapın',
     signedOutMessage: 'Oturumunuz sona erdi. Verileriniz bu telefonda güvende.',
-    failed: 'Eşitlemede sorun var',
   },
   failures: {
     unreachable: 'Sunucu yanıt vermiyor. Değişiklikleriniz bu telefonda güvende.',
@@ -28,7 +27,7 @@ export default {
   },
   held: {
     needsPro: {
-      title: 'Pro bekleniyor',
+      title: 'Pro gerekiyor',
       message:
         'Yeni rakipler ve logolar, siz abone olana kadar bu telefonda kalır. Geri kalanı eşitlendi.',
       action: 'Pro’yu incele',
@@ -41,12 +40,12 @@ export default {
     tooLarge: {
       title: 'Eşitlemek için çok büyük',
       message:
-        '{{names}} için yapılan değişiklikler bu telefonda kalıyor. Eşitlemek için bazı anahtar kelimeleri veya rakipleri silin.',
+        '{{names}} için yapılan değişiklikler bu telefonda kalıyor. Eşitlemek için bazı anahtar kelimeleri ya da rakipleri silin.',
     },
     unreadable: {
       title: 'Sitepano’yu güncelleyin',
       message:
-        'Bu sürüm, başka bir cihazın kaydettiği bazı verileri okuyamıyor. Onlara dokunulmadı, geri kalanı eşitlendi.',
+        'Bu sürüm, başka bir cihazın kaydettiği bazı verileri okuyamıyor. Bu veriler olduğu gibi duruyor; geri kalanı eşitlendi.',
     },
   },
   intro: {
@@ -56,7 +55,7 @@ export default {
       title: 'Hesabınızda saklananlar',
       records: {
         title: 'Siteler, anahtar kelimeler ve rakipler',
-        message: 'Girdiğiniz ve dizdiğiniz haliyle',
+        message: 'Girdiğiniz hâliyle ve sırasıyla',
       },
       settings: { title: 'Rapor ayarları ve dil', message: 'Logonuz dahil' },
       email: { title: 'E-posta adresiniz', message: 'Yalnızca giriş yapmanız için' },
@@ -64,15 +63,15 @@ export default {
     local: {
       title: 'Yalnızca bu telefonda saklananlar',
       secrets: {
-        title: 'Arama motoru oturumları ve anahtarları',
-        message: 'Her cihaz ayrı bağlanır',
+        title: 'Arama motoru girişleri ve anahtarları',
+        message: 'Hesaplar her cihazda ayrı bağlanır',
       },
       results: {
-        title: 'Rakamlar, denetimler ve raporlar',
+        title: 'Arama verileri, denetimler ve raporlar',
         message: 'Her cihaz kendi verisini alır',
       },
     },
-    note: 'Veri istekleri sunucumuzdan geçer ama saklanmaz. Pro’nun bitiş tarihi de hesabınızda tutulabilir.',
+    note: 'Veri istekleri sunucumuzdan geçer ama saklanmaz. Pro kullanıyorsanız aboneliğinizin bitiş tarihi de hesabınızda tutulabilir.',
     createAccount: 'Hesap oluştur',
     signIn: 'Zaten hesabım var',
   },

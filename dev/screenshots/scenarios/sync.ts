@@ -82,7 +82,7 @@ export const scenarios = [
       const { uid } = await seedSyncedSite(runtime);
       await writeDocumentAsAdmin(`deletedUsers/${uid}`, {});
     },
-    steps: (context) => showText(context, context.t('sync:status.failed')),
+    steps: (context) => showText(context, context.t('common:runBlockers.syncError.title')),
   }),
   defineScenario({
     name: 'session-ended',

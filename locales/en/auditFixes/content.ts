@@ -42,16 +42,16 @@ export default {
       label: 'Most images undescribed',
       headline_one: 'Most images on 1 page have no description',
       headline_other: 'Most images on {{count}} pages have no description',
-      why: 'Image search and screen readers rely on a short description (alt text) to know what a picture shows.',
+      why: 'Image search and screen readers rely on a short description (alt text) to know what an image shows.',
       action:
-        'Say what each picture shows in a few words, such as “Blue stoneware mug”. Start with the most important ones.',
+        'Say what each image shows in a few words, such as “Blue stoneware mug”. Start with the most important ones.',
     },
     altSomeMissing: {
       label: 'Some images undescribed',
       headline_one: '1 page has undescribed images',
       headline_other: '{{count}} pages have undescribed images',
-      why: 'Image search and screen readers rely on a short description (alt text) to know what a picture shows.',
-      action: 'Say what the picture shows in a few words, such as “Blue stoneware mug”.',
+      why: 'Image search and screen readers rely on a short description (alt text) to know what an image shows.',
+      action: 'Say what the image shows in a few words, such as “Blue stoneware mug”.',
     },
   },
   guides: {

@@ -40,13 +40,12 @@ export default {
     },
     httpsDowngrade: {
       label: 'Sent back to http://',
-      headline: 'The secure address forwards to an insecure one',
+      headline: 'The secure address redirects to an insecure one',
       why: 'Visitors who arrive over https:// are sent to http://, and lose the protection.',
-      action:
-        'Remove the redirect to **http://**, and forward **http://** to **https://** instead.',
+      action: 'Remove the redirect to **http://**, and send **http://** to **https://** instead.',
     },
     httpNotRedirected: {
-      label: 'http:// isn’t forwarded',
+      label: 'http:// isn’t redirected',
       headline: 'Your site also opens without HTTPS',
       why: 'Anyone who follows an http:// link stays on an insecure copy, and search engines see two versions of each page.',
       action: 'Turn on **Force HTTPS**, or add a 301 redirect from **http://** to **https://**.',
@@ -68,12 +67,12 @@ export default {
       label: 'http:// doesn’t answer',
       headline: 'The http:// address doesn’t answer',
       why: 'Nothing is insecure, but older links that start with http:// may not reach your site.',
-      action: 'Ask your host to open port 80 and forward it to **https://** with a 301 redirect.',
+      action: 'Ask your host to open port 80 and send it to **https://** with a 301 redirect.',
     },
     httpsUnverified: {
-      label: 'Forwarding not checked',
-      headline: 'Forwarding to HTTPS couldn’t be checked',
-      why: 'The audit couldn’t see what the http:// address does, usually because of bot protection. Visitors may well be forwarded.',
+      label: 'Redirect not checked',
+      headline: 'The redirect to HTTPS couldn’t be checked',
+      why: 'The audit couldn’t see what the http:// address does, usually because of bot protection. Visitors may well be redirected.',
       action:
         'Type **http://** and your domain into a browser. If you end up on **https://**, visitors do too.',
     },
@@ -137,14 +136,14 @@ export default {
         ],
       },
       shopify: {
-        note: 'Shopify always forwards to HTTPS and has no setting for it, so the cause is usually at your domain provider.',
+        note: 'Shopify always redirects to HTTPS and has no setting for it, so the cause is usually at your domain provider.',
         steps: [
           'In **Settings › Domains**, check that the domain shows **Connected**, with and without **www**.',
           'At your domain provider, remove any forwarding or proxy, and use the DNS records that Shopify gives.',
         ],
       },
       wix: {
-        note: 'Wix always forwards to HTTPS and has no setting for it, so the cause is usually at your domain provider.',
+        note: 'Wix always redirects to HTTPS and has no setting for it, so the cause is usually at your domain provider.',
         steps: [
           'In your Wix account, open **Domains** and check that the domain is connected.',
           'At your domain provider, remove any forwarding or proxy, and use the DNS records that Wix gives.',
@@ -158,7 +157,7 @@ export default {
         ],
       },
       webflow: {
-        note: 'Webflow forwards to HTTPS by itself while SSL is on.',
+        note: 'Webflow redirects to HTTPS by itself while SSL is on.',
         steps: [
           'In **Site settings › Publishing**, check that SSL is on and each domain is connected.',
           'Remove any **301 redirect** or domain forwarding that points to an **http://** address.',

@@ -25,7 +25,7 @@ export default {
       label: 'Link with a broken redirect',
       headline_one: '1 link redirects and never arrives',
       headline_other: '{{count}} links redirect and never arrive',
-      why: 'The address forwards in a circle, or to nowhere, so the browser gives up with an error.',
+      why: 'The address redirects in a circle, or to nowhere, so the browser gives up with an error.',
       action:
         'Find the rules for this address. Delete the one that points back, so that it ends on a real page.',
     },
@@ -56,35 +56,35 @@ export default {
         steps: [
           'Edit the page that holds the link. Menu links are in **Appearance › Menus** or **Appearance › Editor**.',
           '{{action}}',
-          'If the page has moved, forward its old address with a plugin such as **Redirection**.',
+          'If the page has moved, redirect its old address with a plugin such as **Redirection**.',
         ],
       },
       shopify: {
         steps: [
           'Open the page that holds the link. Menu links are in **Content › Menus**.',
           '{{action}}',
-          'If the page has moved, forward its old address in **Content › Menus › URL redirects**.',
+          'If the page has moved, redirect its old address in **Content › Menus › URL redirects**.',
         ],
       },
       wix: {
         steps: [
           'In the Editor, select the linked text or button and tap the **Link** icon.',
           '{{action}}',
-          'Tap **Publish**. If the page has moved, forward its old address in **SEO › URL Redirect Manager**.',
+          'Tap **Publish**. If the page has moved, redirect its old address in **SEO › URL Redirect Manager**.',
         ],
       },
       squarespace: {
         steps: [
           'Open the page that holds the link, tap **Edit** and select the link. Menu links are in **Pages**.',
           '{{action}}',
-          'If the page has moved, forward its old address in **Settings › Developer tools › URL mappings**.',
+          'If the page has moved, redirect its old address in **Settings › Developer tools › URL mappings**.',
         ],
       },
       webflow: {
         steps: [
           'In the Designer, select the link and open **Element settings**.',
           '{{action}}',
-          'If the page has moved, forward its old address in **Site settings › Publishing › 301 redirects**.',
+          'If the page has moved, redirect its old address in **Site settings › Publishing › 301 redirects**.',
           'Tap **Publish**.',
         ],
       },

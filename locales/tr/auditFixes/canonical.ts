@@ -65,7 +65,7 @@ export default {
       label: 'Başka bir siteyi gösteriyor',
       headline_one: '{{count}} sayfa arama motorlarına başka bir siteyi gösteriyor',
       headline_other: '{{count}} sayfa arama motorlarına başka bir siteyi gösteriyor',
-      why: 'Canonical etiketi, sonuçlarda diğer sitenin çıkmasını istiyor. Başka yerden alınan yazılarda bu doğrudur ama çoğu zaman site taşımadan kalır.',
+      why: 'Canonical etiketi, sonuçlarda diğer sitenin çıkmasını istiyor. Başka siteden alınan yazılar için doğru olsa da bu, çoğu zaman site taşınırken unutulmuş bir ayardır.',
       action: 'Bilerek yapılmadıysa yerine sayfanın kendi alan adınızdaki adresini yazın.',
     },
     canonicalPointsToHome: {
@@ -86,7 +86,7 @@ export default {
       label: 'Standart URL JavaScript’e bağlı',
       headline_one: '{{count}} sayfanın standart URL’si JavaScript’e bağlı',
       headline_other: '{{count}} sayfanın standart URL’si JavaScript’e bağlı',
-      why: 'Sayfa neredeyse boş geliyor ve JavaScript ile doluyor. Google bu kodu çalıştırır; bu denetim ve bazı arama motorları çalıştırmaz.',
+      why: 'Sayfa neredeyse boş geliyor; içeriği sonradan JavaScript ile yükleniyor. Google bu kodu çalıştırır; bu denetim ve bazı arama motorları çalıştırmaz.',
       action:
         'Geliştiricinizden canonical etiketinin sayfanın HTML’inde hazır gelmesini isteyin (sunucu tarafında oluşturma).',
     },
@@ -104,7 +104,7 @@ export default {
       wordpress: {
         note: 'WordPress bu etiketi yalnızca yazılara ve sayfalara ekler. Yoast SEO gibi bir eklenti ise her yere ekler.',
         steps: [
-          '**Ayarlar › Genel**’de **Site adresi**’nin **https://** ile başlayan gerçek alan adınız olduğuna bakın.',
+          '**Ayarlar › Genel**’de **Site adresi**’nin **https://** ile başlayan gerçek alan adınız olduğundan emin olun.',
           'Sayfayı düzenleyin. SEO eklentisinin panelinde **Gelişmiş**’i açıp **Standart URL** (canonical) alanını bulun.',
           '{{action}}',
           '**Kaydet**’e dokunun.',
@@ -113,7 +113,7 @@ export default {
       shopify: {
         note: 'Shopify’da bunun için bir alan yoktur. Etiketi temanız yazar, bu yüzden kod düzenlemek gerekir.',
         steps: [
-          '**Ayarlar › Alan adları**’nda birincil alan adının sizinki olduğuna bakın.',
+          '**Ayarlar › Alan adları**’nda birincil alan adının sizinki olduğundan emin olun.',
           '**Online Mağaza › Temalar › ⋯ › Kodu düzenle**’ye gidip **theme.liquid** dosyasını açın.',
           '**<head>** içindeki canonical etiketi yalnızca Shopify’ın **canonical_url** değerini yazmalı. Yoksa ekleyin, farklıysa düzeltin.',
           '**Kaydet**’e dokunun ve bu etiketi değiştiren SEO uygulamalarını kapatın.',
@@ -130,7 +130,7 @@ export default {
       squarespace: {
         note: 'Squarespace bu etiketi kendisi yazar ve düzenlemenize izin vermez.',
         steps: [
-          '**Settings › Domains** bölümünde birincil alan adının sizinki olduğuna bakın.',
+          '**Settings › Domains** bölümünde birincil alan adının sizinki olduğundan emin olun.',
           '**Settings › Developer tools › SSL** bölümünde **Secure** seçeneğini işaretleyin.',
           '**Code Injection** içinde canonical etiketi varsa silin. Sorun sürerse Squarespace desteğine yazın.',
         ],

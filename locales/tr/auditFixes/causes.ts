@@ -53,14 +53,14 @@ export default {
     },
     rendering: {
       wordpress: {
-        note: 'WordPress sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla JavaScript tabanlı bir tema ya da ayrı bir ön yüzdür.',
+        note: 'WordPress sayfaları normalde eksiksiz gönderir. Nedeni büyük olasılıkla JavaScript tabanlı bir tema ya da ayrı bir ön yüzdür.',
         steps: [
           'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           '{{action}}',
         ],
       },
       shopify: {
-        note: 'Shopify temaları sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla bir uygulama ya da özel bir vitrindir.',
+        note: 'Shopify temaları sayfaları normalde eksiksiz gönderir. Nedeni büyük olasılıkla bir uygulama ya da özel bir vitrindir.',
         steps: [
           'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           'Sayfayı bir uygulama oluşturduysa üreticisine sorun ya da sayfayı tema bölümleriyle yeniden yapın.',
@@ -68,7 +68,7 @@ export default {
         ],
       },
       wix: {
-        note: 'Sayfaların nasıl gönderileceğine Wix karar verir ve bunun bir ayarı yoktur. Neden büyük olasılıkla özel kod ya da gömülü bir uygulamadır.',
+        note: 'Sayfaların nasıl gönderileceğine Wix karar verir ve bunun bir ayarı yoktur. Nedeni büyük olasılıkla özel kod ya da gömülü bir uygulamadır.',
         steps: [
           'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           'Sayfanın **SEO temelleri**’ni doldurun; başlığı ve metni normal Wix öğeleriyle ekleyin.',
@@ -76,7 +76,7 @@ export default {
         ],
       },
       squarespace: {
-        note: 'Sayfaların nasıl gönderileceğine Squarespace karar verir ve bunun bir ayarı yoktur. Neden büyük olasılıkla bir kod ya da embed blokudur.',
+        note: 'Sayfaların nasıl gönderileceğine Squarespace karar verir ve bunun bir ayarı yoktur. Nedeni büyük olasılıkla bir kod ya da embed bloğudur.',
         steps: [
           'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           'Sayfanın **SEO** ayarlarını doldurun; başlığı ve metni normal metin bloklarıyla ekleyin.',
@@ -84,7 +84,7 @@ export default {
         ],
       },
       webflow: {
-        note: 'Webflow sayfaları normalde eksiksiz gönderir. Neden büyük olasılıkla gömülü bir uygulamadır.',
+        note: 'Webflow sayfaları normalde eksiksiz gönderir. Nedeni büyük olasılıkla gömülü bir uygulamadır.',
         steps: [
           'Sayfanın Google dizininde olup olmadığına Sitepano’daki ya da Search Console’daki **URL denetimi** ile bakın.',
           '**Page settings › SEO settings** alanlarını doldurun; başlığı ve metni gömülü kodun dışında, Webflow öğeleriyle ekleyin.',
@@ -101,42 +101,42 @@ export default {
     partialPage: {
       wordpress: {
         steps: [
-          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Denetimi tekrarlayın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
           'Hız ya da sayfa oluşturucu eklentinizde tüm CSS’i sayfanın içine gömen seçenekleri kapatın.',
           '{{action}}',
         ],
       },
       shopify: {
         steps: [
-          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Denetimi tekrarlayın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
           '**Online Mağaza › Temalar › Özelleştir**’de sayfaya gerekmeyen bölümleri ve uygulamaları kaldırın.',
           '{{action}}',
         ],
       },
       wix: {
         steps: [
-          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Denetimi tekrarlayın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
           'Editör’de sayfaya gerekmeyen bölümleri ve uygulamaları kaldırıp **Yayınla**’ya dokunun.',
           '{{action}}',
         ],
       },
       squarespace: {
         steps: [
-          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Denetimi tekrarlayın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
           'Sayfadaki büyük kod bloklarını kaldırın ya da sayfayı birkaç sayfaya bölün.',
           '{{action}}',
         ],
       },
       webflow: {
         steps: [
-          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Denetimi tekrarlayın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
           'Büyük **Code Embed** öğelerini kaldırın ya da uzun listeleri sayfalara bölün, sonra **Publish** ile yayınlayın.',
           '{{action}}',
         ],
       },
       other: {
         steps: [
-          'Denetimi yeniden çalıştırın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
+          'Denetimi tekrarlayın; sayfa yalnızca bir kez yarıda kesilmiş olabilir.',
           'Sayfayı hafifletin: büyük stilleri, kodları ve gömülü görselleri ayrı dosyalara taşıyın.',
           '{{action}}',
         ],
@@ -146,30 +146,30 @@ export default {
       wordpress: {
         steps: [
           '{{action}}',
-          'Birkaç dakika sonra denetimi yeniden çalıştırın.',
+          'Birkaç dakika sonra denetimi tekrarlayın.',
           'Uyarı sürerse güvenlik eklentinizin, barındırma firmanızın ya da Cloudflare’in arama motorlarına izin verdiğinden emin olun.',
         ],
       },
       shopify: {
         note: 'Shopify otomatik ziyaretleri sınırlar ve bu kapatılamaz. Arama motorlarına ise izin verir.',
-        steps: ['{{action}}', 'Birkaç dakika sonra denetimi yeniden çalıştırın.'],
+        steps: ['{{action}}', 'Birkaç dakika sonra denetimi tekrarlayın.'],
       },
       wix: {
         note: 'Wix otomatik ziyaretleri sınırlar ve bu kapatılamaz. Arama motorlarına ise izin verir.',
-        steps: ['{{action}}', 'Birkaç dakika sonra denetimi yeniden çalıştırın.'],
+        steps: ['{{action}}', 'Birkaç dakika sonra denetimi tekrarlayın.'],
       },
       squarespace: {
         note: 'Squarespace otomatik ziyaretleri sınırlar ve bu kapatılamaz. Arama motorlarına ise izin verir.',
-        steps: ['{{action}}', 'Birkaç dakika sonra denetimi yeniden çalıştırın.'],
+        steps: ['{{action}}', 'Birkaç dakika sonra denetimi tekrarlayın.'],
       },
       webflow: {
         note: 'Webflow otomatik ziyaretleri sınırlar ve bu kapatılamaz. Arama motorlarına ise izin verir.',
-        steps: ['{{action}}', 'Birkaç dakika sonra denetimi yeniden çalıştırın.'],
+        steps: ['{{action}}', 'Birkaç dakika sonra denetimi tekrarlayın.'],
       },
       other: {
         steps: [
           '{{action}}',
-          'Birkaç dakika sonra denetimi yeniden çalıştırın.',
+          'Birkaç dakika sonra denetimi tekrarlayın.',
           'Uyarı sürerse barındırma firmanıza güvenlik duvarının arama motorlarına izin verip vermediğini sorun.',
         ],
       },

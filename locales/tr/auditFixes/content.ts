@@ -29,7 +29,7 @@ export default {
       label: 'Ana başlık JavaScript’e bağlı',
       headline_one: '{{count}} sayfanın ana başlığı JavaScript’e bağlı',
       headline_other: '{{count}} sayfanın ana başlığı JavaScript’e bağlı',
-      why: 'Sayfa neredeyse boş geliyor ve JavaScript ile doluyor. Google bu kodu çalıştırır; bu denetim ve bazı arama motorları çalıştırmaz.',
+      why: 'Sayfa neredeyse boş geliyor; içeriği sonradan JavaScript ile yükleniyor. Google bu kodu çalıştırır; bu denetim ve bazı arama motorları çalıştırmaz.',
       action:
         'Geliştiricinizden ana başlığın ve metnin sayfanın HTML’inde hazır gelmesini isteyin (sunucu tarafında oluşturma).',
     },
@@ -44,16 +44,16 @@ export default {
       label: 'Çoğu görselde alternatif metin yok',
       headline_one: '{{count}} sayfada çoğu görselin alternatif metni yok',
       headline_other: '{{count}} sayfada çoğu görselin alternatif metni yok',
-      why: 'Görsel araması ve ekran okuyucular, resimde ne olduğunu alternatif metin denen kısa açıklamadan öğrenir.',
+      why: 'Görsel araması ve ekran okuyucular, görselde ne olduğunu alternatif metin denen kısa açıklamadan öğrenir.',
       action:
-        'Her resimde ne olduğunu birkaç sözcükle yazın: “Mavi seramik kupa” gibi. En önemlilerinden başlayın.',
+        'Her görselde ne olduğunu birkaç sözcükle yazın: “Mavi seramik kupa” gibi. En önemlilerinden başlayın.',
     },
     altSomeMissing: {
       label: 'Bazı görsellerde alternatif metin yok',
       headline_one: '{{count}} sayfada alternatif metin eksik',
       headline_other: '{{count}} sayfada alternatif metin eksik',
-      why: 'Görsel araması ve ekran okuyucular, resimde ne olduğunu alternatif metin denen kısa açıklamadan öğrenir.',
-      action: 'Resimde ne olduğunu birkaç sözcükle yazın: “Mavi seramik kupa” gibi.',
+      why: 'Görsel araması ve ekran okuyucular, görselde ne olduğunu alternatif metin denen kısa açıklamadan öğrenir.',
+      action: 'Görselde ne olduğunu birkaç sözcükle yazın: “Mavi seramik kupa” gibi.',
     },
   },
   guides: {
@@ -62,7 +62,7 @@ export default {
         note: 'Çoğu tema sayfanın adını zaten Başlık 1 olarak gösterir.',
         steps: [
           '**Sayfalar** ya da **Yazılar** bölümünden sayfayı düzenleyin.',
-          'Bir başlık blokuna dokunun. Düzeyi (**H1**–**H6**) araç çubuğunda görünür.',
+          'Bir başlık bloğuna dokunun. Düzeyi (**H1**–**H6**) araç çubuğunda görünür.',
           '{{action}}',
           '**Kaydet**’e dokunun. Başlık temadan geliyorsa **Görünüm › Düzenleyici**’den değiştirin ya da bunu geliştiricinize gönderin.',
         ],
@@ -136,7 +136,7 @@ export default {
       },
       squarespace: {
         steps: [
-          'Sayfayı açın, **Edit**’e, sonra görsel blokundaki kaleme dokunun.',
+          'Sayfayı açın, **Edit**’e, sonra görsel bloğundaki kaleme dokunun.',
           '**Content** altında **Image alt text** alanını bulun.',
           '{{action}}',
           '**Save** ile kaydedin.',

@@ -6,7 +6,7 @@ export default {
     httpsUnavailable: {
       label: 'HTTPS yok',
       headline: 'Sitenizde güvenli bağlantı yok',
-      why: 'Site yalnızca http:// ile açılıyor. Tarayıcılar “Güvenli değil” uyarısı gösterir ve ziyaretçilerin yazdıkları yolda okunabilir.',
+      why: 'Site yalnızca http:// ile açılıyor. Tarayıcılar “Güvenli değil” uyarısı gösterir ve ziyaretçilerin yazdıklarını başkaları okuyabilir.',
       action:
         'Alan adınız için sertifikayı etkinleştirin. Çoğu firma **Let’s Encrypt** sertifikasını ücretsiz verir.',
     },
@@ -33,7 +33,8 @@ export default {
       label: 'Başka alan adının sertifikası',
       headline: 'Sertifikanız başka bir alan adına ait',
       why: 'Bu adresi kapsamadığı için ziyaretçiler tam sayfa uyarı görüyor.',
-      action: 'Alan adınızı hem **www** ile hem de onsuz kapsayan yeni bir sertifika oluşturun.',
+      action:
+        'Alan adınızı **www** ile de **www** olmadan da kapsayan yeni bir sertifika oluşturun.',
     },
     certificateUntrusted: {
       label: 'Sertifikaya güvenilmiyor',
@@ -90,9 +91,9 @@ export default {
       wordpress: {
         note: 'Sertifika WordPress’ten değil, barındırma (hosting) firmanızın panelinden yönetilir.',
         steps: [
-          'Barındırma panelinizde oturum açıp **SSL** ya da **Güvenlik** bölümüne gidin.',
+          'Barındırma panelinize giriş yapıp **SSL** ya da **Güvenlik** bölümüne gidin.',
           '{{action}}',
-          'WordPress’te **Ayarlar › Genel**’deki iki adresin de **https://** ile başladığına bakın.',
+          'WordPress’te **Ayarlar › Genel**’deki iki adresin de **https://** ile başladığından emin olun.',
         ],
       },
       shopify: {
@@ -115,7 +116,7 @@ export default {
         note: 'Sertifikayı Squarespace kendisi verir ve yeniler; kendi sertifikanızı yükleyemezsiniz. Bunun için alan adınız Squarespace’e bağlı olmalıdır.',
         steps: [
           '**Settings › Domains** bölümünde alan adınızı açıp hatalı işaretlenen DNS kayıtlarını düzeltin.',
-          '**Settings › Developer tools › SSL** bölümünde durumun **Active** olduğuna bakın.',
+          '**Settings › Developer tools › SSL** bölümünde durumun **Active** olduğundan emin olun.',
           '48 saat içinde düzelmezse Squarespace desteğine yazın.',
         ],
       },
@@ -129,7 +130,7 @@ export default {
       },
       other: {
         steps: [
-          'Barındırma (hosting) panelinizde oturum açıp **SSL** ya da **Güvenlik** bölümüne gidin.',
+          'Barındırma (hosting) panelinize giriş yapıp **SSL** ya da **Güvenlik** bölümüne gidin.',
           '{{action}}',
           'Bulamazsanız firmanın destek ekibi bunu sizin için yapabilir.',
         ],
@@ -138,22 +139,22 @@ export default {
     httpsRedirect: {
       wordpress: {
         steps: [
-          '**Ayarlar › Genel**’de **WordPress adresi** ve **Site adresi** alanlarının **https://** ile başladığına bakın.',
-          'Barındırma panelinizde oturum açıp **SSL** ya da **Alan adları** bölümüne gidin.',
+          '**Ayarlar › Genel**’de **WordPress adresi** ve **Site adresi** alanlarının **https://** ile başladığından emin olun.',
+          'Barındırma panelinize giriş yapıp **SSL** ya da **Alan adları** bölümüne gidin.',
           '{{action}}',
         ],
       },
       shopify: {
         note: 'Shopify her zaman HTTPS’e yönlendirir ve bunun bir ayarı yoktur. Sorun genellikle alan adı sağlayıcınızdadır.',
         steps: [
-          '**Ayarlar › Alan adları**’nda alan adının hem **www** ile hem de onsuz **Bağlı** göründüğüne bakın.',
+          '**Ayarlar › Alan adları**’nda alan adının **www** ile de **www** olmadan da **Bağlı** göründüğünden emin olun.',
           'Alan adı sağlayıcınızdaki yönlendirmeyi ya da proxy’yi kaldırıp Shopify’ın verdiği DNS kayıtlarını kullanın.',
         ],
       },
       wix: {
         note: 'Wix her zaman HTTPS’e yönlendirir ve bunun bir ayarı yoktur. Sorun genellikle alan adı sağlayıcınızdadır.',
         steps: [
-          'Wix hesabınızda **Domainler** bölümünü açıp alan adının bağlı olduğuna bakın.',
+          'Wix hesabınızda **Domainler** bölümünü açıp alan adının bağlı olduğundan emin olun.',
           'Alan adı sağlayıcınızdaki yönlendirmeyi ya da proxy’yi kaldırıp Wix’in verdiği DNS kayıtlarını kullanın.',
         ],
       },
@@ -167,14 +168,14 @@ export default {
       webflow: {
         note: 'SSL açık olduğu sürece Webflow kendiliğinden HTTPS’e yönlendirir.',
         steps: [
-          '**Site settings › Publishing** bölümünde SSL’in açık, her alan adının bağlı olduğuna bakın.',
+          '**Site settings › Publishing** bölümünde SSL’in açık, her alan adının bağlı olduğundan emin olun.',
           '**http://** adresine giden bir **301 redirect** ya da alan adı yönlendirmesi varsa kaldırın.',
           '**Publish** ile yayınlayın.',
         ],
       },
       other: {
         steps: [
-          'Barındırma ya da CDN panelinizde oturum açıp **SSL** ya da **Alan adları** bölümüne gidin.',
+          'Barındırma ya da CDN panelinize giriş yapıp **SSL** ya da **Alan adları** bölümüne gidin.',
           '{{action}}',
           'Bulamazsanız firmanın destek ekibi bunu sizin için yapabilir.',
         ],

@@ -15,13 +15,13 @@ export default {
       headline_one: '{{count}} bağlantı sunucu hatası veriyor',
       headline_other: '{{count}} bağlantı sunucu hatası veriyor',
       why: 'Ziyaretçiler sayfa yerine hata görüyor. Hata sürerse arama motorları sayfayı sonuçlardan çıkarır.',
-      action: 'Bağlantıyı açın. Şimdi çalışıyorsa hata geçiciymiş; denetimi yeniden çalıştırın.',
+      action: 'Bağlantıyı açın. Şimdi çalışıyorsa hata geçicidir; denetimi tekrarlayın.',
     },
     linkAccessRefused: {
       label: 'Kilitli sayfaya bağlantı',
       headline_one: '{{count}} bağlantı erişime kapalı bir sayfaya gidiyor',
       headline_other: '{{count}} bağlantı erişime kapalı bir sayfaya gidiyor',
-      why: 'Oturum açmamış ziyaretçiler ve arama motorları bu sayfaya giremiyor.',
+      why: 'Giriş yapmamış ziyaretçiler ve arama motorları bu sayfaya giremiyor.',
       action: 'Sayfa özel kalacaksa bunun yerine ona giden herkese açık bağlantıyı kaldırın.',
     },
     linkRedirectLoop: {
@@ -36,9 +36,8 @@ export default {
       label: 'Bağlantı yanıt vermedi',
       headline_one: '{{count}} bağlantı yanıt vermedi',
       headline_other: '{{count}} bağlantı yanıt vermedi',
-      why: 'Sayfa 10 saniyede açılmadı ya da iletişim koptu. Bu yüzden çalışıp çalışmadığı anlaşılamadı.',
-      action:
-        'Bağlantıyı açın. Şimdi hızlı açılıyorsa gecikme geçiciymiş; denetimi yeniden çalıştırın.',
+      why: 'Sayfa 10 saniyede açılmadı ya da sunucuyla iletişim koptu. Bu yüzden çalışıp çalışmadığı anlaşılamadı.',
+      action: 'Bağlantıyı açın. Şimdi hızlı açılıyorsa gecikme geçicidir; denetimi tekrarlayın.',
     },
     linkBlocked: {
       label: 'Bağlantı kontrol edilemedi',
@@ -179,7 +178,7 @@ export default {
       webflow: {
         steps: [
           'Bağlantının gittiği sayfanın ya da klasörünün **Page settings** bölümünü açın.',
-          'Parola korumasını kapatıp **Publish** ile yayınlayın.',
+          'Şifre korumasını kapatıp **Publish** ile yayınlayın.',
           '{{action}}',
         ],
       },

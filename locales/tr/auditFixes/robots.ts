@@ -6,7 +6,7 @@ export default {
     homeNoindex: {
       label: 'Aramadan gizlenmiş',
       headline: 'Ana sayfanız aramadan gizlenmiş',
-      why: 'Sayfada “noindex” talimatı olduğu için Google onu sonuçlara almaz. Bu ayar çoğu zaman site kurulurken açılıp unutulur.',
+      why: 'Sayfada “noindex” kuralı olduğu için Google onu sonuçlara almaz. Bu ayar çoğu zaman site kurulurken açılıp unutulur.',
       action:
         'Robots meta etiketinden ya da **X-Robots-Tag** üst bilgisinden **noindex** değerini kaldırın.',
     },
@@ -109,7 +109,7 @@ export default {
       shopify: {
         note: 'robots.txt dosyasını Shopify kendisi yazar. Yalnızca bir tema şablonu ya da mağaza parolası onu değiştirir.',
         steps: [
-          '**Online Mağaza › Tercihler**’de parola korumasının kapalı olduğuna bakın.',
+          '**Online Mağaza › Tercihler**’de parola korumasının kapalı olduğundan emin olun.',
           '**Online Mağaza › Temalar › ⋯ › Kodu düzenle**’ye gidip **robots.txt.liquid** dosyasını açın.',
           '{{action}}',
           '**Kaydet**’e dokunun. Bu şablonu silerseniz Shopify’ın kendi kuralları geri gelir.',
@@ -158,7 +158,7 @@ export default {
         note: 'Bu dosyayı Shopify kendisi sunar; kendi dosyanızı yükleyemezsiniz.',
         steps: [
           '**Online Mağaza › Temalar › ⋯ › Kodu düzenle**’de **robots.txt.liquid** varsa bir kopyasını saklayıp silin.',
-          '**Ayarlar › Alan adları**’nda alan adınızın **Bağlı** göründüğüne bakın.',
+          '**Ayarlar › Alan adları**’nda alan adınızın **Bağlı** göründüğünden emin olun.',
           'Sorun sürerse Shopify desteğine yazın.',
         ],
       },
@@ -173,7 +173,7 @@ export default {
       squarespace: {
         note: 'Bu dosyayı Squarespace kendisi sunar ve düzenlemenize izin vermez.',
         steps: [
-          '**Settings › Domains** bölümünde alan adınızın bağlı olduğuna bakın.',
+          '**Settings › Domains** bölümünde alan adınızın bağlı olduğundan emin olun.',
           '**Settings › Site availability** bölümünde **Public** seçeneğini işaretleyin.',
           'Sorun sürerse Squarespace desteğine yazın.',
         ],

@@ -46,7 +46,7 @@ export default {
     sitemapUnverified: {
       label: 'Site haritası kontrol edilemedi',
       headline: 'Site haritası kontrol edilemedi',
-      why: 'Site çok yavaştı ya da bot koruması bu denetimi geri çevirdi. Arama motorları haritayı yine de okuyabiliyor olabilir.',
+      why: 'Site çok yavaştı ya da bot koruması bu denetimi geri çevirdi. Arama motorları haritayı yine de okuyabilir.',
       action: 'Search Console’da **Site haritaları**’nı açın. Durum **Başarılı** ise sorun yoktur.',
     },
   },
@@ -64,7 +64,7 @@ export default {
         note: 'Site haritasını Shopify kendisi oluşturur ve düzenlemenize izin vermez.',
         steps: [
           '**Online Mağaza › Tercihler**’de parola korumasını kapatın.',
-          'Ürün ve sayfalarınızın **Online Mağaza**’da yayında olduğuna bakın.',
+          'Ürün ve sayfalarınızın **Online Mağaza**’da yayında olduğundan emin olun.',
           'Sitenizde **/sitemap.xml** adresini açın. Hâlâ yoksa ya da boşsa Shopify desteğine yazın.',
         ],
       },
@@ -87,7 +87,7 @@ export default {
       webflow: {
         steps: [
           '**Site settings › SEO** bölümünde **Auto-generate sitemap** ayarını açın.',
-          'Her sayfanın **Page settings** bölümünde **Sitemap indexing** ayarının açık olduğuna bakın.',
+          'Her sayfanın **Page settings** bölümünde **Sitemap indexing** ayarının açık olduğundan emin olun.',
           'Kaydedip **Publish** ile yayınlayın.',
         ],
       },
@@ -104,7 +104,7 @@ export default {
         steps: [
           '**Ayarlar › Kalıcı bağlantılar**’da **Değişiklikleri kaydet**’e dokunun.',
           'Tek bir site haritası eklentisini açık bırakın ve haritayı önbellek eklentinizin dışında tutun.',
-          'Denetimi yeniden çalıştırın. Sorun düzeldiyse burada bırakabilirsiniz.',
+          'Denetimi tekrarlayın. Sorun düzeldiyse burada bırakabilirsiniz.',
           '{{action}}',
         ],
       },
@@ -112,21 +112,21 @@ export default {
         note: 'Site haritasını Shopify kendisi oluşturur ve düzenlemenize izin vermez.',
         steps: [
           '**Ayarlar › Uygulamalar**’da kendi site haritasını üreten bir uygulama varsa kapatın.',
-          'Bir saat sonra denetimi yeniden çalıştırın. Sorun sürerse bu bulguyu Shopify desteğine gönderin.',
+          'Bir saat sonra denetimi tekrarlayın. Sorun sürerse bu bulguyu Shopify desteğine gönderin.',
         ],
       },
       wix: {
         note: 'Site haritasını Wix kendisi oluşturur ve düzenlemenize izin vermez.',
         steps: [
           'Siteyi yeniden yayınlayın; harita baştan oluşturulur.',
-          'Bir saat sonra denetimi yeniden çalıştırın. Sorun sürerse bu bulguyu Wix desteğine gönderin.',
+          'Bir saat sonra denetimi tekrarlayın. Sorun sürerse bu bulguyu Wix desteğine gönderin.',
         ],
       },
       squarespace: {
         note: 'Site haritasını Squarespace kendisi oluşturur ve düzenlemenize izin vermez.',
         steps: [
           '**Settings › Developer tools › URL mappings** bölümünde **/sitemap.xml** için bir kural varsa silin.',
-          'Yarın denetimi yeniden çalıştırın. Sorun sürerse bu bulguyu Squarespace desteğine gönderin.',
+          'Yarın denetimi tekrarlayın. Sorun sürerse bu bulguyu Squarespace desteğine gönderin.',
         ],
       },
       webflow: {
@@ -138,7 +138,7 @@ export default {
       other: {
         steps: [
           'Site haritasını, onu üreten araçla yeniden oluşturup sitenin önbelleğini temizleyin.',
-          'Denetimi yeniden çalıştırın. Sorun düzeldiyse burada bırakabilirsiniz.',
+          'Denetimi tekrarlayın. Sorun düzeldiyse burada bırakabilirsiniz.',
           '{{action}}',
         ],
       },

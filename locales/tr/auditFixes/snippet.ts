@@ -7,7 +7,7 @@ export default {
       label: 'Başlık yok',
       headline_one: '{{count}} sayfanın başlığı yok',
       headline_other: '{{count}} sayfanın başlığı yok',
-      why: 'Başlık, arama sonuçlarında dokunulan bağlantıdır. Yoksa arama motorları kendileri bir başlık üretir.',
+      why: 'Başlık, arama sonuçlarında tıklanan bağlantıdır. Yoksa arama motorları kendileri bir başlık üretir.',
       action: 'Sayfanın ne sunduğunu 10–60 karakterle yazın, sonuna markanızı ekleyin.',
     },
     titleTooShort: {
@@ -35,7 +35,7 @@ export default {
       label: 'Başlık JavaScript’e bağlı',
       headline_one: '{{count}} sayfanın başlığı JavaScript’e bağlı',
       headline_other: '{{count}} sayfanın başlığı JavaScript’e bağlı',
-      why: 'Sayfa neredeyse boş geliyor ve JavaScript ile doluyor. Google bu kodu çalıştırır; bu denetim, bağlantı önizlemeleri ve bazı arama motorları çalıştırmaz.',
+      why: 'Sayfa neredeyse boş geliyor; içeriği sonradan JavaScript ile yükleniyor. Google bu kodu çalıştırır; bu denetim, bağlantı önizlemeleri ve bazı arama motorları çalıştırmaz.',
       action:
         'Geliştiricinizden başlığın sayfanın HTML’inde hazır gelmesini isteyin (sunucu tarafında oluşturma).',
     },
@@ -86,7 +86,7 @@ export default {
       label: 'Meta tanım JavaScript’e bağlı',
       headline_one: '{{count}} sayfanın meta tanımı JavaScript’e bağlı',
       headline_other: '{{count}} sayfanın meta tanımı JavaScript’e bağlı',
-      why: 'Sayfa neredeyse boş geliyor ve JavaScript ile doluyor. Google bu kodu çalıştırır; bu denetim, bağlantı önizlemeleri ve bazı arama motorları çalıştırmaz.',
+      why: 'Sayfa neredeyse boş geliyor; içeriği sonradan JavaScript ile yükleniyor. Google bu kodu çalıştırır; bu denetim, bağlantı önizlemeleri ve bazı arama motorları çalıştırmaz.',
       action:
         'Geliştiricinizden meta tanımın sayfanın HTML’inde hazır gelmesini isteyin (sunucu tarafında oluşturma).',
     },
