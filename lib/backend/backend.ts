@@ -1,9 +1,10 @@
 import { FirebaseError } from 'firebase/app';
-import { signInAnonymously, type User } from 'firebase/auth';
+import { signInAnonymously, signOut, type User } from 'firebase/auth';
 import { FunctionsError, httpsCallable } from 'firebase/functions';
 
 import type { CallableContract } from '~/contracts/callable';
 import { AppError, errorDetailsSchema, type ErrorCode } from '~/contracts/errors';
+import { getAccountErrorCode } from '~/lib/account/accountErrors';
 import type { FirebaseConnection, NetworkStatus } from '~/lib/services/services';
 
 import { runWithDeadline } from './runWithDeadline';
@@ -20,7 +21,7 @@ export interface Backend {
     input: Input,
     options?: CallOptions<Progress>
   ): Promise<Output>;
-  /** The Firebase user, signed in anonymously on first need. */
+  /** The Firebase user, signed in anonymously on first need and after a session has ended. */
   ensureUser(): Promise<User>;
 }
 
@@ -39,7 +40,12 @@ export function createBackend(
 
   async function ensureUser(): Promise<User> {
     await auth.authStateReady();
-    if (auth.currentUser) return auth.currentUser;
+    const { currentUser } = auth;
+    if (currentUser) {
+      if (await hasValidSession(currentUser)) return currentUser;
+      if (auth.currentUser === currentUser) await signOut(auth);
+      return ensureUser();
+    }
     pendingSignIn ??= signInAnonymously(auth)
       .then(({ user }) => user)
       .finally(() => (pendingSignIn = null));
@@ -61,7 +67,9 @@ export function createBackend(
     // A failure rejects both `stream` and `data`; the loop below reports it.
     data.catch(() => undefined);
     for await (const chunk of stream) onProgress(contract.progress.parse(chunk));
-    return data;
+    // The SDK never settles `data` if the response ends without a result, as an error page does.
+    const error = new AppError('serverUnreachable', `${contract.name} ended without a result.`);
+    return Promise.race([data, Promise.reject(error)]);
   }
 
   return {
@@ -82,6 +90,18 @@ export function createBackend(
       }
     },
   };
+}
+
+/** The SDK would hide a failed token refresh, and send the call without a user. */
+async function hasValidSession(user: User): Promise<boolean> {
+  try {
+    await user.getIdToken();
+    return true;
+  } catch (error) {
+    const errorCode = getAccountErrorCode(error);
+    if (errorCode === 'sessionEnded' || errorCode === 'accountDisabled') return false;
+    throw error;
+  }
 }
 
 function createOfflineError(functionName: string): AppError {

@@ -1,0 +1,100 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { FirebaseError } from 'firebase/app';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { checkSslContract } from '~/contracts/ssl';
+import { readAuditHistory } from '~/lib/audit/auditRunStore';
+import { runAudit } from '~/lib/audit/runAudit';
+import { createSite } from '~/lib/sites/siteStore';
+import { addCleanup } from '~/tests/support/cleanups';
+import { createTestRuntime } from '~/tests/support/testRuntime';
+
+const DOMAIN = 'shop.example';
+const EVENT_STREAM_HEADERS = { 'content-type': 'text/event-stream' };
+
+/** Sends the device's calls to `handleResponse`, and resolves to the function that undoes it. */
+async function replaceFunctions({ firebase: { functions } }, handleResponse) {
+  const server = createServer((_request, response) => handleResponse(response));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  addCleanup(() => {
+    server.closeAllConnections();
+    server.close();
+  });
+  const { hostname, port } = new URL(functions.emulatorOrigin);
+  connectFunctionsEmulator(functions, '127.0.0.1', server.address().port);
+  return () => connectFunctionsEmulator(functions, hostname, Number(port));
+}
+
+const FAILURES = [
+  ['drops the connection', (response) => response.destroy()],
+  ['is replaced by an error page', (response) => response.writeHead(503).end('Unavailable')],
+  [
+    'dies after its first bytes',
+    (response) =>
+      response.writeHead(200, EVENT_STREAM_HEADERS).write(': ping\n\n', () => response.destroy()),
+  ],
+  [
+    'ends without a result',
+    (response) => response.writeHead(200, EVENT_STREAM_HEADERS).end(': ping\n\n'),
+  ],
+];
+
+describe.each(FAILURES)('a function that %s', (_name, handleResponse) => {
+  it('fails a plain call as serverUnreachable', async () => {
+    const runtime = await createTestRuntime();
+    await replaceFunctions(runtime, handleResponse);
+    await expect(runtime.backend.call(checkSslContract, { domain: DOMAIN })).rejects.toMatchObject({
+      code: 'serverUnreachable',
+    });
+  });
+
+  it('fails a streamed call as serverUnreachable', async () => {
+    const runtime = await createTestRuntime();
+    const site = await createSite(runtime, { domain: DOMAIN, displayName: null });
+    await replaceFunctions(runtime, handleResponse);
+    expect(await runAudit(runtime, { site })).toEqual({
+      status: 'failed',
+      errorCode: 'serverUnreachable',
+    });
+  });
+});
+
+it('keeps the cached result when a function dies, and stores the result of the retry', async () => {
+  const runtime = await createTestRuntime();
+  const site = await createSite(runtime, { domain: DOMAIN, displayName: null });
+  const countRuns = async () => (await readAuditHistory(runtime.database, site.id)).scores.length;
+  await runAudit(runtime, { site });
+
+  const restoreFunctions = await replaceFunctions(runtime, (response) => response.destroy());
+  await runAudit(runtime, { site });
+  expect(await countRuns()).toBe(1);
+
+  restoreFunctions();
+  expect(await runAudit(runtime, { site })).toEqual({ status: 'idle' });
+  expect(await countRuns()).toBe(2);
+});
+
+describe('a refused token refresh', () => {
+  async function setUp(authErrorCode) {
+    const runtime = await createTestRuntime();
+    const user = await runtime.backend.ensureUser();
+    jest.spyOn(user, 'getIdToken').mockRejectedValue(new FirebaseError(authErrorCode, 'Refused.'));
+    const checkSsl = () => runtime.backend.call(checkSslContract, { domain: DOMAIN });
+    return { auth: runtime.firebase.auth, user, checkSsl };
+  }
+
+  it('replaces a user whose session ended, without failing the calls', async () => {
+    const { auth, user, checkSsl } = await setUp('auth/invalid-refresh-token');
+    const results = await Promise.all([checkSsl(), checkSsl()]);
+    expect(results).toMatchObject([{ reachable: true }, { reachable: true }]);
+    expect(auth.currentUser.uid).not.toBe(user.uid);
+  });
+
+  it('keeps the user when only the network failed', async () => {
+    const { auth, user, checkSsl } = await setUp('auth/network-request-failed');
+    await expect(checkSsl()).rejects.toMatchObject({ code: 'serverUnreachable' });
+    expect(auth.currentUser).toBe(user);
+  });
+});
