@@ -18,5 +18,6 @@ export function useDatabaseQuery<Data>(
   const { database } = useRuntime();
   const isFocused = useIsFocused();
   const options = getDatabaseQueryOptions(key, () => read(database));
-  return useQuery({ ...options, subscribed: isFocused }).data;
+  // Disabled, not unsubscribed: React Query drops unobserved data, which would unmount the screen.
+  return useQuery({ ...options, enabled: isFocused }).data;
 }
