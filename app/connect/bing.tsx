@@ -1,5 +1,4 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form';
-import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -15,12 +14,13 @@ import { connectBing } from '~/lib/connections/manageConnections';
 import { parseApiKey } from '~/lib/connections/parseApiKey';
 import { getRouteAfterConnect, type ConnectPurpose } from '~/lib/connections/useConnectFlow';
 import { goBack } from '~/lib/navigation/goBack';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 export default function BingKeyScreen() {
   const { t } = useTranslation('connections');
   const runtime = useRuntime();
   const params = useLocalSearchParams<ConnectPurpose & { connectionId?: string }>();
-  const connect = useMutation({
+  const connect = useExclusiveMutation({
     mutationFn: (apiKey: string) => connectBing(runtime, apiKey, params),
     meta: { handlesError: true },
   });
@@ -40,9 +40,7 @@ export default function BingKeyScreen() {
     validationLogic: revalidateLogic(),
     onSubmit({ value }) {
       const result = parseApiKey(value.key);
-      if ('apiKey' in result && !connect.isPending) {
-        connect.mutate(result.apiKey, { onSuccess: finish });
-      }
+      if ('apiKey' in result) connect.mutate(result.apiKey, { onSuccess: finish });
     },
   });
 

@@ -1,5 +1,4 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form';
-import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
@@ -18,6 +17,7 @@ import {
   newPasswordSchema,
 } from '~/lib/account/credentialSchemas';
 import { useTurnOnSync } from '~/lib/account/useTurnOnSync';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { AccountErrorBanner } from './AccountErrorBanner';
 import { EmailField, PasswordField } from './CredentialFields';
@@ -41,7 +41,7 @@ export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
   const passwordRef = useRef<TextInput>(null);
   const { schema, authenticate } = MODES[mode];
   const turnOnSync = useTurnOnSync();
-  const authentication = useMutation({
+  const authentication = useExclusiveMutation({
     mutationFn: (credentials: EmailCredentials) => authenticate(runtime, credentials),
     onSuccess: () => turnOnSync.mutate({ hasMergeConsent: false }),
     meta: { handlesError: true },

@@ -1,5 +1,4 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { addCompetitor } from '~/lib/competitors/competitorStore';
 import { parseCompetitorDomain } from '~/lib/competitors/parseCompetitorDomain';
 import { runMissingSteps } from '~/lib/competitors/runComparison';
 import { useDiscardGuard } from '~/lib/navigation/useDiscardGuard';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 import { useRunBlocker } from '~/lib/tasks/useRunBlocker';
 
 interface AddCompetitorFormProps {
@@ -28,7 +28,7 @@ export function AddCompetitorForm({ rows, onClose }: AddCompetitorFormProps) {
   const site = useSite();
   const canRun = useRunBlocker() === null;
 
-  const addition = useMutation({
+  const addition = useExclusiveMutation({
     mutationFn: (domain: string) => addCompetitor(runtime, site.id, domain),
     onSuccess({ id, domain }) {
       const ownRows = rows.filter(({ competitorId }) => competitorId === null);

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
@@ -19,6 +18,7 @@ import { importSites } from '~/lib/connections/importSites';
 import { listImportableProperties } from '~/lib/connections/matchProperties';
 import { useProperties } from '~/lib/connections/useConnections';
 import type { Site } from '~/lib/sites/site';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { PropertyLoadState } from './PropertyLoadState';
 import { PropertyRow } from './PropertyRow';
@@ -49,7 +49,7 @@ export function ImportScreen({ connection, sites }: ImportScreenProps) {
     setChosenIds(ids);
   }
 
-  const save = useMutation({
+  const save = useExclusiveMutation({
     mutationFn: () => importSites(runtime, connection, selected),
     onSuccess: () => router.dismissTo('/'),
   });

@@ -29,6 +29,7 @@ import {
 import { setReportSections, type ReportSettings } from '~/lib/report/reportSettingsStore';
 import { useSectionTimesMs } from '~/lib/report/useSectionTimesMs';
 import { getSiteName } from '~/lib/sites/siteName';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { LogoCard } from './LogoCard';
 import { SectionPicker } from './SectionPicker';
@@ -58,7 +59,7 @@ export function ReportScreen({ settings }: { settings: ReportSettings }) {
     saveSections.mutate(sections.includes(section) ? otherNames : [...otherNames, section]);
   }
 
-  const share = useMutation({
+  const share = useExclusiveMutation({
     mutationFn: (options: ReportOptions) => exportReport(runtime, site, options),
   });
   const isNoteShared = share.isSuccess && share.variables.note === note;

@@ -1,5 +1,4 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
-import { useMutation } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import { MAX_DISPLAY_NAME_LENGTH, type Site } from '~/lib/sites/site';
 import { parseSiteForm, type SiteFormValues } from '~/lib/sites/siteForm';
 import { getSiteName } from '~/lib/sites/siteName';
 import { DuplicateSiteError, type SiteInput } from '~/lib/sites/siteStore';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { DomainField } from './DomainField';
 
@@ -60,7 +60,7 @@ export function SiteFormScreen({ site, hero, saveSite, onSaved, children }: Site
   const parsedAddress = parseDomain(useStore(form.store, (state) => state.values.address));
   const domain = 'domain' in parsedAddress ? parsedAddress.domain : null;
 
-  const save = useMutation({ mutationFn: saveSite, meta: { handlesError: true } });
+  const save = useExclusiveMutation({ mutationFn: saveSite, meta: { handlesError: true } });
   const duplicate = save.error instanceof DuplicateSiteError ? save.error.existingSite : null;
   const duplicateError =
     duplicate?.domain === domain ? t('form.duplicate', { name: getSiteName(duplicate) }) : null;

@@ -5,13 +5,16 @@ import type { Runtime } from '~/lib/services/runtime';
 import type { Product, StoreEntitlement } from './billingService';
 import { readEntitlement, writeEntitlement, type Entitlement } from './entitlementStore';
 
-const PRODUCT_TIMEOUT_MS = 20_000;
+/** For the requests that show no store sheet, and so never wait for the user. */
+const STORE_TIMEOUT_MS = 20_000;
 
 /** Asks the store for the current entitlement. A refusal rejects and keeps the stored one. */
-export async function verifyEntitlement(runtime: Runtime): Promise<void> {
+export async function verifyEntitlement(runtime: Runtime, signal?: AbortSignal): Promise<void> {
   if (!runtime.network.isOnline()) return;
   const { isPro: wasPro } = await readEntitlement(runtime.database);
-  const entitlement = createEntitlement(runtime, await runtime.billing.getEntitlement());
+  const deadline = { timeoutMs: STORE_TIMEOUT_MS, signal };
+  const storeEntitlement = await runWithDeadline(() => runtime.billing.getEntitlement(), deadline);
+  const entitlement = createEntitlement(runtime, storeEntitlement);
   await runtime.database.runTransaction(async (transaction) => {
     // A purchase or restore that ended meanwhile is newer than this answer.
     const { isPro } = await readEntitlement(transaction);
@@ -21,7 +24,7 @@ export async function verifyEntitlement(runtime: Runtime): Promise<void> {
 
 export async function fetchProduct(runtime: Runtime): Promise<Product> {
   assertOnline(runtime);
-  return runWithDeadline(() => runtime.billing.getProduct(), { timeoutMs: PRODUCT_TIMEOUT_MS });
+  return runWithDeadline(() => runtime.billing.getProduct(), { timeoutMs: STORE_TIMEOUT_MS });
 }
 
 export async function purchasePro(runtime: Runtime): Promise<void> {

@@ -1,9 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { getErrorCode, type ErrorCode } from '~/contracts/errors';
 import { useIsOnline } from '~/lib/network/useIsOnline';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 import { useForegroundEffect } from '~/lib/tasks/useForegroundEffect';
 
 import { fetchProduct, purchasePro, restorePurchases, verifyEntitlement } from './subscription';
@@ -12,7 +13,10 @@ import { fetchProduct, purchasePro, restorePurchases, verifyEntitlement } from '
 export function useEntitlementVerification(): void {
   const runtime = useRuntime();
   useForegroundEffect(
-    useCallback(() => runtime.tasks.run('entitlement', () => verifyEntitlement(runtime)), [runtime])
+    useCallback(
+      () => runtime.tasks.run('entitlement', ({ signal }) => verifyEntitlement(runtime, signal)),
+      [runtime]
+    )
   );
 }
 
@@ -31,22 +35,13 @@ export type StoreProblem = ErrorCode | 'nothingToRestore';
 /** One purchase or restore at a time. `onPro` is not called once the screen has closed. */
 export function useStoreAction(onPro: (action: StoreAction) => void) {
   const runtime = useRuntime();
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: (action: StoreAction) =>
       action === 'purchase' ? purchasePro(runtime).then(() => true) : restorePurchases(runtime),
     meta: { handlesError: true },
   });
-  // `isPending` changes only at the next render, after a double tap's second press.
-  const isRunningRef = useRef(false);
-
-  function runAction(action: StoreAction) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    mutation.mutate(action, {
-      onSuccess: (isPro) => isPro && onPro(action),
-      onSettled: () => (isRunningRef.current = false),
-    });
-  }
+  const runAction = (action: StoreAction) =>
+    mutation.mutate(action, { onSuccess: (isPro) => isPro && onPro(action) });
 
   let problem: StoreProblem | null = null;
   if (mutation.isError) problem = getErrorCode(mutation.error);

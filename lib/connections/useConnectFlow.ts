@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
 import type { Engine } from '~/contracts/engine';
 import type { OAuthEngine } from '~/contracts/oauth';
 import { useLimitGate } from '~/lib/billing/useLimitGate';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import type { Connection } from './connectionStore';
 import { connectWithOAuth } from './connectWithOAuth';
@@ -22,7 +22,7 @@ export function getRouteAfterConnect(connectionId: string, { siteId, next }: Con
 export function useConnectFlow(purpose: ConnectPurpose, navigate: (href: Href) => void) {
   const runtime = useRuntime();
   const runIfAllowed = useLimitGate();
-  const signIn = useMutation({
+  const signIn = useExclusiveMutation({
     mutationFn: (engine: OAuthEngine) => connectWithOAuth(runtime, engine, purpose),
   });
   const openAccount = (connectionId: string) =>
@@ -42,14 +42,14 @@ export function useConnectFlow(purpose: ConnectPurpose, navigate: (href: Href) =
 /** Renews a connection's credentials and keeps its links. */
 export function useReconnect({ id: connectionId, engine }: Connection) {
   const runtime = useRuntime();
-  const signIn = useMutation({
+  const signIn = useExclusiveMutation({
     mutationFn: (oauthEngine: OAuthEngine) =>
       connectWithOAuth(runtime, oauthEngine, { connectionId }),
   });
 
   function reconnect() {
     if (engine === 'bing') router.navigate({ pathname: '/connect/bing', params: { connectionId } });
-    else if (!signIn.isPending) signIn.mutate(engine);
+    else signIn.mutate(engine);
   }
 
   return { reconnect, isReconnecting: signIn.isPending };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { addKeywords, deleteKeyword, restoreKeyword, type Keyword } from './keywordStore';
 
@@ -13,7 +14,7 @@ const UNDO_DURATION_MS = 8000;
 /** A list past the free limit adds nothing and opens the Paywall. */
 export function useAddKeywords(siteId: string) {
   const runtime = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (texts: readonly string[]) => addKeywords(runtime, siteId, texts),
   });
 }

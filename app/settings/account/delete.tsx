@@ -1,5 +1,4 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -22,6 +21,7 @@ import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSyncStatus } from '~/contexts/SyncContext';
 import { deleteAccount } from '~/lib/account/account';
 import { currentPasswordSchema } from '~/lib/account/credentialSchemas';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 const CONSEQUENCES = [
   { key: 'server', icon: Trash, tone: 'danger' },
@@ -35,7 +35,7 @@ export default function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const runtime = useRuntime();
   const { email } = useSyncStatus();
-  const deletion = useMutation({
+  const deletion = useExclusiveMutation({
     mutationFn: (password: string) => deleteAccount(runtime, password),
     onSuccess() {
       router.dismissTo('/settings');
