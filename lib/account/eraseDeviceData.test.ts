@@ -6,6 +6,7 @@ import {
   setLanguage,
 } from '~/lib/preferences/preferencesStore';
 import { createSite } from '~/lib/sites/siteStore';
+import { checkSites } from '~/lib/ssl/checkSites';
 import { createTestRuntime } from '~/tests/support/testRuntime';
 import { waitUntil } from '~/tests/sync/syncDevice';
 
@@ -59,4 +60,21 @@ it('gets a subscription back from the store', async () => {
   await waitUntil(async () =>
     expect(await readEntitlement(runtime.database)).toMatchObject({ isPro: true })
   );
+});
+
+it('cancels an SSL check in flight instead of waiting for it', async () => {
+  const runtime = await createTestRuntime();
+  const site = await createSite(runtime, { domain: 'shop.example', displayName: null });
+  const call = jest
+    .spyOn(runtime.backend, 'call')
+    .mockImplementation(
+      (_contract, _input, options) =>
+        new Promise((_, reject) => options?.signal?.addEventListener('abort', reject))
+    );
+  void checkSites(runtime, [site]);
+  await waitUntil(async () => expect(call).toHaveBeenCalled());
+
+  await eraseDeviceData(runtime);
+
+  expect(await runtime.database.getAll('SELECT * FROM sites')).toEqual([]);
 });

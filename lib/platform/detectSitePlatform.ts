@@ -14,9 +14,13 @@ export function detectSitePlatform(
   site: Pick<Site, 'id' | 'domain'>
 ): Promise<TaskState> {
   const { backend, database, tasks } = runtime;
-  return tasks.run(getPlatformTaskKey(site), async () => {
+  return tasks.run(getPlatformTaskKey(site), async ({ signal }) => {
     if ((await findSite(database, site.id))?.platform !== 'unknown') return;
-    const { platform } = await backend.call(detectPlatformContract, { domain: site.domain });
+    const { platform } = await backend.call(
+      detectPlatformContract,
+      { domain: site.domain },
+      { signal }
+    );
     await setDetectedPlatform(runtime, site, platform);
   });
 }

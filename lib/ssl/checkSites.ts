@@ -55,8 +55,9 @@ export async function checkSites(
 async function checkSite(runtime: CheckRuntime, site: CheckedSite, limit: LimitFunction) {
   const { backend, clock, database, tasks } = runtime;
   let isReachable = false;
-  await tasks.run(getSslTaskKey(site), async () => {
-    const result = await limit(() => backend.call(checkSslContract, { domain: site.domain }));
+  await tasks.run(getSslTaskKey(site), async ({ signal }) => {
+    const input = { domain: site.domain };
+    const result = await limit(() => backend.call(checkSslContract, input, { signal }));
     await database.runTransaction(async (transaction) => {
       if (!(await isSiteCurrent(transaction, site))) return;
       await saveSslCheck(transaction, site.id, result, clock.getTimeMs());
