@@ -8,12 +8,14 @@ import { useFormatter } from '~/lib/i18n/useFormatter';
 import { getDisplayDomain } from '~/lib/sites/parseDomain';
 import type { Site } from '~/lib/sites/site';
 import type { SslCheck } from '~/lib/ssl/sslCheckStore';
+import { getSslStatus } from '~/lib/ssl/sslStatus';
 
 export function SslFacts({ site, check }: { site: Site; check: SslCheck }) {
   const { t } = useTranslation('ssl');
   const { formatDate, formatTimestamp } = useFormatter();
   const nowMs = useRuntime().clock.getTimeMs();
   const { httpStatus, certExpiresAtMs, certIssuer, checkedAtMs } = check;
+  const { daysLeft } = getSslStatus(check, nowMs);
 
   return (
     <View className="rounded-2xl border border-border px-3.5">
@@ -24,7 +26,7 @@ export function SslFacts({ site, check }: { site: Site; check: SslCheck }) {
         )}
         {certExpiresAtMs !== null && (
           <Fact
-            label={t(certExpiresAtMs > nowMs ? 'facts.validUntil' : 'facts.expiredOn')}
+            label={t(daysLeft > 0 ? 'facts.validUntil' : 'facts.expiredOn')}
             value={formatDate(certExpiresAtMs)}
           />
         )}

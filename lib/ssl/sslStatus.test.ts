@@ -46,10 +46,14 @@ it('rounds the days left up', () => {
 it('counts a stored check down as time passes', () => {
   const check = createCheck(expireIn(20 * DAY_MS));
 
-  expect(getSslStatus(check, NOW_MS + 17 * DAY_MS)).toMatchObject({
+  expect(getSslStatus(check, NOW_MS + 7 * DAY_MS)).toMatchObject({
     state: 'expiring',
-    daysLeft: 3,
+    daysLeft: 13,
   });
+});
+
+it('does not report an expiry from a check that is months old', () => {
+  expect(getSslStatus(createCheck(), NOW_MS + 90 * DAY_MS).state).toBe('valid');
 });
 
 it.each([

@@ -4,6 +4,8 @@ import type { SslCheck } from './sslCheckStore';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const EXPIRY_WARNING_DAYS = 14;
+/** After this long, as on a read-only site, the certificate may well have been renewed. */
+const MAX_COUNTDOWN_AGE_MS = 7 * DAY_MS;
 
 const SEVERITIES = {
   unreachable: 'fail',
@@ -29,9 +31,10 @@ export interface SslStatus {
   daysLeft: number;
 }
 
-/** Takes the current time, so that a stored check counts down and expires without a new request. */
+/** A recent check counts down to `nowMs` without a new request. An old one reads as it did then. */
 export function getSslStatus(check: SslCheck, nowMs: number): SslStatus {
-  const remainingMs = check.certExpiresAtMs === null ? 0 : check.certExpiresAtMs - nowMs;
+  const timeMs = nowMs - check.checkedAtMs > MAX_COUNTDOWN_AGE_MS ? check.checkedAtMs : nowMs;
+  const remainingMs = check.certExpiresAtMs === null ? 0 : check.certExpiresAtMs - timeMs;
   const daysLeft = Math.max(0, Math.ceil(remainingMs / DAY_MS));
   const state = getSslState(check, daysLeft);
   return { state, severity: SEVERITIES[state], daysLeft };
