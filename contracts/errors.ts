@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const errorCodeSchema = z.enum([
   // Transport and callable errors.
   'offline',
+  'connectionLost',
   'serverUnreachable',
   'timeout',
   'cancelled',

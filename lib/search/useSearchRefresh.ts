@@ -33,9 +33,10 @@ export function useSearchRefresh(): void {
 export function useRefreshErrorCode(link: PropertyLink): ErrorCode | null {
   const state = useTaskState(getSearchTaskKey(link));
   if (state.status !== 'failed') return null;
-  return state.errorCode === 'offline' || isReconnectError(state.errorCode)
-    ? null
-    : state.errorCode;
+  const { errorCode } = state;
+  // Reconnection repeats the refresh by itself.
+  const isNetworkError = errorCode === 'offline' || errorCode === 'connectionLost';
+  return isNetworkError || isReconnectError(errorCode) ? null : errorCode;
 }
 
 /** Whether any of `links` is being refreshed, or is about to be. For a site that has no figures. */

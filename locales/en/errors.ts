@@ -2,6 +2,10 @@ import type { ErrorCode } from '~/contracts/errors';
 
 export default {
   offline: { title: 'You’re offline', message: 'Connect to the internet and try again.' },
+  connectionLost: {
+    title: 'The connection dropped',
+    message: 'You’re back online, so you can try again.',
+  },
   serverUnreachable: {
     title: 'Can’t reach Sitepano',
     message: 'Our server didn’t answer. Check your internet connection and try again.',

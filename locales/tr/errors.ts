@@ -3,6 +3,10 @@ import type { Translation } from '../translation';
 
 export default {
   offline: { title: 'Çevrimdışısınız', message: 'İnternete bağlanıp tekrar deneyin.' },
+  connectionLost: {
+    title: 'Bağlantı kesildi',
+    message: 'İnternet bağlantınız geri geldi, tekrar deneyebilirsiniz.',
+  },
   serverUnreachable: {
     title: 'Sitepano’ya ulaşılamıyor',
     message: 'Sunucumuz yanıt vermedi. İnternet bağlantınızı kontrol edip tekrar deneyin.',
