@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
-import { useIsOnline } from '~/lib/network/useIsOnline';
+import { useForegroundEffect } from '~/lib/tasks/useForegroundEffect';
 
 import {
   findConnection,
@@ -42,12 +42,11 @@ export function useProperties(connection: Connection) {
   });
 }
 
-/** Mounted once. Runs `linkMatchingProperties` when a site or a connection appears. */
+/** Mounted once. Runs `linkMatchingProperties` while a site or a connection is untried. */
 export function useAutomaticLinking(): void {
   const runtime = useRuntime();
-  const isOnline = useIsOnline();
   const candidates = useDatabaseQuery(['linkCandidates'], listLinkCandidates);
-  useEffect(() => {
-    if (isOnline && candidates?.length) void linkMatchingProperties(runtime);
-  }, [runtime, isOnline, candidates]);
+  useForegroundEffect(
+    useCallback(() => candidates?.length && linkMatchingProperties(runtime), [runtime, candidates])
+  );
 }

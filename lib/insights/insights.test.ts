@@ -79,6 +79,20 @@ it('clears the insights when the site is linked to another property', async () =
   expect(await readInsights()).toBeNull();
 });
 
+it('fetches the insights of a property that was linked during the request', async () => {
+  const { runtime, site, readInsights, insights } = await setUpSite();
+  const [link] = await listPropertyLinks(runtime.database, site.id);
+  jest
+    .spyOn(runtime.backend, 'call')
+    .mockResolvedValue(insights)
+    .mockImplementationOnce(async () => {
+      await linkProperty(runtime, { ...link, propertyId: `https://${DOMAIN}/` });
+      return insights;
+    });
+  await refreshInsights(runtime, site.id, { force: true });
+  expect(await readInsights()).not.toBeNull();
+});
+
 it('searches a list for text that looks like a pattern', async () => {
   const { rows } = await fetchList(await setUpSite(), { view: 'lost', searchText: 'C++' });
   expect(rows.map((row) => [row.key, getRowStatus(row)])).toEqual([['c++ mug', 'lost']]);

@@ -27,9 +27,10 @@ export function refreshInsights(
 ): Promise<TaskState> {
   const { backend, clock, database, tasks } = runtime;
   const period = monthRanges ? 'month' : 'recent';
+  const findLink = () => findActiveLink(database, { siteId, engine: 'google' });
 
-  return tasks.run(getInsightsTaskKey(siteId, period), async ({ signal }) => {
-    const link = await findActiveLink(database, { siteId, engine: 'google' });
+  async function fetchIfDue(signal: AbortSignal): Promise<void> {
+    const link = await findLink();
     const stored = await findInsights(database, siteId, period);
     const isCurrent =
       stored !== null &&
@@ -44,5 +45,9 @@ export function refreshInsights(
     await database.runTransaction((transaction) =>
       saveInsights(transaction, link, period, { ...insights, fetchedAtMs: clock.getTimeMs() })
     );
-  });
+    // The refresh for a property that was linked meanwhile has joined this task.
+    if ((await findLink())?.propertyId !== link.propertyId) await fetchIfDue(signal);
+  }
+
+  return tasks.run(getInsightsTaskKey(siteId, period), ({ signal }) => fetchIfDue(signal));
 }

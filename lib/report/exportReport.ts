@@ -35,6 +35,7 @@ export async function refreshReportData(runtime: Runtime, siteId: string, period
 
 /** Google answers for a month that it has not finished publishing, with its last days missing. */
 async function refreshMonthInsights(runtime: Runtime, siteId: string) {
+  await refreshSearchFigures(runtime, { siteId });
   const monthRanges = getMonthRanges(runtime.clock.getTimeMs());
   const seriesList = await listEngineSeries(runtime.database, { siteId });
   const series = seriesList.find(({ engine }) => engine === 'google');

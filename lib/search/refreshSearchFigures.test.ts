@@ -1,7 +1,9 @@
 import { ENGINES } from '~/contracts/engine';
+import { AppError } from '~/contracts/errors';
 import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { verifyEntitlement } from '~/lib/billing/subscription';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
+import { deleteSite, listSites } from '~/lib/sites/siteStore';
 import { createTestRuntime } from '~/tests/support/testRuntime';
 
 import {
@@ -110,4 +112,24 @@ it('bounds the concurrent requests of each engine, and runs the engines in paral
 
   const createBatch = (engine) => Array(MAX_CONCURRENT_REQUEST_COUNT).fill(engine);
   expect(requestedEngines.sort()).toEqual([...createBatch('bing'), ...createBatch('google')]);
+});
+
+it('stops sending a key that the engine has refused', async () => {
+  const siteCount = MAX_CONCURRENT_REQUEST_COUNT + 3;
+  const { runtime, call } = await setUp({ siteCount, engines: ['bing'] });
+  call.mockRejectedValue(new AppError('invalidApiKey', 'The key was refused.'));
+  await refreshSearchFigures(runtime);
+  expect(call).toHaveBeenCalledTimes(MAX_CONCURRENT_REQUEST_COUNT);
+});
+
+it('makes no request for a site that was deleted while it was queued', async () => {
+  const { runtime, listRequestedDayCounts } = await setUp({
+    siteCount: MAX_CONCURRENT_REQUEST_COUNT + 1,
+  });
+  const sites = await listSites(runtime.database);
+  const refresh = refreshSearchFigures(runtime);
+  await new Promise(setImmediate);
+  for (const { id } of sites) await deleteSite(runtime, id);
+  await refresh;
+  expect(listRequestedDayCounts()).toHaveLength(MAX_CONCURRENT_REQUEST_COUNT);
 });

@@ -4,6 +4,7 @@ import { ENGINES } from '~/contracts/engine';
 import { getDailyFiguresContract } from '~/contracts/search';
 import { readTierState } from '~/lib/billing/assertAllowed';
 import { isSiteReadOnly, type TierState } from '~/lib/billing/limits';
+import { findActiveLink } from '~/lib/connections/activeLink';
 import { callWithCredentials } from '~/lib/connections/callWithCredentials';
 import {
   listPropertyLinks,
@@ -101,6 +102,9 @@ async function refreshSeries(
   signal: AbortSignal
 ): Promise<void> {
   const { propertyId } = link;
+  // While it was queued, the site may have been deleted or the connection refused.
+  if ((await findActiveLink(runtime.database, link))?.propertyId !== propertyId) return;
+
   const dayCount = isFullHistory ? HISTORY_DAY_COUNT : RECENT_DAY_COUNT;
   const series = await callWithCredentials(runtime, link, (credentials) =>
     runtime.backend.call(getDailyFiguresContract, { credentials, propertyId, dayCount }, { signal })
