@@ -33,6 +33,10 @@ export function findSite(reader: SqlReader, siteId: string): Promise<Site | null
   return reader.getFirst(`${SELECT_SITES} WHERE id = ?`, [siteId]);
 }
 
+export function findSiteByDomain(reader: SqlReader, domain: string): Promise<Site | null> {
+  return reader.getFirst(`${SELECT_SITES} WHERE domain = ?`, [domain]);
+}
+
 /** Throws `recordNotFound` if the site was deleted. */
 export async function requireSite(reader: SqlReader, siteId: string): Promise<Site> {
   const site = await findSite(reader, siteId);
@@ -127,8 +131,8 @@ export function reorderSites(
   runtime: Pick<Runtime, 'database'>,
   orderedSiteIds: readonly string[]
 ): Promise<void> {
-  const getRank = ({ id }: Site) =>
-    orderedSiteIds.includes(id) ? orderedSiteIds.indexOf(id) : orderedSiteIds.length;
+  const ranks = new Map(orderedSiteIds.map((id, index) => [id, index]));
+  const getRank = ({ id }: Site) => ranks.get(id) ?? orderedSiteIds.length;
   return runtime.database.runTransaction(async (transaction) => {
     const edits = (await listSites(transaction))
       .sort((first, second) => getRank(first) - getRank(second))

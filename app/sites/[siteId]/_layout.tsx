@@ -3,14 +3,12 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '~/components/shell/NotFoundScreen';
 import { SiteContext } from '~/contexts/SiteContext';
-import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
-import { useStackOptions } from '~/lib/navigation/useStackOptions';
-import { findSite } from '~/lib/sites/siteStore';
+import { STACK_OPTIONS } from '~/lib/navigation/stackOptions';
+import { useRouteSite } from '~/lib/sites/useRouteSite';
 
 export default function SiteLayout() {
-  const stackOptions = useStackOptions();
   const { siteId } = useLocalSearchParams<{ siteId: string }>();
-  const site = useDatabaseQuery(['site', siteId], (database) => findSite(database, siteId));
+  const site = useRouteSite(siteId);
   if (site === undefined) return null;
   if (site === null) return <NotFoundScreen />;
 
@@ -18,7 +16,7 @@ export default function SiteLayout() {
   return (
     <SiteContext value={site}>
       <BottomSheetModalProvider>
-        <Stack screenOptions={stackOptions} />
+        <Stack screenOptions={STACK_OPTIONS} />
       </BottomSheetModalProvider>
     </SiteContext>
   );

@@ -1,0 +1,26 @@
+import { useEffect, useRef } from 'react';
+
+import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
+
+import type { Site } from './site';
+import { findSite, findSiteByDomain } from './siteStore';
+
+/**
+ * The site that a route names: undefined while loading, and null if there is none. Sync gives a site
+ * a new id when it merges a duplicate, so an open screen follows its site by domain.
+ */
+export function useRouteSite(siteId: string): Site | null | undefined {
+  const shownRef = useRef<{ siteId: string; site: Site } | null>(null);
+
+  const site = useDatabaseQuery(['site', siteId], async (database) => {
+    const shownSite = shownRef.current?.siteId === siteId ? shownRef.current.site : null;
+    if (!shownSite) return findSite(database, siteId);
+    return (await findSite(database, shownSite.id)) ?? findSiteByDomain(database, shownSite.domain);
+  });
+
+  useEffect(() => {
+    if (site) shownRef.current = { siteId, site };
+  }, [siteId, site]);
+
+  return site;
+}
