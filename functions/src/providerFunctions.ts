@@ -41,8 +41,8 @@ const OAUTH_ENDPOINTS = {
 
 /** For the calls that a user starts one at a time. */
 const INTERACTIVE_LIMIT = { maxCallsPerMinute: 240 };
-/** For the calls that a refresh makes for every site: 100 sites and 3 engines, several times over. */
-const REFRESH_LIMIT = { maxCallsPerMinute: 1800 };
+/** For the calls that a refresh makes for every site: 1,000 sites and 3 engines at once. */
+const REFRESH_LIMIT = { maxCallsPerMinute: 3600 };
 /** For the calls that hold up to 100,000 rows in memory. */
 const LARGE_RESULT_OPTIONS = { ...INTERACTIVE_LIMIT, memory: '1GiB', concurrency: 10 } as const;
 

@@ -27,7 +27,7 @@ export function createWebsiteFunctions(dependencies: WebsiteDependencies) {
       { ...PARSING_OPTIONS, maxCallsPerMinute: 120 },
       ({ domain }, { sendProgress }) => auditSite(dependencies, getHomeUrl(domain), sendProgress)
     ),
-    checkSsl: createCallable(checkSslContract, { maxCallsPerMinute: 600 }, ({ domain }) =>
+    checkSsl: createCallable(checkSslContract, { maxCallsPerMinute: 1200 }, ({ domain }) =>
       checkSsl(dependencies, getHomeUrl(domain))
     ),
     detectPlatform: createCallable(
