@@ -2,6 +2,7 @@ import { cleanKeyword } from '~/contracts/keyword';
 
 const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/g;
 const QUOTED_CELL_PATTERN = /^"([^"\t]*)"(?=\t|$)/gm;
+const QUOTED_TEXT_PATTERN = /^"((?:[^"]|"")*)"$/;
 const LIST_MARKER_PATTERN = /^([-*•–]|\d+[.)]) /;
 
 /** The cleaned, non-empty keyword cells of text that was typed or copied from a spreadsheet. */
@@ -14,13 +15,29 @@ export function extractKeywordColumn(input: string) {
   const columnIndex = findKeywordColumnIndex(rows);
   // In a single column a tab is only indentation.
   const cells = hasIgnoredColumns ? rows.map((row) => row[columnIndex] ?? '') : rows.flat();
-  return { texts: removeListMarkers(cells.filter(Boolean)), hasIgnoredColumns };
+  return { texts: removeListMarkers(removeCellQuotes(cells.filter(Boolean))), hasIgnoredColumns };
 }
 
-/** A spreadsheet quotes a copied cell that holds a line break. Any other quotes are the user's. */
+/** A spreadsheet quotes a copied cell that holds a line break. */
 function unwrapMultilineCell(quotedCell: string, content: string): string {
   const singleLine = content.replace(LINE_BREAK_PATTERN, ' ');
   return singleLine === content ? quotedCell : singleLine;
+}
+
+/**
+ * An export quotes every cell, or those with a quote inside, which it doubles. Any other quotes are
+ * the user's.
+ */
+function removeCellQuotes(texts: string[]): string[] {
+  const isEveryCellQuoted =
+    texts.length > 1 && texts.every((text) => QUOTED_TEXT_PATTERN.test(text));
+  return texts
+    .map((text) => {
+      const content = QUOTED_TEXT_PATTERN.exec(text)?.[1];
+      if (content === undefined || !(isEveryCellQuoted || content.includes('""'))) return text;
+      return cleanKeyword(content.replaceAll('""', '"'));
+    })
+    .filter(Boolean);
 }
 
 /** The column where most rows have their first text, which passes over a column of row numbers. */

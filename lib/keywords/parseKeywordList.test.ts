@@ -83,6 +83,14 @@ describe('parseKeywordList', () => {
     expect(getKeywords('vase\t12\nmug\t3\n\t15')).toEqual(['vase', 'mug']);
   });
 
+  it('removes the quotes of an export that quotes every cell', () => {
+    expect(getKeywords('"blue mug"\r\n""\r\n"vase"')).toEqual(['blue mug', 'vase']);
+  });
+
+  it('reads a doubled quote inside a quoted cell as one', () => {
+    expect(getKeywords('"12"" pan"\nvase')).toEqual(['12" pan', 'vase']);
+  });
+
   it('joins a quoted cell that holds a line break', () => {
     expect(getKeywords('"blue\nmug"\r\nvase')).toEqual(['blue mug', 'vase']);
   });
