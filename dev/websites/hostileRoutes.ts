@@ -37,12 +37,14 @@ export const HOSTILE_ROUTES = {
   slowDrip: () => sendSlowDrip,
   endlessBody: () => sendEndlessBody,
   compressionBomb: () => createCompressionBomb('<body>', 'a'),
-  endlessAttribute: () => createCompressionBomb('<a href="/', 'a b'),
-  endlessComment: () => createCompressionBomb('<!--', 'a b'),
-  endlessScript: () => createCompressionBomb('<script>', '"a":1,'),
+  endlessAttribute: () => createCompressionBomb('<a href="/', 'a>b'),
+  endlessComment: () => createCompressionBomb('<!--', '<a>'),
+  endlessScript: () => createCompressionBomb('<script>', '"<a>",'),
   nestedElements: () => HEAD + '<div>'.repeat(100_000),
   manyElements: () => HEAD + '<h1><img></h1>'.repeat(250_000),
   manyAttributes: () => `${HEAD}<div ${repeatIndexed(200_000, (index) => `a${index}="" `)}>`,
+  manyLongValues: () => HEAD + `<a href="/${'a'.repeat(9000)}">`.repeat(340),
+  strayEndTags: () => HEAD + '<span>'.repeat(1900) + '</x>'.repeat(300_000),
   reopenedFormatting: () =>
     `${HEAD}<p>${repeatIndexed(1000, (index) => `<b id=${index}>`)}${'<p>x'.repeat(100_000)}`,
 } satisfies Record<string, () => Route>;

@@ -34,7 +34,9 @@ export async function startWebsiteServer({ findWebsite, ports, onRequest }: Serv
     const isSecure = request.socket instanceof TLSSocket;
     onRequest?.(`${isSecure ? 'https' : 'http'}://${hostname}${request.url}`, response);
     const route = findRoute(website, request, isSecure);
-    setTimeout(() => sendRoute(route, request, response), website.latencyMs ?? 0);
+    const timer = setTimeout(() => sendRoute(route, request, response), website.latencyMs ?? 0);
+    // A handler that started after this event would never release its timers.
+    response.on('close', () => clearTimeout(timer));
   }
 
   async function selectCertificate(hostname: string): Promise<SecureContext> {

@@ -16,23 +16,29 @@ describe('limits', () => {
     'endlessScript',
     'nestedElements',
     'manyElements',
+    'manyLongValues',
     'reopenedFormatting',
   ])('reads only the beginning of %s', async (name) => {
     expect((await auditLink(HOSTILE_ROUTES[name]())).notes).toEqual([TRUNCATION_NOTE]);
   });
 
-  it('interrupts the parser on a tag with very many attributes', async () => {
-    const result = await auditLink(HOSTILE_ROUTES.manyAttributes(), { parseTimeoutMs: 500 });
+  it('interrupts the parser on markup that takes quadratic time', async () => {
+    const result = await auditLink(HOSTILE_ROUTES.strayEndTags(), { parseTimeoutMs: 100 });
     expect(result.notes[0].urls).toContain(`${ORIGIN}/a`);
+  });
+
+  it('reads a tag with very many attributes to its end', async () => {
+    const result = await auditLink(`${HOSTILE_ROUTES.manyAttributes()}<h1>Last</h1>`);
+    expect(result.pages[1].h1Count).toBe(1);
   });
 
   it('does not count parsing against the timeout of another page', async () => {
     const answerAfterParse = (request, response) => {
-      setTimeout(() => sendRoute(createPage(), request, response), 700);
+      setTimeout(() => sendRoute(createPage(), request, response), 700).unref();
     };
     const routes = { '/': createPage({ links: ['/a', '/b'] }), '/b': answerAfterParse };
     const timeouts = { ...SHORT_TIMEOUTS, parseTimeoutMs: 1600 };
-    const result = await auditLink(HOSTILE_ROUTES.manyAttributes(), timeouts, routes);
+    const result = await auditLink(HOSTILE_ROUTES.strayEndTags(), timeouts, routes);
     expect(result.pages[2].state).toBe('checked');
   });
 
@@ -48,7 +54,10 @@ describe('limits', () => {
 
   it('applies one timeout to a whole redirect chain', async () => {
     const redirectSlowly = (request, response) =>
-      setTimeout(() => sendRoute(createRedirect(`${request.url}a`), request, response), 400);
+      setTimeout(
+        () => sendRoute(createRedirect(`${request.url}a`), request, response),
+        400
+      ).unref();
     const result = await auditLink(redirectSlowly, SHORT_TIMEOUTS, { '*': redirectSlowly });
     expect(result.pages[1].error).toBe('timeout');
   });

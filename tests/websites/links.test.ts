@@ -1,6 +1,7 @@
 import { createFileReply, createRedirect, sendRoute } from '~/dev/websites/website';
 
 import {
+  auditOverHttp,
   auditRoutes,
   auditWebsites,
   createPage,
@@ -90,15 +91,25 @@ describe('which links are crawled', () => {
         ...['mailto:a@b.example', 'tel:1', 'javascript:void(0)', '#top', 'http://[', 'https://'],
         ...['/cdn-cgi/l/email-protection', '/?add-to-cart=1', '/cart/add?id=1', '/account/logout'],
         ...['/x?_wpnonce=1', '/wp-login.php?action=logout', '/private/a'],
+        ...['/cart?action=add&id=1', '/index.php?route=checkout/cart/add', '/sepet/ekle/3'],
       ],
       { '/robots.txt': createTextFile('User-agent: *\nDisallow: /private') }
     );
     expect(listPagePaths(result)).toEqual(['/']);
   });
 
-  it('crawls a page whose name only mentions such an action', async () => {
-    expect(listPagePaths(await auditLinks(['/how-to-logout']))).toEqual(['/', '/how-to-logout']);
+  it('skips links that a script fills in or sends with another method', async () => {
+    const body = `<a href="/{{ item.url }}"></a><a href="/p/\${id}"></a>
+      <a href="/a" data-method="post"></a><a href="/b" data-turbo-method="delete"></a>`;
+    expect(listPagePaths(await auditRoutes({ '/': createPage({ body }) }))).toEqual(['/']);
   });
+
+  it.each(['/how-to-logout', '/?route=account/address'])(
+    'crawls the look-alike %s',
+    async (path) => {
+      expect(listPagePaths(await auditLinks([path]))).toEqual(['/', path]);
+    }
+  );
 
   it.each(['/logout', 'https://other.example/'])(
     'does not follow a redirect to %s',
@@ -126,7 +137,7 @@ describe('broken links', () => {
       request,
       response
     );
-  const challenge = '<title>Just a moment...</title>';
+  const createRefusal = (status, title) => ({ status, body: `<title>${title}</title>` });
 
   it.each([
     ['a server that refuses HEAD', answerGetOnly, 'pass'],
@@ -141,11 +152,23 @@ describe('broken links', () => {
     ['a 429', { status: 429 }, 'warn linkBlocked'],
     ['a 430', { status: 430 }, 'warn linkBlocked'],
     ['a long Retry-After', { status: 503, headers: { 'retry-after': 600 } }, 'warn linkBlocked'],
-    ['a challenge page', { status: 403, body: challenge }, 'warn linkBlocked'],
+    ['a challenge page', createRefusal(403, 'Just a moment...'), 'warn linkBlocked'],
+    ['a hosting limit', createRefusal(508, '508 Resource Limit Is Reached'), 'warn linkBlocked'],
+    [
+      "Wordfence's rate limit",
+      createRefusal(503, 'Your access to this site has been limited by the site owner'),
+      'warn linkBlocked',
+    ],
+    [
+      "Cloudflare's firewall",
+      createRefusal(403, `Access denied | ${HOST} used Cloudflare to restrict access`),
+      'warn linkBlocked',
+    ],
     ['a reset connection', (request) => request.socket.destroy(), 'warn linkNoResponse'],
     ['a 429 that clears on the retry', createSequence({ status: 429 }, PAGE), 'pass'],
   ])('judges %s', async (_name, route, verdict) => {
-    expect(getVerdict(await auditLinks(['/a'], { '/a': route }), 'brokenLinks')).toBe(verdict);
+    const result = await auditOverHttp({ '/': createPage({ links: ['/a'] }), '/a': route });
+    expect(getVerdict(result, 'brokenLinks')).toBe(verdict);
   });
 
   it('records a timeout as an error of that page', async () => {
@@ -167,8 +190,12 @@ describe('broken links', () => {
     expect(getFinding(await auditLinks(['/a', '/b']), 'brokenLinks').checkedCount).toBe(2);
   });
 
-  it('does not pass when robots.txt forbids every link', async () => {
-    const routes = { '/robots.txt': createTextFile('User-agent: *\nDisallow: /') };
+  it.each([
+    'User-agent: *\nDisallow: /',
+    'User-agent: *\nDisallow: /\nAllow: /$',
+    'User-agent: Googlebot\nDisallow: /',
+  ])('does not pass when %j forbids every link', async (rules) => {
+    const routes = { '/robots.txt': createTextFile(rules) };
     expect(getVerdict(await auditLinks(['/a'], routes), 'brokenLinks')).toBe(
       'warn linksDisallowed'
     );

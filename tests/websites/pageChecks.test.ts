@@ -124,6 +124,11 @@ describe('image alt', () => {
     expect(getEvidence(checkPage({ body }), 'alt').imageUrls).toEqual([`${ORIGIN}/a.png`]);
   });
 
+  it('names an image that follows repeats of another', () => {
+    const result = checkPage({ body: `${'<img src="a.png">'.repeat(5)}<img src="b.png">` });
+    expect(getEvidence(result, 'alt').imageUrls).toEqual([`${ORIGIN}/a.png`, `${ORIGIN}/b.png`]);
+  });
+
   it('warns when half of the images lack alt text', () => {
     const result = checkPage({ body: '<img src="a.png"><img src="b.png" alt="B">' });
     expect(getVerdict(result, 'alt')).toBe('warn altSomeMissing');
@@ -148,10 +153,13 @@ describe('pages that scripts fill in', () => {
     ]);
   });
 
-  it('recognizes a shell whose mount element has no known name', async () => {
-    const result = await auditRoutes({ '/': '<div id="shop"></div><script src="a.js"></script>' });
-    expect(getVerdict(result, 'headings')).toBe('warn h1NeedsJavaScript');
-  });
+  it.each(['<div id="shop"></div>', '<main>Loading…</main>', ''])(
+    'recognizes a shell whose body is "%s" and a script',
+    (markup) => {
+      const result = checkPage({ heading: '', body: `${markup}<script src="a.js"></script>` });
+      expect(getVerdict(result, 'headings')).toBe('warn h1NeedsJavaScript');
+    }
+  );
 
   it('treats a server-rendered framework page as an ordinary one', async () => {
     const body = `<div id="__next">${'Full text. '.repeat(50)}</div><script src="a.js"></script>`;
@@ -159,7 +167,7 @@ describe('pages that scripts fill in', () => {
   });
 
   it('treats a short page with a script but no mount element as an ordinary one', async () => {
-    const result = await auditPage({ heading: '', body: '<script src="a.js"></script>' });
+    const result = await auditPage({ heading: '', body: 'Soon<script src="a.js"></script>' });
     expect(getVerdict(result, 'headings')).toBe('fail h1Missing');
   });
 });

@@ -7,6 +7,7 @@ import { auditSite } from '~/functions/src/audit/auditSite';
 import { DEFAULT_TIMEOUTS } from '~/functions/src/website/limits';
 
 import {
+  auditOverHttp,
   auditRoutes,
   auditWebsites,
   createPage,
@@ -22,7 +23,7 @@ import {
 } from './testWebsite';
 
 const PAGE = createPage();
-const readTitle = async (route) => (await auditRoutes({ '/': route })).pages[0].title;
+const readTitle = async (route) => (await auditOverHttp({ '/': route })).pages[0].title;
 const toLatin1 = (text) => Buffer.from(text, 'latin1');
 
 describe('character encodings', () => {
@@ -33,9 +34,14 @@ describe('character encodings', () => {
     expect(await readTitle(reply)).toBe('İstanbul ğşı');
   });
 
-  it('honours a meta charset after byte 1024', async () => {
-    const html = `<!--${' '.repeat(2000)}--><meta charset="windows-1254">${TURKISH_TITLE}`;
+  it.each([2000, 200_000])('honours a meta charset after byte %i', async (offset) => {
+    const html = `<!--${' '.repeat(offset)}--><meta charset="windows-1254">${TURKISH_TITLE}`;
     expect(await readTitle(createFileReply('text/html', toLatin1(html)))).toBe('İstanbul ğşı');
+  });
+
+  it('honours a late meta charset when the header names an unknown one', async () => {
+    const html = `<!--${' '.repeat(2000)}--><meta charset="utf-8"><title>Çay</title>`;
+    expect(await readTitle(createFileReply('text/html; charset=utf8mb4', html))).toBe('Çay');
   });
 
   it('prefers the header to the meta tag', async () => {
@@ -141,7 +147,7 @@ describe('reaching a page', () => {
     const gate = { status: 302, headers: { location: '/', 'set-cookie': 'seen=1; Secure' } };
     const checkCookie = (request, response) =>
       sendRoute(request.headers.cookie === 'seen=1' ? PAGE : gate, request, response);
-    expect(await readTitle(checkCookie)).toBe(TITLE);
+    expect((await auditRoutes({ '/': checkCookie })).pages[0].title).toBe(TITLE);
   });
 
   it.each([

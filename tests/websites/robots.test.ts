@@ -1,6 +1,7 @@
 import { createRedirect } from '~/dev/websites/website';
 
 import {
+  auditOverHttp,
   auditRoutes,
   createPage,
   createTextFile,
@@ -11,10 +12,11 @@ import {
 } from './testWebsite';
 
 const BLOCK_ALL = 'User-agent: *\nDisallow: /';
+const BLOCK_ONE = '\nUser-agent: AhrefsBot\nDisallow: /';
 const BLOCKED = 'fail robotsBlocksGoogle';
 
 async function getRobotsVerdict(routes, timeouts) {
-  return getVerdict(await auditRoutes(routes, timeouts), 'robots');
+  return getVerdict(await auditOverHttp(routes, timeouts), 'robots');
 }
 
 function createRedirectChain(count) {
@@ -33,6 +35,8 @@ describe('robots.txt availability', () => {
     ],
     ['a 500', { status: 500 }, 'fail robotsUnreachable'],
     ['a catch-all HTML page', createPage(), 'fail robotsMissing'],
+    ['a catch-all page after blank lines', '\n'.repeat(2000) + createPage(), 'fail robotsMissing'],
+    ['a catch-all fragment', '<app-root></app-root>', 'fail robotsMissing'],
     ['rules served as text/html', 'User-agent: *\nAllow: /', 'pass'],
     ['a 429', { status: 429 }, 'warn robotsUnverified'],
   ])('judges %s', async (_name, route, verdict) => {
@@ -68,6 +72,21 @@ describe('robots.txt rules', () => {
       'a Googlebot group that replaces *',
       `${BLOCK_ALL}\n\nUser-agent: Googlebot\nAllow: /`,
       'warn robotsBlocksBing robotsBlocksYandex',
+    ],
+    [
+      'a Bing group with only Crawl-delay',
+      `User-agent: bingbot\nCrawl-delay: 5\n${BLOCK_ONE}`,
+      'pass',
+    ],
+    [
+      'a Yandex group with only Clean-param',
+      `User-agent: Yandex\nClean-param: a\n${BLOCK_ONE}`,
+      'pass',
+    ],
+    [
+      'a group that Google merges with the next',
+      `User-agent: *\nCrawl-delay: 5\n${BLOCK_ONE}`,
+      BLOCKED,
     ],
     ['a longer Allow', `${BLOCK_ALL}\nAllow: /$`, 'pass'],
     ['an Allow of equal length', `${BLOCK_ALL}\nAllow: /`, 'pass'],

@@ -4,6 +4,7 @@ import { renderSitemap } from '~/dev/websites/renderSite';
 import { createFileReply, createRedirect } from '~/dev/websites/website';
 
 import {
+  auditOverHttp,
   auditRoutes,
   auditWebsites,
   createPage,
@@ -56,6 +57,23 @@ describe('sitemap location', () => {
     expect(await getSitemapVerdict(routes)).toBe('warn sitemapDeclaredBroken');
   });
 
+  it('warns when a declared one is served to verified crawlers only', async () => {
+    const routes = { '/robots.txt': declareSitemaps('/a.xml'), '/a.xml': { status: 403 } };
+    expect(await getSitemapVerdict(routes)).toBe('warn sitemapUnverified');
+  });
+
+  it('takes a 403 at a usual location for a missing file', async () => {
+    expect(await getSitemapVerdict({ '/sitemap.xml': { status: 403 } })).toBe(
+      'fail sitemapMissing'
+    );
+  });
+
+  it('warns when a declared one could not be checked while another works', async () => {
+    const robots = declareSitemaps('/a.xml');
+    const routes = { '/robots.txt': robots, '/a.xml': { status: 429 }, '/sitemap.xml': SITEMAP };
+    expect(await getSitemapVerdict(routes)).toBe('warn sitemapUnverified');
+  });
+
   it('warns when a blocked robots.txt might have declared one', async () => {
     const verdict = await getSitemapVerdict({ '/robots.txt': { status: 429 } });
     expect(verdict).toBe('warn sitemapUnverified');
@@ -81,7 +99,8 @@ describe('sitemap content', () => {
     ['a PHP notice before the XML', `Warning: x\n${SITEMAP.body}`, 'warn sitemapMalformed'],
     ['other XML', '<Error><Code>NoSuchKey</Code></Error>', 'fail sitemapMissing'],
   ])('judges %s', async (_name, body, verdict) => {
-    expect(await getSitemapVerdict({ '/sitemap.xml': toXmlFile(body) })).toBe(verdict);
+    const result = await auditOverHttp({ '/sitemap.xml': toXmlFile(body) });
+    expect(getVerdict(result, 'sitemap')).toBe(verdict);
   });
 
   it('does not take an HTML page for a sitemap', async () => {

@@ -109,6 +109,12 @@ export function auditRoutes(routes, timeouts) {
   return auditWebsites({ [HOST]: { routes } }, { timeouts });
 }
 
+/** Saves the TLS handshakes, which are most of a small audit's CPU time. */
+export function auditOverHttp(routes, timeouts) {
+  const website = { routes, http: 'sameRoutes', certificate: 'none' };
+  return auditWebsites({ [HOST]: website }, { timeouts, url: `http://${HOST}` });
+}
+
 /** Runs the five on-page checks on a home page, without a network. */
 export function checkPage(parts, headers = {}) {
   const response = {

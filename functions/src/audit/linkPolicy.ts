@@ -3,11 +3,14 @@ import type { RobotsRules } from './robotsFile';
 
 /** A GET of these can change a cart, a session or a subscription. */
 const STATE_CHANGING_PATH =
-  /\/(?:cart\/(?:add|change|clear|update|remove)|add[-_]?to[-_]?(?:cart|basket|wishlist)|sepete[-_]?ekle|log[-_]?(?:out|off)|sign[-_]?out|cikis(?:-yap)?|unsubscribe)(?:\.\w+)?(?:\/|$)/i;
+  /\/(?:cart\/(?:add|change|clear|update|remove)|add[-_]?to[-_]?(?:cart|basket|wishlist)|sepete?[-_/]?ekle|log[-_]?(?:out|off)|sign[-_]?out|cikis(?:-yap)?|unsubscribe)(?:\.\w+)?(?:\/|$)/i;
 const STATE_CHANGING_QUERY =
-  /[?&](?:(?:add[-_]?to[-_]?(?:cart|wishlist)|remove_item|_wpnonce|(?:my|customer-)?logout|unsubscribe)(?:[=&]|$)|(?:action|do|route)=[\w/%]{0,30}(?:log_?out|delete|remove|add[-_]?to[-_]?cart))/i;
+  /[?&](?:(?:add[-_]?to[-_]?(?:cart|wishlist)|remove_item|_wpnonce|(?:my|customer-)?logout|unsubscribe)(?:[=&]|$)|(?:action|do|route)=[\w/%]{0,30}(?:log_?out|delete|remove|add[-_]?to[-_]?cart|\badd\b))/i;
 /** Cloudflare rewrites e-mail links to this path, which works only with its script. */
 const CLOUDFLARE_PATH = /^\/cdn-cgi\//;
+
+/** A link is requested only when robots.txt allows it to both. */
+export const LINK_CRAWLERS = ['audit', 'google'] as const;
 
 export interface LinkPolicy {
   isInternal(url: URL): boolean;
@@ -24,7 +27,6 @@ export function createLinkPolicy(siteUrls: URL[], rules: RobotsRules | null): Li
       !STATE_CHANGING_PATH.test(url.pathname) &&
       !STATE_CHANGING_QUERY.test(url.search) &&
       !CLOUDFLARE_PATH.test(url.pathname) &&
-      !rules?.findBlockingRule(url, 'audit') &&
-      !rules?.findBlockingRule(url, 'google'),
+      !LINK_CRAWLERS.some((crawler) => rules?.findBlockingRule(url, crawler)),
   };
 }

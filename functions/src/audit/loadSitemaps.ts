@@ -29,12 +29,16 @@ async function readContent({ body }: Resource): Promise<SitemapContent> {
   return parseSitemap(decodeFileText(bytes), isTruncated);
 }
 
-async function loadFile(client: WebsiteClient, url: URL) {
+/** With `isListed`, the site itself names `url` as a sitemap. */
+async function loadFile(client: WebsiteClient, url: URL, isListed: boolean) {
   const visit = await client.visitUrl(url, { ignoresRefresh: true, wasPrefetched: true });
   const withState = (state: SitemapState) => ({ state, visit, childUrl: null });
   const { resource } = visit;
-  const { error } = getVisitOutcome(visit);
-  if (error === 'timeout' || error === 'connectionFailed' || resource?.isBlocked) {
+  const { httpStatus, error } = getVisitOutcome(visit);
+  // Some sites serve their sitemap to verified crawlers only. At a guessed location a 403 says
+  // nothing, since storage buckets send it for any missing file.
+  const isRefused = resource?.isBlocked || (isListed && httpStatus === 403);
+  if (isRefused || error === 'timeout' || error === 'connectionFailed') {
     return withState('unverified');
   }
   if (!resource || error) return withState('absent');
@@ -53,9 +57,9 @@ async function loadFile(client: WebsiteClient, url: URL) {
 }
 
 async function loadSitemap(client: WebsiteClient, url: URL, isDeclared: boolean): Promise<Sitemap> {
-  const { state, visit, childUrl } = await loadFile(client, url);
+  const { state, visit, childUrl } = await loadFile(client, url, isDeclared);
   if (!childUrl) return { state, visit, isDeclared };
-  const child = await loadFile(client, childUrl);
+  const child = await loadFile(client, childUrl, true);
   // An index often starts with an empty part, such as the posts of a site that has only pages.
   if (child.state === 'working' || child.state === 'empty') return { state, visit, isDeclared };
   const childState = child.state === 'unverified' ? 'unverified' : 'childBroken';

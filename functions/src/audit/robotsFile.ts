@@ -2,7 +2,6 @@ import robotsParser from 'robots-parser';
 
 import { USER_AGENT_TOKEN } from '../http/httpSession';
 import { parseHttpUrl } from '../http/url';
-import { startsWithHtml } from '../website/readPage';
 import { decodeFileText, isSuccessStatus } from '../website/resource';
 import type { Visit, WebsiteClient } from '../website/websiteClient';
 
@@ -24,6 +23,11 @@ const FIELD_SPELLINGS: [string, RegExp][] = [
   ['Allow', /^allow(?:\s*:\s*|\s+(?=\S+$))/i],
   ['Sitemap', /^site-?map(?:\s*:\s*|\s+(?=\S+$))/i],
 ];
+/**
+ * Google skips these lines, so a group that has no other rule merges with the next group. For the
+ * crawlers that read them they end the group's User-agent lines, as an empty Disallow does.
+ */
+const EXTENSION_FIELD = /^\s*(?:crawl-delay|clean-param|host)\s*:/i;
 
 export interface RobotsRules {
   /** The line that keeps `crawler` from the URL's path; null when it may crawl it. */
@@ -43,7 +47,8 @@ function normalizeLine(line: string): string[] {
   return spelling ? [directive.replace(spelling[1], `${spelling[0]}: `)] : [];
 }
 
-function parseRules(lines: string[], robotsUrl: URL): RobotsRules {
+function parseRules(rawLines: string[], robotsUrl: URL): RobotsRules {
+  const lines = rawLines.flatMap(normalizeLine);
   const parser = robotsParser(robotsUrl.href, lines.join('\n'));
   const groupTokens = new Set(
     lines.map((line) => /^User-agent: ([a-z_-]+)/i.exec(line)?.[1]?.toLowerCase())
@@ -57,6 +62,17 @@ function parseRules(lines: string[], robotsUrl: URL): RobotsRules {
       return lines[parser.getMatchingLineNumber(href, token) - 1] ?? null;
     },
     sitemapUrls: parser.getSitemaps().flatMap((href) => parseHttpUrl(href, robotsUrl) ?? []),
+  };
+}
+
+function parseAllRules(rawLines: string[], robotsUrl: URL): RobotsRules {
+  const googleRules = parseRules(rawLines, robotsUrl);
+  const otherLines = rawLines.map((line) => (EXTENSION_FIELD.test(line) ? 'Disallow:' : line));
+  const otherRules = parseRules(otherLines, robotsUrl);
+  return {
+    findBlockingRule: (url, crawler) =>
+      (crawler === 'google' ? googleRules : otherRules).findBlockingRule(url, crawler),
+    sitemapUrls: googleRules.sitemapUrls,
   };
 }
 
@@ -74,11 +90,10 @@ export async function loadRobotsFile(client: WebsiteClient, siteUrl: URL): Promi
   if (!resource || !isSuccessStatus(resource.status) || resource.isBlocked || resource.bodyError) {
     return { visit, rules: null };
   }
-  const rawLines = decodeFileText(resource.body.bytes).split(/\r\n|\r|\n/);
+  const text = decodeFileText(resource.body.bytes);
+  const rawLines = text.split(/\r\n|\r|\n/);
   // Half a rule can block more than the whole one.
   if (resource.body.isTruncated) rawLines.pop();
-  const lines = rawLines.flatMap(normalizeLine);
-  const isCatchAllPage =
-    startsWithHtml(resource.body.bytes) && !lines.some((line) => line.startsWith('User-agent'));
-  return { visit, rules: isCatchAllPage ? null : parseRules(lines, visit.url) };
+  const isCatchAllPage = /^\s*</.test(text) && !/^[ \t]*user-agent\s*:/im.test(text);
+  return { visit, rules: isCatchAllPage ? null : parseAllRules(rawLines, visit.url) };
 }

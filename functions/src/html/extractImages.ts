@@ -2,7 +2,16 @@ import { parseHttpUrl } from '../http/url';
 import { getAttribute, getKeyword, type IndexedElement } from './indexDocument';
 
 const MAX_IMAGE_URL_COUNT = 5;
-const LAZY_SOURCE_ATTRIBUTES = ['data-src', 'data-lazy-src', 'data-original', 'data-srcset'];
+/** Repeated icons and inline images yield no new URL. */
+const MAX_CANDIDATE_COUNT = 50;
+const LAZY_SOURCE_ATTRIBUTES = [
+  'data-src',
+  'data-lazy-src',
+  'data-original',
+  'data-srcset',
+] as const;
+const SOURCE_ATTRIBUTES = [...LAZY_SOURCE_ATTRIBUTES, 'src', 'srcset'] as const;
+const DIMENSIONS = ['width', 'height'] as const;
 
 export interface ImageSummary {
   imageCount: number;
@@ -20,9 +29,9 @@ function getStyleValue(image: IndexedElement, property: string): string | undefi
 
 function isTrackingPixel(image: IndexedElement): boolean {
   // Lazy loaders give real images a 1×1 placeholder, and Next.js sizes fluid images as 0×0.
-  const sourceAttributes = [...LAZY_SOURCE_ATTRIBUTES, 'srcset'];
-  if (sourceAttributes.some((name) => getAttribute(image, name))) return false;
-  return ['width', 'height'].every((dimension) =>
+  const isLazy = LAZY_SOURCE_ATTRIBUTES.some((name) => getAttribute(image, name));
+  if (isLazy || getAttribute(image, 'srcset')) return false;
+  return DIMENSIONS.every((dimension) =>
     /^[01](?:px)?$/.test(getStyleValue(image, dimension) ?? getKeyword(image, dimension))
   );
 }
@@ -39,13 +48,11 @@ function needsAltText(image: IndexedElement): boolean {
 }
 
 function getImageUrl(image: IndexedElement, baseUrl: URL): string | undefined {
-  return [...LAZY_SOURCE_ATTRIBUTES, 'src', 'srcset']
-    .map((name) => {
-      const value = getAttribute(image, name)?.trim();
-      const source = name.endsWith('srcset') ? value?.split(/,?\s/, 1)[0] : value;
-      return source ? parseHttpUrl(source, baseUrl)?.href : undefined;
-    })
-    .find(Boolean);
+  return SOURCE_ATTRIBUTES.map((name) => {
+    const value = getAttribute(image, name)?.trim();
+    const source = name.endsWith('srcset') ? value?.split(/,?\s/, 1)[0] : value;
+    return source ? parseHttpUrl(source, baseUrl)?.href : undefined;
+  }).find(Boolean);
 }
 
 export function extractImages(images: IndexedElement[], baseUrl: URL): ImageSummary {
@@ -54,11 +61,11 @@ export function extractImages(images: IndexedElement[], baseUrl: URL): ImageSumm
   );
   const imagesWithoutAlt = countedImages.filter((image) => !hasAltText(image));
   const imageUrls = imagesWithoutAlt
-    .slice(0, MAX_IMAGE_URL_COUNT)
+    .slice(0, MAX_CANDIDATE_COUNT)
     .flatMap((image) => getImageUrl(image, baseUrl) ?? []);
   return {
     imageCount: countedImages.length,
     missingCount: imagesWithoutAlt.length,
-    imageUrls: [...new Set(imageUrls)],
+    imageUrls: [...new Set(imageUrls)].slice(0, MAX_IMAGE_URL_COUNT),
   };
 }

@@ -14,6 +14,9 @@ const MAX_LINK_COUNT_PER_PAGE = 2000;
 const MAX_SPARSE_TEXT_LENGTH = 200;
 /** Room for a placeholder such as "Loading…". */
 const MAX_EMPTY_MOUNT_TEXT_LENGTH = 30;
+/** A script fills in such an href before a visitor sees it. */
+const TEMPLATE_PLACEHOLDER = /\{\{|\$\{|<%/;
+const LOADING_TEXT = /^\s*(?:(?:loading|yükleniyor)[\s.…]*)?$/i;
 const ROBOTS_META_NAMES = ['robots', 'googlebot', 'bingbot', 'yandex'];
 
 export interface PageLink {
@@ -46,8 +49,8 @@ function extractLinks(elements: IndexedElement[]): PageLink[] {
     const href = getAttribute(element, 'href')?.trim();
     if (!href || href.startsWith('#') || linksByHref.has(href)) continue;
     // A script sends these links with another method, so a GET says nothing about them.
-    const isScripted = !['', 'get'].includes(getKeyword(element, 'data-method'));
-    if (isScripted) continue;
+    const method = getKeyword(element, 'data-method') || getKeyword(element, 'data-turbo-method');
+    if (!['', 'get'].includes(method) || TEMPLATE_PLACEHOLDER.test(href)) continue;
     const label = getAttribute(element, 'aria-label') ?? getAttribute(element, 'alt') ?? '';
     linksByHref.set(href, { href, text: element.text.trim() || label });
     if (linksByHref.size === MAX_LINK_COUNT_PER_PAGE) break;
@@ -68,8 +71,8 @@ function hasEmptyMount(index: DocumentIndex, bodyText: string): boolean {
     .some((s) => !getKeyword(s, 'type').includes('json'));
   const isEmpty = (mount: IndexedElement) => mount.text.length <= MAX_EMPTY_MOUNT_TEXT_LENGTH;
   if (index.mounts.length > 0) return hasScript && index.mounts.every(isEmpty);
-  // On a page with no text at all, any container can be the mount.
-  return hasScript && bodyText.trim() === '' && index.getElements('div').length > 0;
+  // On a page with no text at all, any element can be the mount, the body included.
+  return hasScript && LOADING_TEXT.test(bodyText);
 }
 
 export function extractPage(index: DocumentIndex, source: string, url: URL): PageContent {
@@ -89,6 +92,7 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
     .map((link) => ({ href: getAttribute(link, 'href') ?? '', isInHead: link.isInHead }));
   const [body] = index.getElements('body');
   const bodyText = body?.text ?? '';
+  const hasBodyContent = Boolean(body?.node.childNodes.length);
   const hasSparseText = bodyText.length <= MAX_SPARSE_TEXT_LENGTH;
 
   return {
@@ -106,8 +110,8 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
     refresh: refreshMeta ? getContent(refreshMeta) : null,
     baseUrl,
     links: extractLinks(index.links),
-    hasBodyContent: Boolean(body?.node.childNodes.length),
+    hasBodyContent,
     hasSparseText,
-    needsJavaScript: hasSparseText && hasEmptyMount(index, bodyText),
+    needsJavaScript: hasBodyContent && hasSparseText && hasEmptyMount(index, bodyText),
   };
 }

@@ -1,5 +1,7 @@
 import { defaultTreeAdapter, html, type DefaultTreeAdapterTypes as Tree } from 'parse5';
 
+import type { AttributeName } from './reduceMarkup';
+
 /** Enough for evidence, and to tell an empty element or page from a filled one. */
 const MAX_TEXT_LENGTH = 500;
 const MAX_COLLECTOR_COUNT = 8;
@@ -34,13 +36,16 @@ interface Scope extends Pick<IndexedElement, 'isInHead' | 'isInShadowTree' | 'is
   collectors: IndexedElement[];
 }
 
-export function getAttribute({ node }: Pick<IndexedElement, 'node'>, name: string): string | null {
+export function getAttribute(
+  { node }: Pick<IndexedElement, 'node'>,
+  name: AttributeName
+): string | null {
   for (const attribute of node.attrs) if (attribute.name === name) return attribute.value;
   return null;
 }
 
 /** An attribute that holds a case-insensitive keyword; empty when absent. */
-export function getKeyword(element: Pick<IndexedElement, 'node'>, name: string): string {
+export function getKeyword(element: Pick<IndexedElement, 'node'>, name: AttributeName): string {
   return getAttribute(element, name)?.trim().toLowerCase() ?? '';
 }
 
@@ -53,6 +58,7 @@ export function getChildText({ node }: IndexedElement): string {
 }
 
 function isHiddenElement(node: Tree.Element): boolean {
+  if (node.attrs.length === 0) return false;
   if (getKeyword({ node }, 'aria-hidden') === 'true') return true;
   // React streams visible content in hidden elements with an id such as "S:0", then moves it.
   return getAttribute({ node }, 'hidden') !== null && !getKeyword({ node }, 'id').startsWith('s:');
@@ -89,9 +95,9 @@ export function indexDocument(document: Tree.Document): DocumentIndex {
     const isInShadowTree = parentScope.isInShadowTree || isTemplate(node);
     const element = { node, isInHead, isHidden, isInShadowTree, text: '' };
     if (node.namespaceURI === html.NS.HTML) {
-      const elements = elementsByTagName.get(tagName) ?? [];
-      elementsByTagName.set(tagName, elements);
-      elements.push(element);
+      const elements = elementsByTagName.get(tagName);
+      if (elements) elements.push(element);
+      else elementsByTagName.set(tagName, [element]);
     }
     const isMount = isMountElement(node);
     if (isMount) mounts.push(element);

@@ -10,8 +10,17 @@ export interface Certificate {
 
 const MAX_CHAIN_LENGTH = 10;
 
+/** Decoding a certificate costs more than a request on a socket that is already open. */
+const certificatesBySocket = new WeakMap<TLSSocket, Certificate | null>();
+
 /** Reads the peer's certificate from a socket that stayed open despite failed verification. */
 export function readCertificate(socket: TLSSocket, hostname: string): Certificate | null {
+  const certificate = certificatesBySocket.get(socket) ?? decodeCertificate(socket, hostname);
+  certificatesBySocket.set(socket, certificate);
+  return certificate;
+}
+
+function decodeCertificate(socket: TLSSocket, hostname: string): Certificate | null {
   const certificate = socket.getPeerCertificate();
   const expiresAtMs = Date.parse(certificate.valid_to);
   if (Number.isNaN(expiresAtMs)) return null;

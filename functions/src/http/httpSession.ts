@@ -49,6 +49,8 @@ interface RequestOptions {
  */
 export function createHttpSession(network: Network, sessionSignal: AbortSignal) {
   const cookieJar = new CookieJar(undefined, { looseMode: true });
+  // A lookup is slow even in an empty jar, and it delays every request.
+  let hasCookies = false;
   const endpoints = new Map<string, Promise<Endpoint>>();
   const httpAgent = new http.Agent({ keepAlive: true });
   const httpsAgent = new https.Agent({
@@ -75,7 +77,7 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
   }
 
   function getCookieHeader(url: URL): string {
-    return cookieJar.getCookieStringSync(url.href);
+    return hasCookies ? cookieJar.getCookieStringSync(url.href) : '';
   }
 
   function storeCookies(url: URL, headers: ResponseHeaders) {
@@ -83,6 +85,7 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
       // Node refuses to send a header with a control character.
       if (cookie.length > MAX_COOKIE_LENGTH || /[^\t -~\x80-\xff]/.test(cookie)) continue;
       cookieJar.setCookieSync(cookie, url.href, { ignoreError: true });
+      hasCookies = true;
     }
   }
 

@@ -3,12 +3,10 @@ const TRACKING_PARAMETER = /^(?:utm_[^=]*|gclid|fbclid|msclkid|yclid|srsltid|_ga
 
 /** Resolves `reference` to an HTTP(S) URL without fragment or credentials; otherwise null. */
 export function parseHttpUrl(reference: string, baseUrl?: URL): URL | null {
-  if (reference.length > MAX_URL_LENGTH || !URL.canParse(reference, baseUrl?.href)) return null;
-  const url = new URL(reference, baseUrl);
-  if (url.protocol !== 'http:' && url.protocol !== 'https:') return null;
-  url.hash = '';
-  url.username = '';
-  url.password = '';
+  const url = reference.length > MAX_URL_LENGTH ? null : URL.parse(reference, baseUrl?.href);
+  if (url?.protocol !== 'http:' && url?.protocol !== 'https:') return null;
+  // Each setter parses the whole URL again.
+  if (/[#@]/.test(url.href)) Object.assign(url, { hash: '', username: '', password: '' });
   return url;
 }
 
@@ -37,6 +35,7 @@ export function isSameSite(url: URL, otherUrl: URL): boolean {
 
 /** Edits the raw query, since URLSearchParams would re-encode the parameters that stay. */
 export function removeTrackingParameters(url: URL): URL {
+  if (!url.href.includes('?')) return url;
   const cleanUrl = new URL(url);
   const parameters = url.search.slice(1).split('&');
   cleanUrl.search = parameters.filter((parameter) => !TRACKING_PARAMETER.test(parameter)).join('&');

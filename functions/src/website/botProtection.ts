@@ -5,7 +5,7 @@ import type { Page } from './readPage';
 const BLOCKING_STATUSES = [202, 429, 430, 999];
 const CHALLENGE_HEADERS = ['cf-mitigated', 'x-vercel-mitigated', 'x-amzn-waf-action', 'sg-captcha'];
 const CHALLENGE_TITLE =
-  /^(?:just a moment|bir dakika lütfen|one moment, please|attention required! \| cloudflare|checking your browser.*|vercel security checkpoint|ddos-guard|sucuri website firewall.*|pardon our interruption|client challenge|robot challenge screen|access to this page has been denied|making sure you're not a bot!)[.…]*$/i;
+  /^(?:just a moment|bir dakika lütfen|one moment, please|attention required! \| cloudflare|checking your browser.*|vercel security checkpoint|ddos-guard|sucuri website firewall.*|pardon our interruption|client challenge|robot challenge screen|access to this page has been denied|508 resource limit is reached|your access to this site has been limited.*|access denied \| .* used cloudflare to restrict access(?: \| .*)?|making sure you're not a bot!)[.…]*$/i;
 // Normal pages load some vendors' scripts too, so these count only on an error or an empty page.
 const CHALLENGE_MARKUP =
   /_cf_chl_opt|captcha-delivery\.com|_Incapsula_Resource\?(?:SWUDNSAI|CWUDNSAI)|Incapsula incident|sucuri_cloudproxy_js|px-captcha|errors(?:\.|&#46;)edgesuite/;

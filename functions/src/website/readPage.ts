@@ -10,6 +10,8 @@ import type { HttpResponse } from '../http/httpSession';
 import { matchPlatformMarkup } from '../platform/matchPlatform';
 
 const XHTML_MEDIA_TYPE = 'application/xhtml+xml';
+const META_CHARSET = /<meta\s[^<>]*charset\s*=/i;
+const MAX_META_BYTES = 1024;
 const HTML_START =
   /^(?:\xef\xbb\xbf)?\s*(?:<\?xml[^>]*>\s*)?<(?:!--|(?:!doctype html|html|head|body|title|meta|script|style|iframe|div|table|font|h1|br|a|b|p)[\s>])/i;
 
@@ -23,7 +25,7 @@ export function isHtmlMediaType(mediaType: string | null): boolean {
   return mediaType === 'text/html' || mediaType === XHTML_MEDIA_TYPE;
 }
 
-export function startsWithHtml(bytes: Buffer): boolean {
+function startsWithHtml(bytes: Buffer): boolean {
   return HTML_START.test(bytes.toString('latin1', 0, 1024));
 }
 
@@ -44,8 +46,8 @@ export function readPage(
   const text = decodeBuffer(body.bytes, {
     transportLayerEncodingLabel: charset,
     defaultEncoding: isXhtml ? 'utf-8' : 'windows-1252',
-    // Browsers honour a late meta charset, which matters only when the header names none.
-    maxBytes: charset ? 1024 : 65_536,
+    // Browsers honour a meta charset far past the library's default of 1,024 bytes.
+    maxBytes: body.bytes.toString('latin1').search(META_CHARSET) + MAX_META_BYTES,
   });
   const source = isXhtml ? expandSelfClosingTags(text) : text;
   const { document, isTruncated } = parseHtml(source, parseTimeoutMs);

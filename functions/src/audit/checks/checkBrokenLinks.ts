@@ -2,7 +2,11 @@ import { normalizeText, truncateText } from '../../html/text';
 import { getVisitOutcome } from '../../website/websiteClient';
 import type { CrawledLink } from '../crawlLinks';
 import type { Crawl } from '../crawlSite';
+import { LINK_CRAWLERS } from '../linkPolicy';
 import { createPageEvidence, MAX_EVIDENCE_TEXT_LENGTH, type Problem } from '../problem';
+
+/** Only a rule for the whole site matches it. The home page's path can have an Allow of its own. */
+const UNLISTED_PATH = '/unlisted-path';
 
 function findReason({ state, visit }: CrawledLink) {
   if (state === 'blocked') return 'linkBlocked';
@@ -14,9 +18,16 @@ function findReason({ state, visit }: CrawledLink) {
   return status >= 500 ? 'linkServerError' : 'linkNotFound';
 }
 
+function areLinksDisallowed({ url, page }: Crawl['home'], { rules }: Crawl['robots']): boolean {
+  const unlistedUrl = new URL(UNLISTED_PATH, url);
+  const isSiteClosed = LINK_CRAWLERS.some((crawler) =>
+    rules?.findBlockingRule(unlistedUrl, crawler)
+  );
+  return isSiteClosed && page.links.length > 0;
+}
+
 export function checkBrokenLinks({ home, links, robots }: Crawl): Problem[] {
-  const isSiteClosed = Boolean(robots.rules?.findBlockingRule(home.url, 'audit'));
-  if (isSiteClosed && links.length === 0 && home.page.links.length > 0) {
+  if (links.length === 0 && areLinksDisallowed(home, robots)) {
     return [{ reason: 'linksDisallowed', evidence: createPageEvidence(robots.visit.url) }];
   }
   return links.flatMap((link) => {

@@ -13,6 +13,7 @@ import {
 type Site = Pick<Crawl, 'home' | 'links'>;
 
 const HOME_ALIAS_SEGMENT = /\/(?:index|default|home(?:page)?|ana-?sayfa)(?:\.\w+)?\/?$/i;
+const LANGUAGE_ROOT_PATH = /^\/[a-z]{2}(?:[-_][a-z]{2})?\/?$/i;
 
 /** The canonical hrefs that search engines honour, as written. */
 function listValidPlacementHrefs({ headers, page }: PageResource): string[] {
@@ -54,9 +55,11 @@ function isHomePath(url: URL, home: PageResource): boolean {
   return ['', toDirectory(home.url)].includes(toDirectory(url));
 }
 
-/** `/?ref=menu` is the home page again and `/?p=7` is not; the title tells them apart. */
+/** `/?ref=menu` and `/en/` can be the home page again, and `/?p=7` is not; the title tells. */
 function isHomeAlias({ url, page }: PageResource, home: PageResource): boolean {
-  return isHomePath(url, home) && (url.search === '' || page.titles[0] === home.page.titles[0]);
+  const hasHomeTitle = page.titles[0] === home.page.titles[0];
+  if (isHomePath(url, home)) return url.search === '' || hasHomeTitle;
+  return hasHomeTitle && LANGUAGE_ROOT_PATH.test(url.pathname);
 }
 
 function findTargetReason(resource: PageResource, target: URL, { home, links }: Site) {

@@ -11,6 +11,7 @@ const REASONS_BESIDE_WORKING: Reasons = {
   errorStatus: 'sitemapDeclaredBroken',
   malformed: 'sitemapMalformed',
   childBroken: 'sitemapChildBroken',
+  unverified: 'sitemapUnverified',
 };
 
 /** Without a working sitemap, the first group that applies explains why. */
