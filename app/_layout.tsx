@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { Stack } from 'expo-router';
+import { Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { View } from 'react-native';
 
@@ -9,13 +9,14 @@ import { EntitlementProvider } from '~/contexts/EntitlementContext';
 import { SyncProvider } from '~/contexts/SyncContext';
 import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
 import { useAppliedLanguage } from '~/lib/i18n/useAppliedLanguage';
-import { useStackOptions } from '~/lib/navigation/useStackOptions';
+import { STACK_OPTIONS } from '~/lib/navigation/stackOptions';
+import { useNavigationTheme } from '~/lib/navigation/useNavigationTheme';
 import { readPreferences } from '~/lib/preferences/preferencesStore';
 
 export { ErrorScreen as ErrorBoundary } from '~/components/shell/ErrorScreen';
 
 export default function RootLayout() {
-  const stackOptions = useStackOptions();
+  const navigationTheme = useNavigationTheme();
   const preferences = useDatabaseQuery(['preferences'], readPreferences);
   useAppliedLanguage(preferences?.language);
   if (!preferences) return null;
@@ -25,15 +26,17 @@ export default function RootLayout() {
       <SyncProvider>
         <View className="flex-1" onLayout={() => hideSplashScreen()}>
           <BottomSheetModalProvider>
-            <Stack screenOptions={stackOptions}>
-              <Stack.Protected guard={!preferences.hasCompletedOnboarding}>
-                <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
-              </Stack.Protected>
-              <Stack.Protected guard={preferences.hasCompletedOnboarding}>
-                <Stack.Screen name="index" options={{ animation: 'fade' }} />
-              </Stack.Protected>
-              <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-            </Stack>
+            <ThemeProvider value={navigationTheme}>
+              <Stack screenOptions={STACK_OPTIONS}>
+                <Stack.Protected guard={!preferences.hasCompletedOnboarding}>
+                  <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
+                </Stack.Protected>
+                <Stack.Protected guard={preferences.hasCompletedOnboarding}>
+                  <Stack.Screen name="index" options={{ animation: 'fade' }} />
+                </Stack.Protected>
+                <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+              </Stack>
+            </ThemeProvider>
           </BottomSheetModalProvider>
           <Toasts />
           <Monitors />

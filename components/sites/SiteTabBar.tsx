@@ -25,7 +25,7 @@ export function SiteTabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="tablist"
       className="flex-row border-t border-border bg-surface px-1"
-      style={{ paddingBottom: Math.max(insets.bottom - 6, 6) }}>
+      style={{ paddingBottom: Math.max(insets.bottom, 6) }}>
       {SITE_TABS.map(({ name, labelKey, icon }) => {
         const isSelected = name === selectedName;
         return (

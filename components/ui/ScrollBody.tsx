@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'reac
 import { useColors } from '~/lib/theme/useColors';
 
 import { Hero } from './Hero';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface PullToRefreshProps extends Partial<Omit<RefreshControlProps, 'onRefresh'>> {
   onRefresh: () => Promise<unknown>;
@@ -43,8 +44,10 @@ export interface ScrollBodyProps {
 
 /** The scrolling content under a `HeaderBar`: the whole of a site tab. */
 export function ScrollBody({ hero = <Hero />, onRefresh, children }: ScrollBodyProps) {
+  const focusedInputProps = useFocusedInputScroll();
   return (
     <ScrollView
+      {...focusedInputProps}
       className="flex-1 bg-background"
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}>

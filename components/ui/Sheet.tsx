@@ -10,11 +10,20 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  View,
+  type Text as NativeText,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Without these offsets a drag in any direction pans the sheet, and cancels a chart's scrubbing. */
+const PAN_OFFSETS: [number, number] = [-10, 10];
 
 interface SheetProps {
   isOpen: boolean;
@@ -34,6 +43,7 @@ export function Sheet(props: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<NativeText>(null);
   const isPresentedRef = useRef(false);
 
   // The caller may clear the content as it closes the sheet; keep it for the closing animation.
@@ -69,6 +79,12 @@ export function Sheet(props: SheetProps) {
     };
   }, [isOpen]);
 
+  // The sheet is not a native modal, so a screen reader would stay on the screen behind it.
+  function focusTitle(detentIndex: number) {
+    if (detentIndex < 0 || !titleRef.current) return;
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   function handleDismiss() {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -78,9 +94,12 @@ export function Sheet(props: SheetProps) {
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + 12}
+      activeOffsetY={PAN_OFFSETS}
+      failOffsetX={PAN_OFFSETS}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -96,7 +115,7 @@ export function Sheet(props: SheetProps) {
           <View className="flex-row items-start gap-1">
             <View className="flex-1 items-start gap-2 pt-2">
               {badge}
-              <Text variant="headline" role="heading">
+              <Text ref={titleRef} variant="headline" role="heading">
                 {title}
               </Text>
             </View>

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 // The line heights of the black weights leave room for the marks on İ, Ğ, Ö and Ü.
@@ -38,6 +39,7 @@ interface TextProps extends NativeTextProps {
   color?: TextColor;
   /** Layout and alignment only. */
   className?: string;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', color = 'foreground', className, ...props }: TextProps) {
