@@ -70,8 +70,11 @@ export function getProviderAccount(id = DEFAULT_ACCOUNT_ID): ProviderAccount {
       return { engine, ...secret } as Credentials & { engine: Name };
     },
     async authorize(authorizationUrl, decision = 'allow') {
-      const body = new URLSearchParams({ account: id, decision });
-      const callbackUrl = await getRedirectTarget(authorizationUrl, { method: 'POST', body });
+      const callbackUrl = await getRedirectTarget(authorizationUrl, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+        body: String(new URLSearchParams({ account: id, decision })),
+      });
       return OAUTH_RETURN_URI + new URL(await getRedirectTarget(callbackUrl)).search;
     },
   };

@@ -1,0 +1,138 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createProviderAccount } from '~/dev/providers/client';
+import { addLinkedSites } from '~/dev/samples/linkedSites';
+import { listConnections, listPropertyLinks } from '~/lib/connections/connectionStore';
+import { refreshSearchFigures } from '~/lib/search/refreshSearchFigures';
+import { createSite } from '~/lib/sites/siteStore';
+import { pressButton, typeInto } from '~/tests/support/interactions';
+import { renderApp } from '~/tests/support/renderApp';
+
+const SITE = { domain: 'shop.example', displayName: null };
+
+async function openUnlinkedSite(accountOptions = {}, decision = 'allow') {
+  const account = await createProviderAccount({ domains: [SITE.domain], ...accountOptions });
+  const app = await renderApp({
+    seed: (runtime) => createSite(runtime, SITE),
+    url: (site) => `/sites/${site.id}`,
+  });
+  app.runtime.oauthBrowser.signInAs(account, decision);
+  return { ...app, account };
+}
+
+const openLinkedSite = (url) =>
+  renderApp({
+    async seed(runtime) {
+      const seeded = await addLinkedSites(runtime, [SITE]);
+      await refreshSearchFigures(runtime);
+      return seeded;
+    },
+    url,
+  });
+
+it('connects Google, links the picked property and shows its figures', async () => {
+  await openUnlinkedSite();
+  await pressButton('Connect Google');
+  await pressButton('Use this property');
+  expect(await screen.findByText(/^Google sent you/)).toBeOnTheScreen();
+});
+
+it('lists matching properties first and leaves out unverified ones', async () => {
+  await openUnlinkedSite({
+    domains: ['another.example', SITE.domain],
+    prefixes: ['https://www.shop.example/'],
+    unverifiedDomains: ['unverified.example'],
+  });
+  await pressButton('Connect Google');
+  await screen.findByText('another.example');
+  expect(screen.getAllByRole('radio')).toEqual([
+    screen.getByRole('radio', { name: 'shop.example', checked: true }),
+    screen.getByRole('radio', { name: 'https://www.shop.example/' }),
+    screen.getByRole('radio', { name: 'another.example' }),
+  ]);
+});
+
+it('stores nothing when the user denies access', async () => {
+  const { runtime } = await openUnlinkedSite({}, 'deny');
+  await pressButton('Connect Google');
+  await screen.findByRole('button', { name: 'Connect Google', busy: true });
+  await screen.findByRole('button', { name: 'Connect Google', busy: false });
+  expect(await listConnections(runtime.database)).toEqual([]);
+});
+
+it('refuses a return URL with another state', async () => {
+  const { runtime } = await openUnlinkedSite();
+  const { authorize } = runtime.oauthBrowser;
+  runtime.oauthBrowser.authorize = async (url) =>
+    (await authorize(url)).replace(/state=\w+/, 'state=forged');
+  await pressButton('Connect Google');
+  expect(await screen.findByText('Sign-in didn’t finish')).toBeOnTheScreen();
+  expect(await listConnections(runtime.database)).toEqual([]);
+});
+
+it('removes the reconnect banner after a new consent', async () => {
+  const { runtime, seeded } = await openLinkedSite(({ site }) => `/sites/${site.id}`);
+  await seeded.account.setFault('revoked');
+  await refreshSearchFigures(runtime, { force: true });
+  runtime.oauthBrowser.signInAs(seeded.account, 'allow');
+  fireEvent.press(await screen.findByText('Google: connection expired'));
+  await waitFor(() => expect(screen.queryByText('Google: connection expired')).toBeNull());
+});
+
+it('connects Bing with a key that was pasted with whitespace', async () => {
+  const { account } = await openUnlinkedSite();
+  await pressButton('Use Bing or Yandex');
+  await pressButton('Connect Bing');
+  await typeInto('API key', ` ${account.bingApiKey}\r\n`);
+  await pressButton('Check and save');
+  await pressButton('Use this property');
+  expect(await screen.findByText(/^Bing sent you/)).toBeOnTheScreen();
+});
+
+it('does not call a throttled Bing key invalid', async () => {
+  const account = await createProviderAccount();
+  await account.setFault('quota');
+  await renderApp({ url: '/connect/bing' });
+  await typeInto('API key', account.bingApiKey);
+  await pressButton('Check and save');
+  expect(await screen.findByText('Try again later')).toBeOnTheScreen();
+});
+
+it("opens the Paywall for a free user's second connection", async () => {
+  const { getPathname } = await openLinkedSite('/settings/connections');
+  await pressButton('Connect an account');
+  await waitFor(() => expect(getPathname()).toBe('/paywall'));
+});
+
+it('renames an account', async () => {
+  await openLinkedSite('/settings/connections');
+  await pressButton('Google');
+  await typeInto('Account name', ' Client work ');
+  await pressButton('Save name');
+  expect(await screen.findByRole('heading', { name: 'Client work' })).toBeOnTheScreen();
+});
+
+it('removes the secret when an account is disconnected', async () => {
+  const { runtime } = await openLinkedSite('/settings/connections');
+  await pressButton('Google');
+  await pressButton('Disconnect');
+  await pressButton('Disconnect account');
+  expect(await screen.findByText('No account connected')).toBeOnTheScreen();
+  expect([...runtime.secretValues.keys()]).toEqual([]);
+});
+
+it("turns 40 properties into 40 linked sites in one tap after Google's consent", async () => {
+  const domains = Array.from({ length: 40 }, (_, index) => `client-${index}.example`);
+  const account = await createProviderAccount({ domains, prefixes: [`https://${domains[0]}/`] });
+  const { runtime } = await renderApp({ tier: 'pro' });
+  runtime.oauthBrowser.signInAs(account, 'allow');
+  await pressButton('Import from Search Console');
+  await pressButton('Connect Google');
+  await screen.findByText('40 sites found');
+  // The import is local. Offline, the 40 refreshes that follow it do not load the emulators.
+  runtime.network.setOnline(false);
+
+  await pressButton('Add 40 sites');
+
+  await waitFor(async () => expect(await listPropertyLinks(runtime.database)).toHaveLength(40));
+});
