@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -13,8 +14,15 @@ import { Text } from './Text';
 
 export function BackButton({ kind = 'back' }: { kind?: 'back' | 'close' }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const icon = kind === 'back' ? ChevronLeft : X;
-  return <IconButton icon={icon} accessibilityLabel={t(kind)} onPress={goBack} />;
+
+  // The second press of a double tap arrives after this screen has lost focus.
+  function handlePress() {
+    if (navigation.isFocused()) goBack();
+  }
+
+  return <IconButton icon={icon} accessibilityLabel={t(kind)} onPress={handlePress} />;
 }
 
 export interface HeaderBarProps {
