@@ -1,3 +1,5 @@
+import type { CertificateProblem } from './ssl';
+
 /**
  * Every reason a check can warn or fail for, with its check, its severity and the kind of evidence
  * it carries. Within a check, the most important reason comes first.
@@ -141,3 +143,12 @@ export const AUDIT_REASONS = {
 } as const;
 
 export type AuditReason = keyof typeof AUDIT_REASONS;
+
+export const REASON_BY_CERTIFICATE_PROBLEM = {
+  expired: 'certificateExpired',
+  notYetValid: 'certificateNotYetValid',
+  selfSigned: 'certificateSelfSigned',
+  wrongHost: 'certificateWrongHost',
+  untrusted: 'certificateUntrusted',
+  incompleteChain: 'certificateIncompleteChain',
+} as const satisfies Record<CertificateProblem, AuditReason>;

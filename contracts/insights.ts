@@ -40,7 +40,7 @@ const opportunitySchema = searchFiguresSchema.extend({ query: z.string(), positi
 export type Opportunity = z.infer<typeof opportunitySchema>;
 
 export const opportunityKindSchema = z.enum(['nearFirstPage', 'rarelyClicked']);
-export type OpportunityKind = z.infer<typeof opportunityKindSchema>;
+type OpportunityKind = z.infer<typeof opportunityKindSchema>;
 
 const comparedRangesSchema = z.object({ current: dayRangeSchema, previous: dayRangeSchema });
 export type ComparedRanges = z.infer<typeof comparedRangesSchema>;

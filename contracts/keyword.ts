@@ -29,7 +29,7 @@ export function normalizeKeyword(text: string): string {
     .replaceAll('i\u0307', 'i');
 }
 
-export interface KeywordIndex<Value> {
+interface KeywordIndex<Value> {
   add(text: string, value: Value): void;
   /** The values of every added keyword that matches `text`. `I` matches `i` and `ı`. */
   findMatches(text: string): Value[];

@@ -1,15 +1,17 @@
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
+import { IconButton } from '~/components/ui/IconButton';
 import { Text } from '~/components/ui/Text';
 import type { Evidence } from '~/contracts/audit';
 import { AUDIT_REASONS, type AuditReason } from '~/contracts/auditReasons';
 import { describeEvidence, getPageLabel } from '~/lib/audit/evidenceText';
 import { isOnPageCheck } from '~/lib/audit/findings';
-import { getFileName } from '~/lib/audit/pageUrl';
 import { useFormatter } from '~/lib/i18n/useFormatter';
-import { getDisplayUrl } from '~/lib/inspection/inspectionUrl';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
+import { getDisplayUrl, getFileName } from '~/lib/urls/displayUrl';
 
 import { WebLink } from './WebLink';
 
@@ -28,19 +30,11 @@ export function EvidenceRow({ reason, evidence, onInspect }: EvidenceRowProps) {
 
   return (
     <View className="py-1.5">
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <View className="min-w-36 flex-1">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
           <WebLink url={url} label={label} caption={detail} />
         </View>
-        {isPage && onInspect && (
-          <Button
-            label={t('pages.inspect')}
-            accessibilityLabel={t('pages.inspectNamed', { page: label })}
-            variant="secondary"
-            size="compact"
-            onPress={() => onInspect(url)}
-          />
-        )}
+        {isPage && onInspect && <InspectButton pageLabel={label} onPress={() => onInspect(url)} />}
       </View>
       {excerpts.length > 0 && (
         <View
@@ -64,5 +58,16 @@ export function EvidenceRow({ reason, evidence, onInspect }: EvidenceRowProps) {
         />
       )}
     </View>
+  );
+}
+
+function InspectButton({ pageLabel, onPress }: { pageLabel: string; onPress: () => void }) {
+  const { t } = useTranslation('audit');
+  const isCompact = useIsCompactLayout();
+  const props = { accessibilityLabel: t('pages.inspectNamed', { page: pageLabel }), onPress };
+  return isCompact ? (
+    <IconButton icon={ScanSearch} variant="secondary" {...props} />
+  ) : (
+    <Button label={t('pages.inspect')} variant="secondary" size="compact" {...props} />
   );
 }

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '~/components/ui/Text';
 import { DESCRIPTION_LENGTH, TITLE_LENGTH, type AuditPage } from '~/contracts/audit';
-import { getBreadcrumb } from '~/lib/audit/pageUrl';
 import { truncateSnippet } from '~/lib/audit/snippet';
+import { getBreadcrumb } from '~/lib/urls/displayUrl';
 
 /** The page as a search result, cut off where a search engine would cut it. */
 export function SearchPreview({ page }: { page: AuditPage }) {

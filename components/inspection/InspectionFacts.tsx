@@ -10,7 +10,7 @@ import { Text } from '~/components/ui/Text';
 import { useCurrentLanguage, useFormatter } from '~/lib/i18n/useFormatter';
 import { compareCanonicals, diagnoseUrl, type CanonicalState } from '~/lib/inspection/diagnosis';
 import type { Inspection } from '~/lib/inspection/inspectionStore';
-import { getDisplayUrl, getShortUrl } from '~/lib/inspection/inspectionUrl';
+import { getDisplayUrl, getShortUrl } from '~/lib/urls/displayUrl';
 
 /** What Google reported: the coverage state, the last crawl and the two canonicals. */
 export function InspectionFacts({ inspection }: { inspection: Inspection }) {

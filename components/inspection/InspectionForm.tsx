@@ -9,11 +9,8 @@ import { Button } from '~/components/ui/Button';
 import { Card } from '~/components/ui/Card';
 import { IconButton } from '~/components/ui/IconButton';
 import { getPropertyName } from '~/lib/connections/matchProperties';
-import {
-  getDisplayUrl,
-  resolveInspectionUrl,
-  type InspectionScope,
-} from '~/lib/inspection/inspectionUrl';
+import { resolveInspectionUrl, type InspectionScope } from '~/lib/inspection/inspectionUrl';
+import { getDisplayUrl } from '~/lib/urls/displayUrl';
 
 interface InspectionFormProps {
   scope: InspectionScope;

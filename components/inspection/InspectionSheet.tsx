@@ -10,8 +10,8 @@ import { Text } from '~/components/ui/Text';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
 import { diagnoseUrl, OUTCOME_BY_DIAGNOSIS } from '~/lib/inspection/diagnosis';
 import type { InspectedPage } from '~/lib/inspection/inspectionStore';
-import { getDisplayUrl } from '~/lib/inspection/inspectionUrl';
 import type { TaskState } from '~/lib/tasks/taskStore';
+import { getDisplayUrl } from '~/lib/urls/displayUrl';
 
 import { InspectionDetails } from './InspectionDetails';
 import { InspectionError } from './InspectionError';

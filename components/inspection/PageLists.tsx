@@ -9,7 +9,7 @@ import { SectionHeader } from '~/components/ui/SectionHeader';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { diagnoseUrl, OUTCOME_BY_DIAGNOSIS } from '~/lib/inspection/diagnosis';
 import type { InspectionOverview } from '~/lib/inspection/inspectionOverview';
-import { getDisplayUrl, getShortUrl } from '~/lib/inspection/inspectionUrl';
+import { getDisplayUrl, getShortUrl } from '~/lib/urls/displayUrl';
 
 import { OUTCOME_APPEARANCES } from './outcomeAppearance';
 

@@ -8,10 +8,10 @@ import { ListSkeleton } from '~/components/ui/Skeleton';
 import { Text } from '~/components/ui/Text';
 import { getErrorCode } from '~/contracts/errors';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
-import { getShortUrl } from '~/lib/inspection/inspectionUrl';
 import { useKeywordPages } from '~/lib/keywords/useKeywordLookups';
 import { useKeywordText } from '~/lib/keywords/useKeywordText';
 import { useSearchText } from '~/lib/search/useSearchText';
+import { getShortUrl } from '~/lib/urls/displayUrl';
 
 export function KeywordPages({ link, keyword }: { link: PropertyLink; keyword: string }) {
   const { t } = useTranslation('keywords');

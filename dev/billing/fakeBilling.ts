@@ -1,3 +1,4 @@
+import { DAY_MS } from '~/contracts/duration';
 import { AppError } from '~/contracts/errors';
 import type { BillingService, Product, StoreEntitlement } from '~/lib/billing/billingService';
 
@@ -5,7 +6,6 @@ import { createFakePurchaseToken } from './purchaseToken';
 
 export const FAKE_PRODUCT: Product = { id: 'sitepano.pro.monthly', priceText: '$4.99' };
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;
 
 export const FAKE_TIERS = ['free', 'pro', 'expired'] as const;
@@ -18,7 +18,7 @@ export type FakeTier = (typeof FAKE_TIERS)[number];
 export const FAKE_OUTCOMES = ['succeed', 'fail', 'cancel', 'unavailable', 'hang'] as const;
 export type FakeOutcome = (typeof FAKE_OUTCOMES)[number];
 
-export interface FakeBilling extends BillingService {
+interface FakeBilling extends BillingService {
   getTier(): FakeTier;
   /** The app sees the new tier at its next verification: on open, on foreground or on restore. */
   setTier(tier: FakeTier): void;

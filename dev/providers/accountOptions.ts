@@ -6,7 +6,7 @@ import { engineSchema } from '~/contracts/engine';
  * `expiredToken` rejects the access tokens issued so far, so a refresh recovers. `revoked` also
  * rejects their refresh tokens, so only a new consent recovers. Both invalidate the Bing key.
  */
-export const providerFaultSchema = z.enum([
+const providerFaultSchema = z.enum([
   'expiredToken',
   'revoked',
   'scopeMissing',

@@ -13,7 +13,7 @@ import { getServiceUrl } from '~/dev/ports';
 import type { AccountOptionsInput, ProviderFault } from './accountOptions';
 import { DEFAULT_ACCOUNT_ID, getBingApiKey } from './identifiers';
 
-export { providerFaultSchema, type ProviderFault } from './accountOptions';
+export type { ProviderFault } from './accountOptions';
 export { AGENCY_ACCOUNT_ID, getPropertyId } from './identifiers';
 
 /** One user of all three stand-in engines. Its faults and counts affect no other account. */

@@ -7,6 +7,7 @@ import {
   type AuditResult,
 } from '~/contracts/audit';
 import { AUDIT_REASONS, type AuditReason } from '~/contracts/auditReasons';
+import { DAY_MS } from '~/contracts/duration';
 import { insertAuditRun } from '~/lib/audit/auditRunStore';
 import type { Runtime } from '~/lib/services/runtime';
 
@@ -65,7 +66,7 @@ export function saveWeeklyAudits(
   siteId: string,
   results: readonly AuditResult[]
 ): Promise<void> {
-  const weekMs = 7 * 24 * 60 * 60 * 1000;
+  const weekMs = 7 * DAY_MS;
   return database.runTransaction(async (transaction) => {
     for (const [index, result] of results.entries()) {
       const ranAtMs = clock.getTimeMs() - (results.length - index) * weekMs;

@@ -2,7 +2,7 @@ import initSqlJs, { type SqlJsStatic } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '~/lib/database/database';
 
-export interface SqlJsConnection extends SqlConnection {
+interface SqlJsConnection extends SqlConnection {
   /** The database file's bytes. sql.js reopens the database, which turns foreign keys off. */
   exportBytes(): Uint8Array;
 }

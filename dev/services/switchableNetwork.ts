@@ -1,7 +1,7 @@
 import { createEmitter } from '~/lib/emitter';
 import type { NetworkStatus } from '~/lib/services/services';
 
-export interface SwitchableNetwork extends NetworkStatus {
+interface SwitchableNetwork extends NetworkStatus {
   setOnline(isOnline: boolean): void;
 }
 

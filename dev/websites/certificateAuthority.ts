@@ -2,7 +2,7 @@ import { createSecureContext, type SecureContext } from 'node:tls';
 
 import { generate } from 'selfsigned';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '~/contracts/duration';
 
 export interface CertificateOptions {
   /** Days from now; negative values lie in the past. */

@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 
 import { createNetwork, publicNetwork, type Network } from '~/functions/src/http/network';
-import { getBareHostname, isSecure } from '~/functions/src/http/url';
+import { getSocketHost, isSecure } from '~/functions/src/http/url';
 
 import { LOOPBACK_HOST, PORTS } from '../ports';
 
@@ -43,7 +43,7 @@ function isLoopbackAddress(address: string): boolean {
 }
 
 export function isLoopbackUrl(url: URL): boolean {
-  return isLocalhostName(url.hostname) || isLoopbackAddress(getBareHostname(url));
+  return isLocalhostName(url.hostname) || isLoopbackAddress(getSocketHost(url));
 }
 
 /** Allows loopback on any port and nothing else, without asking DNS. */

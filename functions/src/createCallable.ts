@@ -21,7 +21,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   internal: 'internal',
 };
 
-export interface CallContext<Progress> {
+interface CallContext<Progress> {
   auth: NonNullable<CallableRequest['auth']>;
   sendProgress: (progress: Progress) => void;
 }

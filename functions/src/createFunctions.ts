@@ -3,7 +3,7 @@ import { createProviderFunctions, type ProviderDependencies } from './providerFu
 import { createSpeedFunctions, type SpeedDependencies } from './speedFunctions';
 import { createWebsiteFunctions, type WebsiteDependencies } from './websiteFunctions';
 
-export interface FunctionDependencies {
+interface FunctionDependencies {
   accounts: AccountDependencies;
   providers: ProviderDependencies;
   speed: SpeedDependencies;

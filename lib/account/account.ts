@@ -11,6 +11,7 @@ import {
 import { deleteAccountContract } from '~/contracts/account';
 import { AppError } from '~/contracts/errors';
 import type { Language } from '~/contracts/language';
+import { assertOnline } from '~/lib/network/assertOnline';
 import type { Runtime } from '~/lib/services/runtime';
 import { disableSync, enableSync, needsMergeConsent } from '~/lib/sync/syncSwitch';
 
@@ -26,7 +27,7 @@ export async function createAccount(
   runtime: Runtime,
   { email, password }: EmailCredentials
 ): Promise<void> {
-  assertOnline(runtime);
+  assertOnline(runtime.network, 'Firebase Auth');
   const user = await runtime.backend.ensureUser();
   await linkWithCredential(user, EmailAuthProvider.credential(email, password));
 }
@@ -35,7 +36,7 @@ export async function signInToAccount(
   runtime: Runtime,
   { email, password }: EmailCredentials
 ): Promise<void> {
-  assertOnline(runtime);
+  assertOnline(runtime.network, 'Firebase Auth');
   // An anonymous sign-in that is still under way would replace the account when it ends.
   await runtime.backend.ensureUser();
   await signInWithEmailAndPassword(runtime.firebase.auth, email, password);
@@ -59,7 +60,7 @@ export async function requestPasswordReset(
   email: string,
   language: Language
 ): Promise<void> {
-  assertOnline(runtime);
+  assertOnline(runtime.network, 'Firebase Auth');
   const { auth } = runtime.firebase;
   auth.languageCode = language;
   try {
@@ -77,7 +78,7 @@ export async function signOutOfAccount(runtime: Runtime): Promise<void> {
 
 /** Removes the user and all their server data. Keeps the local data. */
 export async function deleteAccount(runtime: Runtime, password: string): Promise<void> {
-  assertOnline(runtime);
+  assertOnline(runtime.network, 'Firebase Auth');
   const user = requireAccountUser(runtime);
   await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
   await runtime.backend.call(deleteAccountContract, {});
@@ -92,9 +93,4 @@ function requireAccountUser({ firebase }: Runtime): User & { email: string } {
 
 function hasEmail(user: User | null): user is User & { email: string } {
   return Boolean(user?.email);
-}
-
-function assertOnline({ network }: Runtime): void {
-  if (!network.isOnline())
-    throw new AppError('offline', 'Cannot reach Firebase Auth: the device is offline.');
 }

@@ -3,7 +3,7 @@ import { FirebaseError } from 'firebase/app';
 import { getErrorCode, type ErrorCode } from '~/contracts/errors';
 
 /** `locales/<language>/account.ts` words each one. */
-export type AccountErrorCode =
+type AccountErrorCode =
   | 'invalidEmail'
   | 'emailInUse'
   | 'weakPassword'

@@ -7,8 +7,9 @@ import {
 } from '~/lib/preferences/preferencesStore';
 import { createSite } from '~/lib/sites/siteStore';
 import { checkSites } from '~/lib/ssl/checkSites';
+import { sleep } from '~/lib/time/sleep';
 import { createTestRuntime } from '~/tests/support/testRuntime';
-import { waitUntil } from '~/tests/sync/syncDevice';
+import { waitUntil } from '~/tests/support/waitUntil';
 
 import { eraseDeviceData } from './eraseDeviceData';
 
@@ -42,7 +43,7 @@ it('removes the secrets and files, and signs out', async () => {
 it('lets no running task write afterwards', async () => {
   const runtime = await createTestRuntime();
   const task = runtime.tasks.run('slow', async () => {
-    await new Promise((resolve) => setTimeout(resolve, 50));
+    await sleep(50);
     await setLanguage(runtime, 'tr');
   });
 

@@ -7,7 +7,7 @@ export const MAX_RUN_COUNT = 30;
 const DETAILED_RUN_COUNT = 2;
 
 /** Whose runs: a site's own, or those of one of its competitors. */
-export interface AuditOwner {
+interface AuditOwner {
   siteId: string;
   competitorId: string | null;
 }

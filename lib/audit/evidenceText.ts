@@ -3,8 +3,7 @@ import type { TFunction } from 'i18next';
 import type { AuditPage, Evidence } from '~/contracts/audit';
 import type { AuditReason } from '~/contracts/auditReasons';
 import type { Formatter } from '~/lib/i18n/formatter';
-
-import { getDisplayPath } from './pageUrl';
+import { getDisplayPath } from '~/lib/urls/displayUrl';
 
 export interface EvidenceText {
   /** The page or file at fault: for a broken link, its target. */

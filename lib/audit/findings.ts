@@ -83,7 +83,7 @@ export function calculatePointGain(findings: readonly AuditFinding[], check: Aud
   return calculateScore(fixedSeverities) - calculateScore(severities);
 }
 
-export type FindingChange = 'new' | 'fixed';
+type FindingChange = 'new' | 'fixed';
 
 /** `new`: it has a problem that the previous run lacked. `fixed`: it had one, and now passes. */
 export function getFindingChange(

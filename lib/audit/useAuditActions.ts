@@ -6,10 +6,10 @@ import { useSite } from '~/contexts/SiteContext';
 import type { AuditIssue } from '~/contracts/audit';
 import { AppError } from '~/contracts/errors';
 import { useFormatter } from '~/lib/i18n/useFormatter';
+import { parseWebUrl } from '~/lib/urls/displayUrl';
 
 import type { AuditRun } from './auditRunStore';
 import { createDeveloperMessage } from './developerMessage';
-import { parseWebUrl } from './pageUrl';
 
 /** Opens the share sheet, and ignores a second tap while it is open. */
 export function useShareText(): (text: string) => void {

@@ -5,6 +5,7 @@ import { FunctionsError, httpsCallable } from 'firebase/functions';
 import type { CallableContract } from '~/contracts/callable';
 import { AppError, errorDetailsSchema, type ErrorCode } from '~/contracts/errors';
 import { getAccountErrorCode } from '~/lib/account/accountErrors';
+import { assertOnline } from '~/lib/network/assertOnline';
 import type { FirebaseConnection, NetworkStatus } from '~/lib/services/services';
 
 import { runWithDeadline } from './runWithDeadline';
@@ -75,7 +76,7 @@ export function createBackend(
   return {
     ensureUser,
     async call(contract, input, options = {}) {
-      if (!network.isOnline()) throw createOfflineError(contract.name);
+      assertOnline(network, contract.name);
       try {
         const data = await runWithDeadline(
           (signal) => sendRequest(contract, input, { ...options, signal }),
@@ -84,7 +85,7 @@ export function createBackend(
         return contract.output.parse(data);
       } catch (error) {
         if (error instanceof AppError) throw error;
-        if (!network.isOnline()) throw createOfflineError(contract.name);
+        assertOnline(network, contract.name);
         const message = `${contract.name} failed: ${String(error)}`;
         throw new AppError(classifyError(error), message, { cause: error });
       }
@@ -102,10 +103,6 @@ async function hasValidSession(user: User): Promise<boolean> {
     if (errorCode === 'sessionEnded' || errorCode === 'accountDisabled') return false;
     throw error;
   }
-}
-
-function createOfflineError(functionName: string): AppError {
-  return new AppError('offline', `Cannot call ${functionName}: the device is offline.`);
 }
 
 function classifyError(error: unknown): ErrorCode {

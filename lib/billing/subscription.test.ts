@@ -1,9 +1,10 @@
+import { DAY_MS } from '~/contracts/duration';
 import { createTestRuntime } from '~/tests/support/testRuntime';
 
 import { readEntitlement } from './entitlementStore';
 import { purchasePro, restorePurchases, verifyEntitlement } from './subscription';
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 const readIsPro = async (runtime) => (await readEntitlement(runtime.database)).isPro;
 
 it('stores a purchase without its token', async () => {

@@ -1,5 +1,6 @@
 import { AppError } from '~/contracts/errors';
 import { runWithDeadline } from '~/lib/backend/runWithDeadline';
+import { assertOnline } from '~/lib/network/assertOnline';
 import type { Runtime } from '~/lib/services/runtime';
 
 import type { Product, StoreEntitlement } from './billingService';
@@ -23,12 +24,12 @@ export async function verifyEntitlement(runtime: Runtime, signal?: AbortSignal):
 }
 
 export async function fetchProduct(runtime: Runtime): Promise<Product> {
-  assertOnline(runtime);
+  assertOnline(runtime.network, 'the store');
   return runWithDeadline(() => runtime.billing.getProduct(), { timeoutMs: STORE_TIMEOUT_MS });
 }
 
 export async function purchasePro(runtime: Runtime): Promise<void> {
-  assertOnline(runtime);
+  assertOnline(runtime.network, 'the store');
   const entitlement = await runtime.billing.purchase();
   if (!entitlement.isPro) {
     throw new AppError('purchaseFailed', 'The store completed a purchase with isPro = false.');
@@ -38,16 +39,10 @@ export async function purchasePro(runtime: Runtime): Promise<void> {
 
 /** Resolves to whether the store account has an active subscription. */
 export async function restorePurchases(runtime: Runtime): Promise<boolean> {
-  assertOnline(runtime);
+  assertOnline(runtime.network, 'the store');
   const entitlement = await runtime.billing.restore();
   await saveEntitlement(runtime, entitlement);
   return entitlement.isPro;
-}
-
-function assertOnline({ network }: Runtime): void {
-  if (!network.isOnline()) {
-    throw new AppError('offline', 'Cannot reach the store: the device is offline.');
-  }
 }
 
 function saveEntitlement(runtime: Runtime, storeEntitlement: StoreEntitlement): Promise<void> {

@@ -2,7 +2,7 @@ import { getBareDomain, parseDomain, type DomainProblem } from '~/lib/sites/pars
 
 import type { ComparisonEntry } from './comparison';
 
-export type CompetitorProblem = DomainProblem | 'ownSite' | 'duplicate';
+type CompetitorProblem = DomainProblem | 'ownSite' | 'duplicate';
 
 /** Parses `input` like a site's address. With or without `www.`, it must not be in `entries`. */
 export function parseCompetitorDomain(

@@ -3,7 +3,9 @@ import { createSampleAuditResult, createSampleSpeedResult } from '~/dev/speed/sa
 import { runWithDeadline } from '~/lib/backend/runWithDeadline';
 import { verifyEntitlement } from '~/lib/billing/subscription';
 import { createSite } from '~/lib/sites/siteStore';
+import { sleep } from '~/lib/time/sleep';
 import { createTestRuntime } from '~/tests/support/testRuntime';
+import { waitUntil } from '~/tests/support/waitUntil';
 
 import { addCompetitor, deleteCompetitor } from './competitorStore';
 import { readComparison } from './readComparison';
@@ -26,12 +28,12 @@ let calls;
 /** Runs in every backend call, before its result. */
 let interceptCall;
 
-const waitOneTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
+const waitForNextTick = () => sleep(0);
 const waitForever = () => new Promise(() => undefined);
 
 beforeEach(async () => {
   calls = [];
-  interceptCall = waitOneTurn;
+  interceptCall = waitForNextTick;
   async function call({ name }, { domain }, { signal }) {
     calls.push(`${name} ${domain}`);
     await runWithDeadline(async () => interceptCall(name, domain), { signal, timeoutMs: 60_000 });
@@ -52,10 +54,6 @@ async function countCompleteRows() {
   return storedRows.filter(({ speed, audit }) => speed && audit).length;
 }
 
-async function waitUntil(isMet) {
-  while (!(await isMet())) await waitOneTurn();
-}
-
 function failCall(failingName, failingDomain) {
   interceptCall = (name, domain) => {
     if (name === failingName && domain === failingDomain) throw new AppError('siteBlocked', name);
@@ -64,12 +62,12 @@ function failCall(failingName, failingDomain) {
 
 it('runs rows in parallel up to the concurrency limit', async () => {
   interceptCall = waitForever;
-  const done = runAllRows(runtime, site, rows);
-  await waitUntil(() => calls.length >= MAX_CONCURRENT_ROW_COUNT);
-  await waitOneTurn();
+  const completion = runAllRows(runtime, site, rows);
+  await waitUntil(() => expect(calls.length).toBeGreaterThanOrEqual(MAX_CONCURRENT_ROW_COUNT));
+  await waitForNextTick();
   const steps = rows.map((row) => getRowState(row).progress);
   runtime.tasks.cancel(getRunAllTaskKey(site.id));
-  await done;
+  await completion;
 
   expect(steps).toEqual(['audit', 'audit', 'audit', 'audit', null, null, null, null]);
 });
@@ -87,7 +85,7 @@ it('retries only the step that failed', async () => {
   failCall('measureSpeed', 'rival1.example');
   await runAllRows(runtime, site, rows);
   calls = [];
-  interceptCall = waitOneTurn;
+  interceptCall = waitForNextTick;
 
   await retryRow(runtime, getRowTarget(site, rows[1]));
 
@@ -97,13 +95,13 @@ it('retries only the step that failed', async () => {
 
 it('keeps the finished rows and starts no other after a cancel', async () => {
   interceptCall = (_, domain) => (domain === 'own.example' ? undefined : waitForever());
-  const done = runAllRows(runtime, site, rows);
-  await waitUntil(() => calls.includes('auditSite rival4.example'));
+  const completion = runAllRows(runtime, site, rows);
+  await waitUntil(() => expect(calls).toContain('auditSite rival4.example'));
   const { progress } = runtime.tasks.getState(getRunAllTaskKey(site.id));
 
   runtime.tasks.cancel(getRunAllTaskKey(site.id));
-  await done;
-  await waitOneTurn();
+  await completion;
+  await waitForNextTick();
 
   expect(progress).toEqual({ completedCount: 1, totalCount: rows.length });
   expect(await countCompleteRows()).toBe(1);
@@ -112,9 +110,9 @@ it('keeps the finished rows and starts no other after a cancel', async () => {
 });
 
 it('skips a competitor that is deleted while it waits', async () => {
-  const done = runAllRows(runtime, site, rows);
+  const completion = runAllRows(runtime, site, rows);
   await deleteCompetitor(runtime, rows.at(-1).competitorId);
-  await done;
+  await completion;
 
   expect(calls).not.toContain('auditSite rival7.example');
   expect(await countCompleteRows()).toBe(rows.length - 1);

@@ -138,14 +138,14 @@ export function runAllRows(
   );
 }
 
-/** Awaits `done`, and cancels the tasks under `taskKeys` if `signal` aborts first. */
+/** Awaits `completion`, and cancels the tasks under `taskKeys` if `signal` aborts first. */
 function forwardCancel<Result>(
   tasks: TaskStore,
   signal: AbortSignal,
   taskKeys: string[],
-  done: Promise<Result>
+  completion: Promise<Result>
 ): Promise<Result> {
   const cancelTasks = () => taskKeys.forEach((taskKey) => tasks.cancel(taskKey));
   signal.addEventListener('abort', cancelTasks);
-  return done.finally(() => signal.removeEventListener('abort', cancelTasks));
+  return completion.finally(() => signal.removeEventListener('abort', cancelTasks));
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '~/contracts/duration';
 import { createProviderAccount } from '~/dev/providers/client';
 import { connectStandInAccount } from '~/dev/samples/connectStandIn';
 import { createSite, listSites, updateSite } from '~/lib/sites/siteStore';
@@ -53,7 +54,7 @@ describe('credentials', () => {
 
   it('keeps the connection active when the phone is offline', async () => {
     const { runtime, connectionId } = await setUpConnection();
-    runtime.clock.advanceTime(86_400_000);
+    runtime.clock.advanceTime(DAY_MS);
     runtime.network.setOnline(false);
     await expect(fetchProperties(runtime, connectionId)).rejects.toMatchObject({ code: 'offline' });
     expect(await findConnection(runtime.database, connectionId)).toMatchObject({
@@ -63,7 +64,7 @@ describe('credentials', () => {
 
   it('stores no secret when the account is disconnected during a refresh', async () => {
     const { runtime, connectionId } = await setUpConnection();
-    runtime.clock.advanceTime(86_400_000);
+    runtime.clock.advanceTime(DAY_MS);
     const call = async (...parameters) => {
       await disconnectAccount(runtime, connectionId);
       return runtime.backend.call(...parameters);

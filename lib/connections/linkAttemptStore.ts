@@ -1,6 +1,6 @@
 import type { SqlReader, Transaction } from '~/lib/database/database';
 
-export interface LinkCandidate {
+interface LinkCandidate {
   siteId: string;
   domain: string;
   connectionId: string;

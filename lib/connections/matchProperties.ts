@@ -1,4 +1,5 @@
 import { domainSchema } from '~/contracts/domain';
+import { groupBy } from '~/contracts/groupBy';
 import type { Property } from '~/contracts/search';
 import { getBareDomain, getDisplayDomain } from '~/lib/sites/parseDomain';
 
@@ -48,12 +49,7 @@ export function findExactProperty(
 }
 
 export function groupByBareDomain(properties: readonly Property[]): Map<string, Property[]> {
-  const groups = new Map<string, Property[]>();
-  for (const property of properties) {
-    const bareDomain = getBareDomain(property.host);
-    groups.set(bareDomain, [...(groups.get(bareDomain) ?? []), property]);
-  }
-  return groups;
+  return groupBy(properties, ({ host }) => getBareDomain(host));
 }
 
 /** The best property of each domain that is not yet a site, by name. */

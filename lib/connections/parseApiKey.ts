@@ -1,6 +1,6 @@
 import { MAX_API_KEY_LENGTH } from '~/contracts/credentials';
 
-export type ApiKeyResult = { apiKey: string } | { problem: 'empty' | 'malformed' };
+type ApiKeyResult = { apiKey: string } | { problem: 'empty' | 'malformed' };
 
 const ENCLOSING_CHARACTERS = /^[\s\u200B-\u200F"'“‘]+|[\s\u200B-\u200F"'”’]+$/g;
 

@@ -38,7 +38,9 @@ export function linkProperty({ database }: LinkRuntime, link: PropertyLink): Pro
 export function unlinkProperty({ database }: LinkRuntime, siteId: string, engine: Engine) {
   return database.runTransaction(async (transaction) => {
     const connections = await listConnections(transaction);
-    const connectionIds = connections.filter((each) => each.engine === engine).map(({ id }) => id);
+    const connectionIds = connections
+      .filter((connection) => connection.engine === engine)
+      .map(({ id }) => id);
     await recordLinkAttempts(transaction, [siteId], connectionIds);
     await deletePropertyLink(transaction, siteId, engine);
   });

@@ -1,4 +1,5 @@
 import type { Engine } from '~/contracts/engine';
+import { groupBy } from '~/contracts/groupBy';
 import { listPropertyLinks, type PropertyLinkWithStatus } from '~/lib/connections/connectionStore';
 import type { SqlReader } from '~/lib/database/database';
 import { hasLittlePositionData } from '~/lib/insights/headline';
@@ -58,13 +59,13 @@ function createCardFigures(seriesList: readonly EngineSeries[]): CardFigures | n
   if (!view) return null;
 
   const { series, ...figures } = view;
-  const [position = null] = seriesList.flatMap((each) => {
-    const week = view.engines.includes(each.engine)
-      ? sumRange(each, view.week.current.range)
+  const [position = null] = seriesList.flatMap((engineSeries) => {
+    const week = view.engines.includes(engineSeries.engine)
+      ? sumRange(engineSeries, view.week.current.range)
       : null;
     if (!week || week.position === null) return [];
     return {
-      engine: each.engine,
+      engine: engineSeries.engine,
       value: week.position,
       hasLittleData: hasLittlePositionData(week),
     };
@@ -73,7 +74,5 @@ function createCardFigures(seriesList: readonly EngineSeries[]): CardFigures | n
 }
 
 function groupBySite<Row extends { siteId: string }>(rows: readonly Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) groups.set(row.siteId, [...(groups.get(row.siteId) ?? []), row]);
-  return groups;
+  return groupBy(rows, ({ siteId }) => siteId);
 }

@@ -4,7 +4,7 @@ import { filterRecent } from '~/lib/search/searchView';
 
 import type { SiteSummary } from './siteSummary';
 
-export interface SearchTotals {
+interface SearchTotals {
   clicks: number;
   /** Null when the sites' last complete weeks end on different days. */
   range: DayRange | null;

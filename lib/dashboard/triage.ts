@@ -28,14 +28,16 @@ export function sortSummaries(
   const sorted = [...summaries];
   switch (sort) {
     case 'attention':
-      return sorted.sort((a, b) => compareByAttention(a.actions, b.actions));
+      return sorted.sort((first, second) => compareByAttention(first.actions, second.actions));
     case 'clicks':
-      return sorted.sort((a, b) => getClicks(b) - getClicks(a));
+      return sorted.sort((first, second) => getClicks(second) - getClicks(first));
     case 'change':
-      return sorted.sort((a, b) => getChangeRank(a) - getChangeRank(b));
+      return sorted.sort((first, second) => getChangeRank(first) - getChangeRank(second));
     case 'name': {
       const collator = new Intl.Collator(language);
-      return sorted.sort((a, b) => collator.compare(getSiteName(a.site), getSiteName(b.site)));
+      return sorted.sort((first, second) =>
+        collator.compare(getSiteName(first.site), getSiteName(second.site))
+      );
     }
     case 'custom':
       return sorted;

@@ -1,8 +1,10 @@
 import { queryOptions, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
+import { sleep } from '~/lib/time/sleep';
+
 import type { Database } from './database';
 
-export const DATABASE_QUERY_KEY = 'database';
+const DATABASE_QUERY_KEY = 'database';
 
 const MIN_RELOAD_INTERVAL_MS = 100;
 
@@ -34,7 +36,7 @@ export function reloadQueriesOnCommit(database: Database, queryClient: QueryClie
       // Invalidation alone does not restart a first load, which may have read before the commit.
       await queryClient.cancelQueries(filters);
       await queryClient.invalidateQueries(filters);
-      await new Promise((resolve) => setTimeout(resolve, MIN_RELOAD_INTERVAL_MS));
+      await sleep(MIN_RELOAD_INTERVAL_MS);
     }
     isReloading = false;
   }

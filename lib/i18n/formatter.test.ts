@@ -1,3 +1,5 @@
+import { DAY_MS } from '~/contracts/duration';
+
 import { createFormatter } from './formatter';
 
 const NOW_MS = new Date(2027, 0, 10, 14, 5).getTime();
@@ -32,7 +34,7 @@ it.each([
   ],
   ['formatDateTime', [NOW_MS], '10 Jan 2027 14:05', '10 Oca 2027 14:05'],
   ['formatTimestamp', [NOW_MS - 60_000, NOW_MS], '14:04', '14:04'],
-  ['formatTimestamp', [NOW_MS - 86_400_000, NOW_MS], '9 Jan 14:05', '9 Oca 14:05'],
+  ['formatTimestamp', [NOW_MS - DAY_MS, NOW_MS], '9 Jan 14:05', '9 Oca 14:05'],
 ])('%s%j is %s in English and %s in Turkish', (method, parameters, english, turkish) => {
   const texts = ['en', 'tr'].map((language) =>
     createFormatter(language)

@@ -5,7 +5,7 @@ import type { SqlReader, Transaction } from '~/lib/database/database';
 /** `recent` is the last 28 days, for the screens. `month` is the report's calendar month. */
 export type InsightsPeriod = 'recent' | 'month';
 
-export interface StoredInsights extends Insights {
+interface StoredInsights extends Insights {
   fetchedAtMs: number;
 }
 

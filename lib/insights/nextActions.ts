@@ -11,7 +11,7 @@ import { getHeadline } from './headline';
 export const MAX_NEXT_ACTION_COUNT = 3;
 
 /** What is known about a site. Null means that the check has not run. */
-export interface SiteSignals {
+interface SiteSignals {
   sslStatus: SslStatus | null;
   audit: Pick<AuditSummary, 'severities' | 'reasons'> | null;
   search: Pick<SearchView, 'week' | 'isStale'> | null;
@@ -84,8 +84,11 @@ export function needsAttention([action]: readonly NextAction[]): boolean {
 }
 
 /** Orders sites by their first action. A failure comes before a warning, a larger drop before a smaller. */
-export function compareByAttention([a]: readonly NextAction[], [b]: readonly NextAction[]): number {
-  return getKindRank(a) - getKindRank(b) || getSeverity(b) - getSeverity(a);
+export function compareByAttention(
+  [first]: readonly NextAction[],
+  [second]: readonly NextAction[]
+): number {
+  return getKindRank(first) - getKindRank(second) || getSeverity(second) - getSeverity(first);
 }
 
 /** A check that never ran is no sign of a problem, so it ranks with having nothing to do. */

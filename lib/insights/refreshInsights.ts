@@ -1,13 +1,15 @@
+import { HOUR_MS } from '~/contracts/duration';
 import { getInsightsContract, type ComparedRanges } from '~/contracts/insights';
 import { findActiveLink } from '~/lib/connections/activeLink';
 import { callWithGoogleCredentials } from '~/lib/connections/callWithCredentials';
 import type { Runtime } from '~/lib/services/runtime';
 import type { TaskState } from '~/lib/tasks/taskStore';
+import { isRecent } from '~/lib/time/isRecent';
 
 import { findInsights, saveInsights, type InsightsPeriod } from './insightsStore';
 
 /** Google publishes once a day, and a refresh costs nine requests of the property's load quota. */
-const MAX_INSIGHTS_AGE_MS = 3 * 60 * 60 * 1000;
+const MAX_INSIGHTS_AGE_MS = 3 * HOUR_MS;
 
 interface RefreshOptions {
   force?: boolean;
@@ -34,7 +36,7 @@ export function refreshInsights(
     const stored = await findInsights(database, siteId, period);
     const isCurrent =
       stored !== null &&
-      Math.abs(clock.getTimeMs() - stored.fetchedAtMs) < MAX_INSIGHTS_AGE_MS &&
+      isRecent(stored.fetchedAtMs, clock.getTimeMs(), MAX_INSIGHTS_AGE_MS) &&
       (!monthRanges || monthRanges.current.endDay === stored.ranges.current.endDay);
     if (!link || (isCurrent && !force)) return;
 

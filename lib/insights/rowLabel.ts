@@ -5,9 +5,8 @@ import type { TFunction } from 'i18next';
 
 import type { BreakdownDimension } from '~/contracts/insights';
 import type { Language } from '~/contracts/language';
-import { getDisplayPath, parseWebUrl } from '~/lib/audit/pageUrl';
-import { getDisplayUrl } from '~/lib/inspection/inspectionUrl';
 import { getBareDomain } from '~/lib/sites/parseDomain';
+import { getDisplayPath, getDisplayUrl, parseWebUrl } from '~/lib/urls/displayUrl';
 
 // Hermes has no Intl.DisplayNames.
 registerLocale(englishCountries);

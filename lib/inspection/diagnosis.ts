@@ -1,6 +1,5 @@
 import type { IndexStatus } from '~/contracts/inspection';
-
-import { getDisplayUrl } from './inspectionUrl';
+import { getDisplayUrl } from '~/lib/urls/displayUrl';
 
 /** Where a page stands. `elsewhere`: Google lists it under another URL, as the site asks. */
 export type IndexOutcome = 'indexed' | 'elsewhere' | 'excluded' | 'error' | 'unknown';
@@ -22,7 +21,7 @@ export const OUTCOME_BY_DIAGNOSIS = {
   crawlError: 'error',
   unknown: 'unknown',
 } as const satisfies Record<string, IndexOutcome>;
-export type Diagnosis = keyof typeof OUTCOME_BY_DIAGNOSIS;
+type Diagnosis = keyof typeof OUTCOME_BY_DIAGNOSIS;
 
 export type CanonicalState = 'same' | 'different' | 'undeclared' | 'unselected';
 

@@ -1,9 +1,9 @@
 import { MAX_INSPECTION_URL_LENGTH } from '~/contracts/inspection';
 import { DOMAIN_PROPERTY_PREFIX } from '~/contracts/search';
-import { getDisplayDomain, parseDomain } from '~/lib/sites/parseDomain';
+import { parseDomain } from '~/lib/sites/parseDomain';
 
 type PropertyMismatch = 'outsideDomain' | 'outsideHost' | 'outsideScheme' | 'outsidePath';
-export type UrlProblem =
+type UrlProblem =
   PropertyMismatch | 'empty' | 'invalid' | 'severalUrls' | 'unsupportedScheme' | 'tooLong';
 
 export interface InspectionScope {
@@ -74,23 +74,4 @@ function findPropertyMismatch(url: URL, propertyId: string): PropertyMismatch | 
 function getPropertyDomain(propertyId: string): string | null {
   if (!propertyId.startsWith(DOMAIN_PROPERTY_PREFIX)) return null;
   return propertyId.slice(DOMAIN_PROPERTY_PREFIX.length);
-}
-
-/** The URL as a browser's address bar shows it: a Unicode hostname and a decoded path. */
-export function getDisplayUrl(url: string): string {
-  const unicodeUrl = url.replace(/^(\w+:\/\/)([^/:?#]+)/, (_, scheme, host) => {
-    return `${scheme}${getDisplayDomain(host)}`;
-  });
-  try {
-    return decodeURI(unicodeUrl);
-  } catch {
-    // The path has a `%` that is not a UTF-8 escape.
-    return unicodeUrl;
-  }
-}
-
-/** The path for a URL on the origin of `homeUrl`, and the whole URL for any other. */
-export function getShortUrl(url: string, homeUrl: string): string {
-  const { origin } = new URL(homeUrl);
-  return getDisplayUrl(url.startsWith(`${origin}/`) ? url.slice(origin.length) : url);
 }

@@ -47,7 +47,10 @@ function findKeywordColumnIndex(rows: readonly string[][]): number {
     const index = cells.findIndex((cell) => /\p{L}/u.test(cell));
     if (index >= 0) rowCounts.set(index, (rowCounts.get(index) ?? 0) + 1);
   }
-  const [mostCommon] = [...rowCounts].sort((a, b) => b[1] - a[1] || a[0] - b[0]);
+  const [mostCommon] = [...rowCounts].sort(
+    ([firstIndex, firstCount], [secondIndex, secondCount]) =>
+      secondCount - firstCount || firstIndex - secondIndex
+  );
   return mostCommon?.[0] ?? 0;
 }
 

@@ -10,7 +10,7 @@ export function getPositionGain(snapshot: KeywordSnapshot | null): number | null
   return getMetricChange('position', snapshot.current, snapshot.previous)?.amount ?? null;
 }
 
-export interface KeywordSummary {
+interface KeywordSummary {
   kind: 'improved' | 'declined' | 'unchanged' | 'withData' | 'noData';
   /** How many keywords `kind` describes. */
   matchCount: number;

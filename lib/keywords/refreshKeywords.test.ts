@@ -1,3 +1,4 @@
+import { HOUR_MS } from '~/contracts/duration';
 import { getKeywordFiguresContract } from '~/contracts/search';
 import { seedKeywords } from '~/dev/samples/seedKeywords';
 import { listPropertyLinks, upsertPropertyLinks } from '~/lib/connections/connectionStore';
@@ -9,7 +10,6 @@ import { readKeywordList } from './keywordFiguresStore';
 import { addKeywords, deleteKeyword, restoreKeyword } from './keywordStore';
 import { refreshKeywords } from './refreshKeywords';
 
-const HOUR_MS = 60 * 60 * 1000;
 const FIGURES = {
   'blue mug': { current: { position: 7.4 }, previous: { position: 9 } },
   'c++': { current: { position: 2 } },

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '~/contracts/duration';
 import type { Engine } from '~/contracts/engine';
 import { AppError } from '~/contracts/errors';
 import {
@@ -10,11 +11,12 @@ import { callWithCredentials } from '~/lib/connections/callWithCredentials';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import type { Runtime } from '~/lib/services/runtime';
 import type { TaskState } from '~/lib/tasks/taskStore';
+import { isRecent } from '~/lib/time/isRecent';
 
 import { readKeywordList, saveKeywordReport } from './keywordFiguresStore';
-import type { KeywordWindow, TrackedKeyword } from './trackedKeyword';
+import type { TrackedKeyword } from './trackedKeyword';
 
-const MAX_FIGURES_AGE_MS = 60 * 60 * 1000;
+const MAX_FIGURES_AGE_MS = HOUR_MS;
 
 interface KeywordSource {
   siteId: string;
@@ -52,7 +54,9 @@ async function fetchDueKeywords(
   if (!link) return false;
 
   const list = await readKeywordList(runtime.database, source.siteId, source.engine);
-  const isFullRefresh = force || isOutdated(list.keywordWindow, runtime.clock.getTimeMs());
+  const isFullRefresh =
+    force ||
+    !isRecent(list.keywordWindow?.fetchedAtMs, runtime.clock.getTimeMs(), MAX_FIGURES_AGE_MS);
   const dueKeywords = list.keywords.filter(({ snapshot }) => isFullRefresh || !snapshot);
   if (dueKeywords.length === 0) return false;
 
@@ -68,11 +72,6 @@ async function fetchDueKeywords(
     await saveKeywordReport(transaction, link, report, { fetchedAtMs, isPartial: !isFullRefresh });
   });
   return true;
-}
-
-function isOutdated(keywordWindow: KeywordWindow | null, nowMs: number): boolean {
-  // The age is negative after the user sets the device clock back.
-  return !keywordWindow || Math.abs(nowMs - keywordWindow.fetchedAtMs) >= MAX_FIGURES_AGE_MS;
 }
 
 async function fetchKeywordReport(

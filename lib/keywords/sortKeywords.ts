@@ -38,10 +38,10 @@ export function sortKeywords(
 ): TrackedKeyword[] {
   if (sortOrder === 'alphabetical') {
     const collator = new Intl.Collator(language);
-    return [...keywords].sort((a, b) => collator.compare(a.text, b.text));
+    return [...keywords].sort((first, second) => collator.compare(first.text, second.text));
   }
   return keywords
     .map((keyword) => ({ keyword, key: SORT_KEYS[sortOrder](keyword) ?? Number.MAX_VALUE }))
-    .sort((a, b) => a.key - b.key)
+    .sort((first, second) => first.key - second.key)
     .map(({ keyword }) => keyword);
 }

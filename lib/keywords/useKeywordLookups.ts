@@ -1,12 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
+import { HOUR_MS } from '~/contracts/duration';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import { debounceQuery } from '~/lib/tasks/debounceQuery';
 
 import { fetchKeywordPages, fetchTopQueries } from './keywordLookups';
 
-const LOOKUP_STALE_TIME_MS = 60 * 60 * 1000;
+const LOOKUP_STALE_TIME_MS = HOUR_MS;
 
 export function useKeywordPages(link: PropertyLink, keyword: string) {
   const runtime = useRuntime();

@@ -5,7 +5,7 @@ import type { Runtime } from '~/lib/services/runtime';
 import { createFieldChanges, PREFERENCES_DOCUMENT_ID } from '~/lib/sync/changes';
 import { recordChanges } from '~/lib/sync/pendingChangeStore';
 
-export interface Preferences {
+interface Preferences {
   /** Null until the user chooses one. It syncs. */
   language: Language | null;
   /** It stays on the device. */

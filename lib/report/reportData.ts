@@ -46,7 +46,9 @@ export async function readReportData(
 /** Google's figures where there are any, because only those are exact. */
 async function readFirstKeywordList(reader: SqlReader, siteId: string) {
   const windows = await listKeywordWindows(reader, siteId);
-  const engine = ENGINES.find((name) => windows.some((each) => each.engine === name));
+  const engine = ENGINES.find((name) =>
+    windows.some((keywordWindow) => keywordWindow.engine === name)
+  );
   return readKeywordList(reader, siteId, engine ?? 'google');
 }
 

@@ -18,7 +18,7 @@ export const CHART_PERIODS = {
 export type ChartPeriod = keyof typeof CHART_PERIODS;
 export const CHART_PERIOD_NAMES = Object.keys(CHART_PERIODS) as ChartPeriod[];
 
-export interface ChartBucket {
+interface ChartBucket {
   range: DayRange;
   /** Null where the series does not cover the whole bucket. */
   current: SearchFigures | null;

@@ -44,8 +44,8 @@ export function getPercentChange(current: number, previous: number): number {
 }
 
 /** Subtracts the values as they are printed, so that a row of the table adds up. */
-function subtractRounded(a: number, b: number): number {
-  return (Math.round(a * 10) - Math.round(b * 10)) / 10;
+function subtractRounded(first: number, second: number): number {
+  return (Math.round(first * 10) - Math.round(second * 10)) / 10;
 }
 
 function createChange(amount: number): MetricChange {

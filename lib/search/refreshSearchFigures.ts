@@ -1,5 +1,6 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
+import { DAY_MS, HOUR_MS } from '~/contracts/duration';
 import { ENGINES } from '~/contracts/engine';
 import { getDailyFiguresContract } from '~/contracts/search';
 import { readTierState } from '~/lib/billing/assertAllowed';
@@ -13,13 +14,13 @@ import {
 } from '~/lib/connections/connectionStore';
 import type { SqlReader } from '~/lib/database/database';
 import type { Runtime } from '~/lib/services/runtime';
+import { isRecent } from '~/lib/time/isRecent';
 
 import { HISTORY_DAY_COUNT, listSeriesStatuses, saveSeries } from './seriesStore';
 
-const HOUR_MS = 60 * 60 * 1000;
 export const MAX_CACHE_AGE_MS = HOUR_MS;
 /** Engines fill in past days, most of all for a newly verified property. */
-export const MAX_HISTORY_AGE_MS = 7 * 24 * HOUR_MS;
+export const MAX_HISTORY_AGE_MS = 7 * DAY_MS;
 /** For each engine, so that a slow engine does not hold up the others. */
 export const MAX_CONCURRENT_REQUEST_COUNT = 6;
 const RECENT_DAY_COUNT = 56;
@@ -65,17 +66,15 @@ export async function refreshSearchFigures(
     (await listSeriesStatuses(database)).map((status) => [getSeriesKey(status), status])
   );
   const nowMs = clock.getTimeMs();
-  // A time in the future was stored before the clock was set back.
-  const isRecent = (timeMs: number | null | undefined, maxAgeMs: number) =>
-    typeof timeMs === 'number' && timeMs <= nowMs && nowMs - timeMs < maxAgeMs;
 
   async function refreshIfDue(link: PropertyLink, limit: LimitFunction) {
     const status = statuses.get(getSeriesKey(link));
     const hasFailed = tasks.getState(getSearchTaskKey(link)).status === 'failed';
-    if (!force && !hasFailed && isRecent(status?.fetchedAtMs, MAX_CACHE_AGE_MS)) return;
+    if (!force && !hasFailed && isRecent(status?.fetchedAtMs, nowMs, MAX_CACHE_AGE_MS)) return;
 
     const isFullHistory =
-      (force && siteId !== undefined) || !isRecent(status?.historyFetchedAtMs, MAX_HISTORY_AGE_MS);
+      (force && siteId !== undefined) ||
+      !isRecent(status?.historyFetchedAtMs, nowMs, MAX_HISTORY_AGE_MS);
     await tasks.run(getSearchTaskKey(link), ({ signal }) =>
       limit(() => refreshSeries(runtime, link, isFullHistory, signal))
     );

@@ -8,7 +8,7 @@ import type { MetricChange, SearchMetric } from './metrics';
 
 export const UNAVAILABLE_VALUE = '–';
 
-export interface HeadlineText {
+interface HeadlineText {
   title: string;
   /** Whether the change is real and which part moved. */
   detail: string;

@@ -58,9 +58,9 @@ export function combineSeries(seriesList: readonly DailySeries[]): DailySeries |
   return { range, days };
 }
 
-function intersectRanges(a: DayRange, b: DayRange): DayRange {
+function intersectRanges(first: DayRange, second: DayRange): DayRange {
   return {
-    startDay: a.startDay > b.startDay ? a.startDay : b.startDay,
-    endDay: a.endDay < b.endDay ? a.endDay : b.endDay,
+    startDay: first.startDay > second.startDay ? first.startDay : second.startDay,
+    endDay: first.endDay < second.endDay ? first.endDay : second.endDay,
   };
 }

@@ -12,7 +12,7 @@ export interface SeriesSource {
   propertyId: string;
 }
 
-export interface SeriesStatus {
+interface SeriesStatus {
   siteId: string;
   engine: Engine;
   fetchedAtMs: number;
@@ -65,7 +65,7 @@ export async function listEngineSeries(
   );
   return rows
     .map(parseSeriesRow)
-    .sort((a, b) => ENGINES.indexOf(a.engine) - ENGINES.indexOf(b.engine));
+    .sort((first, second) => ENGINES.indexOf(first.engine) - ENGINES.indexOf(second.engine));
 }
 
 function parseSeriesRow({ endDay, isLinked, daysJson, ...row }: SeriesRow): EngineSeries {

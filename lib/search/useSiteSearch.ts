@@ -21,7 +21,7 @@ export function useSiteSearch(siteId: string) {
   if (!seriesList || !links) return undefined;
 
   const engines = ENGINES.filter((engine) =>
-    [...seriesList, ...links].some((each) => each.engine === engine)
+    [...seriesList, ...links].some((source) => source.engine === engine)
   );
   const countedEngines = combinedView?.engines ?? [];
   const hasTotal = countedEngines.length > 1;

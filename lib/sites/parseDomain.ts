@@ -12,7 +12,7 @@ export type DomainProblem =
   | 'tooLong'
   | 'invalid';
 
-export type DomainResult = { domain: string } | { problem: DomainProblem };
+type DomainResult = { domain: string } | { problem: DomainProblem };
 
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const ENCLOSING_PUNCTUATION = /^[\s"'“‘«<(]+|[\s"'”’»>),;]+$/g;

@@ -9,7 +9,7 @@ import { recordChanges, recordSiteDeletion } from '~/lib/sync/pendingChangeStore
 import type { Site } from './site';
 
 export type SiteInput = Pick<Site, 'domain' | 'displayName'>;
-export type SiteEdit = Partial<Pick<Site, 'domain' | 'displayName' | 'platform'>>;
+type SiteEdit = Partial<Pick<Site, 'domain' | 'displayName' | 'platform'>>;
 type StoreRuntime = Pick<Runtime, 'database' | 'clock' | 'createId'>;
 
 export class DuplicateSiteError extends AppError {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '~/contracts/duration';
 import { AppError } from '~/contracts/errors';
 import { verifyEntitlement } from '~/lib/billing/subscription';
 import { createSite, deleteSite, findSite, updateSite } from '~/lib/sites/siteStore';
@@ -6,7 +7,6 @@ import { createTestRuntime } from '~/tests/support/testRuntime';
 import { checkSites } from './checkSites';
 import { findSslCheck, listSslChecks } from './sslCheckStore';
 
-const HOUR_MS = 3_600_000;
 const REACHABLE = {
   reachable: true,
   httpStatus: 200,

@@ -1,5 +1,6 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
+import { HOUR_MS } from '~/contracts/duration';
 import { checkSslContract } from '~/contracts/ssl';
 import { readTierState } from '~/lib/billing/assertAllowed';
 import { isSiteReadOnly } from '~/lib/billing/limits';
@@ -7,10 +8,11 @@ import { detectSitePlatform } from '~/lib/platform/detectSitePlatform';
 import type { Runtime } from '~/lib/services/runtime';
 import type { Site } from '~/lib/sites/site';
 import { isSiteCurrent } from '~/lib/sites/siteStore';
+import { isRecent } from '~/lib/time/isRecent';
 
 import { listSslChecks, saveSslCheck } from './sslCheckStore';
 
-const MIN_CHECK_INTERVAL_MS = 60 * 60 * 1000;
+const MIN_CHECK_INTERVAL_MS = HOUR_MS;
 const MAX_CONCURRENT_CHECK_COUNT = 4;
 
 type CheckedSite = Pick<Site, 'id' | 'domain'>;
@@ -38,9 +40,7 @@ export async function checkSites(
   const nowMs = clock.getTimeMs();
   const recentSiteIds = new Set(
     checks
-      // A check that lies in the future was stored before the clock was set back.
-      .filter(({ checkedAtMs }) => checkedAtMs <= nowMs)
-      .filter(({ checkedAtMs }) => nowMs - checkedAtMs < MIN_CHECK_INTERVAL_MS)
+      .filter(({ checkedAtMs }) => isRecent(checkedAtMs, nowMs, MIN_CHECK_INTERVAL_MS))
       .map(({ siteId }) => siteId)
   );
   const dueSites = sites.filter(

@@ -1,9 +1,9 @@
+import { DAY_MS } from '~/contracts/duration';
 import { createI18n } from '~/lib/i18n/createI18n';
 
 import { getSslStatus } from './sslStatus';
 import { describeSslCheck } from './sslText';
 
-const DAY_MS = 86_400_000;
 const NOW_MS = Date.UTC(2027, 0, 10);
 
 const createCheck = (fields) => ({

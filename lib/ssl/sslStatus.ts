@@ -1,8 +1,8 @@
 import type { Severity } from '~/contracts/audit';
+import { DAY_MS } from '~/contracts/duration';
 
 import type { SslCheck } from './sslCheckStore';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const EXPIRY_WARNING_DAYS = 14;
 /** After this long, as on a read-only site, the certificate may well have been renewed. */
 const MAX_COUNTDOWN_AGE_MS = 7 * DAY_MS;

@@ -1,20 +1,15 @@
 import type { TFunction } from 'i18next';
 
-import type { AuditReason } from '~/contracts/auditReasons';
+import { REASON_BY_CERTIFICATE_PROBLEM, type AuditReason } from '~/contracts/auditReasons';
 
 import type { SslCheck } from './sslCheckStore';
 import { getSslStatus, type SslState } from './sslStatus';
 
 /** A certificate problem has the same fix as the audit's finding for it. */
 export const FIX_REASON_BY_SSL_STATE: Partial<Record<SslState, AuditReason>> = {
+  ...REASON_BY_CERTIFICATE_PROBLEM,
   noHttps: 'httpsUnavailable',
   expiring: 'certificateExpired',
-  expired: 'certificateExpired',
-  notYetValid: 'certificateNotYetValid',
-  selfSigned: 'certificateSelfSigned',
-  wrongHost: 'certificateWrongHost',
-  untrusted: 'certificateUntrusted',
-  incompleteChain: 'certificateIncompleteChain',
 };
 
 /** The badge's label, a one-line verdict, and what it means for visitors. */

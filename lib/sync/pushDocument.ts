@@ -15,7 +15,7 @@ import {
 import type { SyncServer } from './syncServer';
 import { assertSyncingAs } from './syncSettings';
 
-export interface PushOptions {
+interface PushOptions {
   uid: string;
   server: Pick<SyncServer, 'updateDocument'>;
   hasProClaim: boolean;

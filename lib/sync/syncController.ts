@@ -41,7 +41,7 @@ export interface SyncController {
   subscribe: Subscribe;
 }
 
-export interface SyncControllerOptions extends Partial<SessionTiming> {
+interface SyncControllerOptions extends Partial<SessionTiming> {
   createServer?: (uid: string) => SyncServer;
 }
 

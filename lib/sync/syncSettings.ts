@@ -3,7 +3,7 @@ import type { SqlReader, Transaction } from '~/lib/database/database';
 import { readSetting, writeSetting, type Setting } from '~/lib/database/settingsStore';
 
 /** They stay on the device: otherwise one device would switch off the others. */
-export interface SyncSettings {
+interface SyncSettings {
   isEnabled: boolean;
   /** The account that the stored server documents belong to. It outlasts a sign-out. */
   accountUid: string | null;

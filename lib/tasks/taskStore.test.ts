@@ -30,8 +30,8 @@ it('exposes the progress of a running task', async () => {
 
 it('ends a cancelled task as idle', async () => {
   const tasks = createTaskStore();
-  const done = tasks.run('audit', waitForAbort);
+  const completion = tasks.run('audit', waitForAbort);
   await Promise.resolve();
   tasks.cancel('audit');
-  expect(await done).toEqual({ status: 'idle' });
+  expect(await completion).toEqual({ status: 'idle' });
 });

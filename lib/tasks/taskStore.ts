@@ -32,7 +32,10 @@ const IDLE_STATE: TaskState = { status: 'idle' };
 
 export function createTaskStore(): TaskStore {
   const states = new Map<string, TaskState>();
-  const runningTasks = new Map<string, { controller: AbortController; done: Promise<TaskState> }>();
+  const runningTasks = new Map<
+    string,
+    { controller: AbortController; completion: Promise<TaskState> }
+  >();
   const changes = createEmitter();
 
   function setState(key: string, state: TaskState): TaskState {
@@ -45,7 +48,7 @@ export function createTaskStore(): TaskStore {
   return {
     run(key, execute) {
       const runningTask = runningTasks.get(key);
-      if (runningTask) return runningTask.done;
+      if (runningTask) return runningTask.completion;
 
       const controller = new AbortController();
       const { signal } = controller;
@@ -53,7 +56,7 @@ export function createTaskStore(): TaskStore {
         const isCurrent = runningTasks.get(key)?.controller === controller;
         if (isCurrent) setState(key, { status: 'running', progress });
       };
-      const done = Promise.resolve()
+      const completion = Promise.resolve()
         .then(() => execute({ signal, reportProgress }))
         .then(
           () => IDLE_STATE,
@@ -63,15 +66,15 @@ export function createTaskStore(): TaskStore {
           runningTasks.delete(key);
           return setState(key, state);
         });
-      runningTasks.set(key, { controller, done });
+      runningTasks.set(key, { controller, completion });
       setState(key, { status: 'running', progress: null });
-      return done;
+      return completion;
     },
     cancel: (key) => runningTasks.get(key)?.controller.abort(),
     async cancelAll() {
       const tasks = [...runningTasks.values()];
       for (const { controller } of tasks) controller.abort();
-      await Promise.all(tasks.map(({ done }) => done));
+      await Promise.all(tasks.map(({ completion }) => completion));
       for (const [key, { status }] of states) if (status === 'failed') states.delete(key);
       changes.emit();
     },

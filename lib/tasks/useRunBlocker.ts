@@ -3,7 +3,7 @@ import { useSite } from '~/contexts/SiteContext';
 import { useSyncStatus } from '~/contexts/SyncContext';
 import { useIsOnline } from '~/lib/network/useIsOnline';
 
-export type RunBlocker = 'readOnly' | 'offline' | 'syncError';
+type RunBlocker = 'readOnly' | 'offline' | 'syncError';
 
 /** Why the current site's Run buttons are disabled, or null if they are not. */
 export function useRunBlocker(): RunBlocker | null {

@@ -10,7 +10,7 @@ import { addCleanup } from '~/tests/support/cleanups';
 export const DOMAIN = 'shop.example';
 export const SECRET = 'secret-credential';
 /** Noon UTC is 15 March in every engine's time zone, so the last complete day is 12 March. */
-export const NOW_MS = Date.parse('2027-03-15T12:00:00Z');
+const NOW_MS = Date.parse('2027-03-15T12:00:00Z');
 
 /** An adapter for a new stand-in account that holds `DOMAIN`, with both clocks at `nowMs`. */
 export async function createStandInAdapter(

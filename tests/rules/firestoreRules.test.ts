@@ -5,10 +5,10 @@ import { join } from 'node:path';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
+import { HOUR_MS } from '~/contracts/duration';
 import { platformSchema } from '~/contracts/platform';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '~/dev/ports';
 
-const HOUR_MS = 60 * 60 * 1000;
 const METADATA = { revision: 1, schemaVersion: 1 };
 const SITE = {
   ...METADATA,

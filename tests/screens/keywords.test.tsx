@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { HOUR_MS } from '~/contracts/duration';
 import { seedKeywords } from '~/dev/samples/seedKeywords';
 import { listKeywords } from '~/lib/keywords/keywordStore';
 import { pressButton } from '~/tests/support/interactions';
@@ -61,7 +62,7 @@ describe('the list', () => {
     await renderKeywords({
       isRefreshed: true,
       async afterSeed({ clock }, { account }) {
-        clock.advanceTime(2 * 60 * 60 * 1000);
+        clock.advanceTime(2 * HOUR_MS);
         await account.setFault('quota');
       },
     });

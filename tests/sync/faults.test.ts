@@ -4,6 +4,7 @@ import { turnOnSync } from '~/lib/account/account';
 import { addKeywords } from '~/lib/keywords/keywordStore';
 import { deleteSite, updateSite } from '~/lib/sites/siteStore';
 import { disableSync } from '~/lib/sync/syncSwitch';
+import { waitUntil } from '~/tests/support/waitUntil';
 
 import {
   addSite,
@@ -15,7 +16,6 @@ import {
   listServerDomains,
   waitForConvergence,
   waitForStatus,
-  waitUntil,
 } from './syncDevice';
 import { readSyncedRecords } from './syncedRecords';
 

@@ -6,24 +6,9 @@ import { countPendingChanges } from '~/lib/sync/pendingChangeStore';
 import { createSyncController } from '~/lib/sync/syncController';
 import { addCleanup } from '~/tests/support/cleanups';
 import { createTestRuntime } from '~/tests/support/testRuntime';
+import { waitUntil } from '~/tests/support/waitUntil';
 
 import { readSyncedRecords } from './syncedRecords';
-
-const WAIT_TIMEOUT_MS = 45_000;
-const POLL_INTERVAL_MS = 20;
-
-/** Resolves to the result of `check` once it stops throwing. */
-export async function waitUntil(check) {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadlineMs) throw error;
-      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    }
-  }
-}
 
 /** A device with its own SQLite database and a running sync controller on the emulators. */
 export async function createDevice({ timeoutMs = undefined, ...runtimeOptions } = {}) {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '~/contracts/duration';
 import { sslResultSchema } from '~/contracts/ssl';
 import { createRedirect } from '~/dev/websites/website';
 import { checkSsl } from '~/functions/src/ssl/checkSsl';
@@ -12,7 +13,6 @@ import {
   SHORT_TIMEOUTS,
 } from './testWebsite';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const HTTP_ONLY = { certificate: 'none', http: 'sameRoutes' };
 const TO_WWW = { '/': createRedirect(`https://www.${HOST}/`) };
 

@@ -22,7 +22,10 @@ async function getRobotsVerdict(routes, timeouts) {
 function createRedirectChain(count) {
   const paths = ['/robots.txt', ...Array.from({ length: count }, (_, index) => `/hop${index}`)];
   return Object.fromEntries(
-    paths.map((path, i) => [path, i < count ? createRedirect(paths[i + 1]) : createTextFile('')])
+    paths.map((path, index) => [
+      path,
+      index < count ? createRedirect(paths[index + 1]) : createTextFile(''),
+    ])
   );
 }
 

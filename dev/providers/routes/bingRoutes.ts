@@ -1,9 +1,10 @@
 import { Router } from 'express';
 
+import { DAY_MS } from '~/contracts/duration';
+
 import type { AccountStore } from '../accountStore';
 import { BING_KEY_PREFIX, getPropertyId } from '../identifiers';
 import {
-  DAY_MS,
   getPublishedTraffic,
   listDayNumbers,
   sumQueryFigures,

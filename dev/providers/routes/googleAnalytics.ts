@@ -1,8 +1,8 @@
 import { RE2JS } from 're2js';
 import { z } from 'zod';
 
+import { groupBy } from '~/contracts/groupBy';
 import { sumFigures, type SearchFigures } from '~/contracts/searchFigures';
-import { groupBy } from '~/functions/src/providers/groupBy';
 
 import {
   listDayNumbers,
@@ -61,7 +61,10 @@ export function answerAnalyticsQuery(traffic: PublishedTraffic, requestBody: unk
   );
   const rows = [...groups.values()]
     .map((group): Row => ({ ...group[0], ...sumFigures(group) }))
-    .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? '') || b.clicks - a.clicks)
+    .sort(
+      (first, second) =>
+        (first.date ?? '').localeCompare(second.date ?? '') || second.clicks - first.clicks
+    )
     .slice(startRow, startRow + rowLimit)
     .map((row) => ({
       keys: dimensions.length > 0 ? getKeys(row) : undefined,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { DAY_MS } from '../traffic/accountTraffic';
+import { DAY_MS } from '~/contracts/duration';
+
 import { getRandom, hashText } from '../traffic/random';
 import { ApiFailure } from './apiHandler';
 

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '~/contracts/calendarDay';
+import { DAY_MS } from '~/contracts/duration';
 import type { Engine } from '~/contracts/engine';
 import { sumFigures, type SearchFigures } from '~/contracts/searchFigures';
 
@@ -6,7 +7,6 @@ import type { Account } from '../accountStore';
 import type { CatalogQuery } from './queryCatalog';
 import { createSiteTraffic, type SiteTraffic } from './siteTraffic';
 
-export const DAY_MS = 86_400_000;
 const APP_LAG_DAY_COUNT = 3;
 const MAX_CACHED_SITE_COUNT = 400;
 

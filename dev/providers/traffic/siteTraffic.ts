@@ -20,7 +20,7 @@ export interface SiteTraffic {
   getTotals(dayNumber: number): SearchFigures;
 }
 
-export interface TrafficOptions {
+interface TrafficOptions {
   engine: Engine;
   domain: string;
   /** The day that trends and overrides count back from. */

@@ -1,12 +1,13 @@
 import { getAuth } from 'firebase-admin/auth';
 
+import { DAY_MS } from '~/contracts/duration';
 import { AppError } from '~/contracts/errors';
 
 import { getAdminApp } from './adminApp';
 
 const MAX_SIGN_IN_AGE_MS = 5 * 60 * 1000;
 /** An ID token is valid for an hour. Firestore's TTL policy removes the marker after this. */
-const MARKER_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const MARKER_LIFETIME_MS = DAY_MS;
 
 /** Each step can be repeated, and the user goes last, so a call that failed midway can be retried. */
 export async function deleteAccount(uid: string, signedInAtMs: number): Promise<void> {

@@ -10,7 +10,7 @@ import { listCheckedPages } from './runChecks';
 
 const MAX_PAGE_TEXT_LENGTH = 2000;
 
-function limitText(text: string | null | undefined): string | null {
+function truncatePageText(text: string | null | undefined): string | null {
   return typeof text === 'string' ? truncateText(text, MAX_PAGE_TEXT_LENGTH) : null;
 }
 
@@ -26,10 +26,10 @@ function describePage(visit: Visit, state: PageState, problems: Problem[]): Audi
     url,
     state,
     ...getVisitOutcome(visit),
-    title: limitText(resource?.page.titles[0]),
-    metaDescription: limitText(resource?.page.descriptions[0]?.text),
+    title: truncatePageText(resource?.page.titles[0]),
+    metaDescription: truncatePageText(resource?.page.descriptions[0]?.text),
     h1Count: resource?.page.h1Texts.length ?? 0,
-    canonicalHref: limitText(resource && getCanonicalHref(resource)),
+    canonicalHref: truncatePageText(resource && getCanonicalHref(resource)),
     reasons: [...new Set(reasons)],
   };
 }

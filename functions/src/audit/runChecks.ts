@@ -60,7 +60,9 @@ function createFinding(check: AuditCheck, problems: Problem[], crawl: Crawl): Au
   const issues = auditReasonSchema.options
     .filter((reason) => AUDIT_REASONS[reason].check === check)
     .map((reason) => {
-      const evidence = problems.flatMap((p) => (p.reason === reason ? p.evidence : []));
+      const evidence = problems.flatMap((problem) =>
+        problem.reason === reason ? problem.evidence : []
+      );
       return {
         reason,
         totalCount: evidence.length,

@@ -1,5 +1,5 @@
 import { parseHttpUrl } from '../http/url';
-import { getAttribute, getKeyword, type IndexedElement } from './indexDocument';
+import { getAttribute, getLowercaseAttribute, type IndexedElement } from './indexDocument';
 
 const MAX_IMAGE_URL_COUNT = 5;
 /** Repeated icons and inline images yield no new URL. */
@@ -32,7 +32,7 @@ function isTrackingPixel(image: IndexedElement): boolean {
   const isLazy = LAZY_SOURCE_ATTRIBUTES.some((name) => getAttribute(image, name));
   if (isLazy || getAttribute(image, 'srcset')) return false;
   return DIMENSIONS.every((dimension) =>
-    /^[01](?:px)?$/.test(getStyleValue(image, dimension) ?? getKeyword(image, dimension))
+    /^[01](?:px)?$/.test(getStyleValue(image, dimension) ?? getLowercaseAttribute(image, dimension))
   );
 }
 
@@ -43,7 +43,7 @@ function hasAltText(image: IndexedElement): boolean {
 }
 
 function needsAltText(image: IndexedElement): boolean {
-  const isDecorative = ['presentation', 'none'].includes(getKeyword(image, 'role'));
+  const isDecorative = ['presentation', 'none'].includes(getLowercaseAttribute(image, 'role'));
   return !isDecorative && !image.isHidden && getStyleValue(image, 'display') !== 'none';
 }
 

@@ -3,7 +3,7 @@ import { extractImages, type ImageSummary } from './extractImages';
 import {
   getAttribute,
   getChildText,
-  getKeyword,
+  getLowercaseAttribute,
   hasRelation,
   type DocumentIndex,
   type IndexedElement,
@@ -49,7 +49,9 @@ function extractLinks(elements: IndexedElement[]): PageLink[] {
     const href = getAttribute(element, 'href')?.trim();
     if (!href || href.startsWith('#') || linksByHref.has(href)) continue;
     // A script sends these links with another method, so a GET says nothing about them.
-    const method = getKeyword(element, 'data-method') || getKeyword(element, 'data-turbo-method');
+    const method =
+      getLowercaseAttribute(element, 'data-method') ||
+      getLowercaseAttribute(element, 'data-turbo-method');
     if (!['', 'get'].includes(method) || TEMPLATE_PLACEHOLDER.test(href)) continue;
     const label = getAttribute(element, 'aria-label') ?? getAttribute(element, 'alt') ?? '';
     linksByHref.set(href, { href, text: element.text.trim() || label });
@@ -68,7 +70,7 @@ function findHeadEndingTag(index: DocumentIndex, source: string): string | null 
 function hasEmptyMount(index: DocumentIndex, bodyText: string): boolean {
   const hasScript = index
     .getElements('script')
-    .some((s) => !getKeyword(s, 'type').includes('json'));
+    .some((script) => !getLowercaseAttribute(script, 'type').includes('json'));
   const isEmpty = (mount: IndexedElement) => mount.text.length <= MAX_EMPTY_MOUNT_TEXT_LENGTH;
   if (index.mounts.length > 0) return hasScript && index.mounts.every(isEmpty);
   // On a page with no text at all, any element can be the mount, the body included.
@@ -82,7 +84,7 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
   const getContent = (meta: IndexedElement) => normalizeText(getAttribute(meta, 'content') ?? '');
 
   const metas = getMetadata('meta');
-  const refreshMeta = metas.find((meta) => getKeyword(meta, 'http-equiv') === 'refresh');
+  const refreshMeta = metas.find((meta) => getLowercaseAttribute(meta, 'http-equiv') === 'refresh');
   const baseHref = getMetadata('base')
     .map((base) => getAttribute(base, 'href'))
     .find((href) => href !== null);
@@ -98,15 +100,15 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
   return {
     titles: getMetadata('title').map((title) => normalizeText(getChildText(title))),
     descriptions: metas
-      .filter((meta) => getKeyword(meta, 'name') === 'description')
+      .filter((meta) => getLowercaseAttribute(meta, 'name') === 'description')
       .map((meta) => ({ text: getContent(meta), isInHead: meta.isInHead })),
     h1Texts: index.getElements('h1').map((heading) => normalizeText(heading.text)),
     images: extractImages(index.getElements('img'), baseUrl),
     canonicals,
     headEndingTag: canonicals[0]?.isInHead === false ? findHeadEndingTag(index, source) : null,
     robotsTags: metas
-      .filter((meta) => ROBOTS_META_NAMES.includes(getKeyword(meta, 'name')))
-      .map((meta) => ({ name: getKeyword(meta, 'name'), content: getContent(meta) })),
+      .filter((meta) => ROBOTS_META_NAMES.includes(getLowercaseAttribute(meta, 'name')))
+      .map((meta) => ({ name: getLowercaseAttribute(meta, 'name'), content: getContent(meta) })),
     refresh: refreshMeta ? getContent(refreshMeta) : null,
     baseUrl,
     links: extractLinks(index.links),

@@ -44,13 +44,16 @@ export function getAttribute(
   return null;
 }
 
-/** An attribute that holds a case-insensitive keyword; empty when absent. */
-export function getKeyword(element: Pick<IndexedElement, 'node'>, name: AttributeName): string {
+/** For an attribute whose value is case-insensitive. Trimmed, and empty when absent. */
+export function getLowercaseAttribute(
+  element: Pick<IndexedElement, 'node'>,
+  name: AttributeName
+): string {
   return getAttribute(element, name)?.trim().toLowerCase() ?? '';
 }
 
 export function hasRelation(element: IndexedElement, relation: string): boolean {
-  return getKeyword(element, 'rel').split(/\s+/).includes(relation);
+  return getLowercaseAttribute(element, 'rel').split(/\s+/).includes(relation);
 }
 
 export function getChildText({ node }: IndexedElement): string {
@@ -59,9 +62,12 @@ export function getChildText({ node }: IndexedElement): string {
 
 function isHiddenElement(node: Tree.Element): boolean {
   if (node.attrs.length === 0) return false;
-  if (getKeyword({ node }, 'aria-hidden') === 'true') return true;
+  if (getLowercaseAttribute({ node }, 'aria-hidden') === 'true') return true;
   // React streams visible content in hidden elements with an id such as "S:0", then moves it.
-  return getAttribute({ node }, 'hidden') !== null && !getKeyword({ node }, 'id').startsWith('s:');
+  return (
+    getAttribute({ node }, 'hidden') !== null &&
+    !getLowercaseAttribute({ node }, 'id').startsWith('s:')
+  );
 }
 
 function isMountElement(node: Tree.Element): boolean {
@@ -122,7 +128,10 @@ export function indexDocument(document: Tree.Document): DocumentIndex {
         comments.push(node.data);
       } else if (defaultTreeAdapter.isElementNode(node)) {
         // A template is inert, unless it declares a shadow root, which browsers render.
-        if (isTemplate(node) && !/^(open|closed)$/.test(getKeyword({ node }, 'shadowrootmode'))) {
+        if (
+          isTemplate(node) &&
+          !/^(open|closed)$/.test(getLowercaseAttribute({ node }, 'shadowrootmode'))
+        ) {
           continue;
         }
         visitChildren(isTemplate(node) ? node.content : node, addElement(node, scope));

@@ -30,7 +30,7 @@ const RAW_TEXT_END_BY_TAG = new Map(
   )
 );
 
-function matchFrom(pattern: RegExp, html: string, index: number) {
+function matchFromIndex(pattern: RegExp, html: string, index: number) {
   pattern.lastIndex = index;
   return pattern.exec(html);
 }
@@ -62,7 +62,7 @@ function shortenValue(value: string): string {
 function readAttributes(html: string, startIndex: number) {
   if (html[startIndex] === '>') return { attributes: '', tagEnd: '>', endIndex: startIndex + 1 };
   let attributes = '';
-  let match = matchFrom(ATTRIBUTE_OR_TAG_END, html, startIndex);
+  let match = matchFromIndex(ATTRIBUTE_OR_TAG_END, html, startIndex);
   while (match?.[1]) {
     const name = match[1].toLowerCase();
     if (KEPT_ATTRIBUTE_NAMES.has(name)) attributes += ` ${name}=${shortenValue(match[2] || '""')}`;
@@ -104,7 +104,7 @@ export function reduceMarkup(html: string): string {
   let output = '';
   let index = 0;
   let isInSvg = false;
-  for (let match; (match = matchFrom(TAG_OR_COMMENT, html, index));) {
+  for (let match; (match = matchFromIndex(TAG_OR_COMMENT, html, index));) {
     const [token, slash, writtenName] = match;
     output += filterText(html.slice(index, match.index));
     index = match.index + token.length;
@@ -125,7 +125,7 @@ export function reduceMarkup(html: string): string {
     const hasContent = !slash && !(isInSvg && tagEnd !== '>');
     const rawTextEnd = hasContent && RAW_TEXT_END_BY_TAG.get(tagName);
     if (rawTextEnd) {
-      index = matchFrom(rawTextEnd, html, endIndex)?.index ?? html.length;
+      index = matchFromIndex(rawTextEnd, html, endIndex)?.index ?? html.length;
       output += shortenRawText(html.slice(endIndex, index), tagName);
     }
   }

@@ -1,7 +1,7 @@
 /** Every value of each header, keyed by lowercase name. Values are bytes read as Latin-1. */
 export type ResponseHeaders = Partial<Record<string, string[]>>;
 
-export interface HeaderLink {
+interface HeaderLink {
   href: string;
   relations: string[];
 }

@@ -13,7 +13,7 @@ import type { ResponseHeaders } from './headers';
 import type { Endpoint, Network } from './network';
 import { setNetworkTimeout } from './networkClock';
 import { getSystemErrorCode, RequestError } from './requestError';
-import { getBareHostname, isSecure } from './url';
+import { getSocketHost, isSecure } from './url';
 
 export const USER_AGENT_TOKEN = 'Sitepano';
 
@@ -91,7 +91,7 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
 
   async function openResponse(url: URL, signal: AbortSignal): Promise<IncomingMessage> {
     const { addresses, port, rootCertificate } = await resolveEndpoint(url, signal);
-    const hostname = getBareHostname(url);
+    const hostname = getSocketHost(url);
     const cookieHeader = getCookieHeader(url);
     const options: https.RequestOptions & { autoSelectFamily: boolean } = {
       agent: isSecure(url) ? httpsAgent : httpAgent,
@@ -131,7 +131,7 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
     const response = await openResponse(url, signal);
     const { socket, statusCode: status = 0, headersDistinct: headers } = response;
     const certificate =
-      socket instanceof TLSSocket ? readCertificate(socket, getBareHostname(url)) : null;
+      socket instanceof TLSSocket ? readCertificate(socket, getSocketHost(url)) : null;
     storeCookies(url, headers);
     const maxBytes = options.getMaxBodyBytes(status, headers);
     const encodedBody = await readBody(response, maxBytes);

@@ -4,7 +4,7 @@ import { lookup } from 'node:dns/promises';
 import ipaddr from 'ipaddr.js';
 
 import { RequestError } from './requestError';
-import { getBareHostname, getPort } from './url';
+import { getSocketHost, getPort } from './url';
 
 /** Where a URL's socket connects. It uses these addresses and never resolves the name again. */
 export interface Endpoint {
@@ -47,7 +47,7 @@ export function createNetwork(policy: NetworkPolicy): Network {
       if (!policy.isPortAllowed(port)) {
         throw new RequestError('addressNotPublic', `Port ${port} is not allowed.`);
       }
-      const resolvedAddresses = await policy.lookUpAddresses(getBareHostname(url));
+      const resolvedAddresses = await policy.lookUpAddresses(getSocketHost(url));
       const addresses = resolvedAddresses.filter(({ address }) => policy.isAddressAllowed(address));
       if (addresses.length === 0) {
         throw new RequestError('addressNotPublic', 'The host resolves to no allowed address.');

@@ -20,17 +20,17 @@ export function getPort(url: URL): number {
 }
 
 /** The hostname without the brackets of an IPv6 literal. */
-export function getBareHostname(url: URL): string {
+export function getSocketHost(url: URL): string {
   return url.hostname.replace(/^\[|\]$/g, '');
 }
 
 /** Equal for a domain and its `www` name. */
-export function getSiteName(url: URL): string {
+export function getBareDomain(url: URL): string {
   return url.hostname.replace(/^www\.|\.$/g, '');
 }
 
 export function isSameSite(url: URL, otherUrl: URL): boolean {
-  return getSiteName(url) === getSiteName(otherUrl) && url.port === otherUrl.port;
+  return getBareDomain(url) === getBareDomain(otherUrl) && url.port === otherUrl.port;
 }
 
 /** Edits the raw query, since URLSearchParams would re-encode the parameters that stay. */

@@ -3,12 +3,12 @@ import type { Platform } from '~/contracts/platform';
 import {
   getAttribute,
   getChildText,
-  getKeyword,
+  getLowercaseAttribute,
   hasRelation,
   type DocumentIndex,
 } from '../html/indexDocument';
 import { parseLinkHeader, type ResponseHeaders } from '../http/headers';
-import { getSiteName, parseHttpUrl } from '../http/url';
+import { getBareDomain, parseHttpUrl } from '../http/url';
 
 const WORDPRESS_API_RELATION = 'https://api.w.org/';
 const MAX_ASSET_COUNT = 300;
@@ -52,8 +52,8 @@ export function matchPlatformHeaders(headers: ResponseHeaders): Platform | undef
 
 function matchTags(index: DocumentIndex): Platform | undefined {
   const getMetas = (name: string) =>
-    index.getElements('meta').filter((meta) => getKeyword(meta, 'name') === name);
-  const generators = getMetas('generator').map((meta) => getKeyword(meta, 'content'));
+    index.getElements('meta').filter((meta) => getLowercaseAttribute(meta, 'name') === name);
+  const generators = getMetas('generator').map((meta) => getLowercaseAttribute(meta, 'content'));
   const generatorPlatform = matchFingerprints(GENERATORS, generators);
   if (generatorPlatform) return generatorPlatform;
   if (getMetas('shopify-digital-wallet').length > 0) return 'shopify';
@@ -80,9 +80,9 @@ function matchAssets(index: DocumentIndex, pageUrl: URL): Platform | undefined {
 
   const scriptSources = index.getElements('script').map((script) => getAttribute(script, 'src'));
   const assetUrls = resolveUrls([...getLinkHrefs('stylesheet'), ...scriptSources]);
-  const siteNames = [pageUrl, ...resolveUrls(getLinkHrefs('canonical'))].map(getSiteName);
+  const siteDomains = [pageUrl, ...resolveUrls(getLinkHrefs('canonical'))].map(getBareDomain);
   const ownAssetPaths = assetUrls
-    .filter(({ hostname }) => siteNames.some((name) => `.${hostname}`.endsWith(`.${name}`)))
+    .filter(({ hostname }) => siteDomains.some((domain) => `.${hostname}`.endsWith(`.${domain}`)))
     .map(({ pathname }) => pathname);
   const assetHosts = assetUrls.map(({ hostname }) => hostname);
   return (

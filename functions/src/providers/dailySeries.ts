@@ -1,9 +1,9 @@
 import { addDays, getRangeEndingOn, listDays, type CalendarDay } from '~/contracts/calendarDay';
 import { AppError } from '~/contracts/errors';
+import { groupBy } from '~/contracts/groupBy';
 import type { DailySeries } from '~/contracts/search';
 import { sumFigures } from '~/contracts/searchFigures';
 
-import { groupBy } from './groupBy';
 import type { SearchAdapter } from './searchAdapter';
 import {
   getEarlierDay,

@@ -1,8 +1,8 @@
+import { groupBy } from '~/contracts/groupBy';
 import { createKeywordIndex } from '~/contracts/keyword';
 import type { KeywordFigures, KeywordReport } from '~/contracts/search';
 import { sumFigures, type SearchFigures } from '~/contracts/searchFigures';
 
-import { groupBy } from './groupBy';
 import type { QueryRow, SearchAdapter } from './searchAdapter';
 
 export async function fetchKeywordReport(
@@ -32,7 +32,7 @@ export async function fetchKeywordReport(
 }
 
 /** A keyword can match several queries, such as `ISI` with `isi` and `ısı`. */
-export function createRowFinder<Row extends { query: string }>(rows: readonly Row[]) {
+function createRowFinder<Row extends { query: string }>(rows: readonly Row[]) {
   const index = createKeywordIndex<Row[]>();
   for (const [query, queryRows] of groupBy(rows, (row) => row.query)) index.add(query, queryRows);
   return (keyword: string): Row[] => index.findMatches(keyword).flat();

@@ -1,8 +1,8 @@
+import { groupBy } from '~/contracts/groupBy';
 import { keywordTextSchema } from '~/contracts/keyword';
 import { MAX_TOP_QUERY_COUNT, type TopQueries } from '~/contracts/search';
 import { sumFigures, type SearchFigures } from '~/contracts/searchFigures';
 
-import { groupBy } from './groupBy';
 import { createKeywordPattern } from './keywordPattern';
 import type { SearchAdapter } from './searchAdapter';
 

@@ -19,7 +19,10 @@ function findWorstCertificate(chain: Resource[]): Certificate | undefined {
   const siteUrl = chain.find((resource) => resource.certificate)?.url;
   return chain
     .flatMap(({ url, certificate }) => (siteUrl && isSameSite(url, siteUrl) && certificate) || [])
-    .sort((a, b) => getProblemRank(b) - getProblemRank(a) || a.expiresAtMs - b.expiresAtMs)[0];
+    .sort(
+      (first, second) =>
+        getProblemRank(second) - getProblemRank(first) || first.expiresAtMs - second.expiresAtMs
+    )[0];
 }
 
 export async function checkSsl(dependencies: WebsiteDependencies, url: URL): Promise<SslResult> {

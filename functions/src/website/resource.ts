@@ -16,7 +16,7 @@ export interface Resource extends Omit<HttpResponse, 'hasBodyTimedOut'> {
   /** Set for a 2xx HTML response that is not a challenge. */
   page: Page | null;
   isBlocked: boolean;
-  /** Why a body that was wanted could not be read. */
+  /** Why a requested body could not be read. */
   bodyError: FetchError | null;
 }
 

@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 
-import { getBareHostname, isSecure } from '../http/url';
+import { getSocketHost, isSecure } from '../http/url';
 import type { Visit, WebsiteClient } from './websiteClient';
 
 export function getHomeUrl(domain: string): URL {
@@ -42,7 +42,7 @@ export async function visitHome(
 ): Promise<Visit> {
   const isUnknownHost = (visit: Visit) => visit.error === 'hostNotFound' && !hasResponse(visit);
   let visit = await client.visitUrl(url);
-  if (isUnknownHost(visit) && !isIP(getBareHostname(url))) {
+  if (isUnknownHost(visit) && !isIP(getSocketHost(url))) {
     visit = await client.visitUrl(toggleWww(url));
   }
   const otherSchemeUrl = getOtherSchemeUrl(visit.url);

@@ -8,8 +8,8 @@ import {
 } from '~/lib/audit/findings';
 import { describeIssue, summarizeFinding, summarizeFindings } from '~/lib/audit/findingText';
 import { getFix } from '~/lib/audit/fixes';
-import { getDisplayUrl } from '~/lib/inspection/inspectionUrl';
 import { describeSslCheck } from '~/lib/ssl/sslText';
+import { getDisplayUrl } from '~/lib/urls/displayUrl';
 
 import { renderScoreRing } from './graphics';
 import { html, type Html } from './html';

@@ -41,7 +41,7 @@ export function renderCaption(text: HtmlValue): Html {
   return html`<p class="muted">${text}</p>`;
 }
 
-export interface Column {
+interface Column {
   title: string;
   /** In points. Columns without one share the rest. */
   width?: number;

@@ -45,12 +45,18 @@ export async function createSimulatedDevice(database, server, deviceIndex: numbe
       const updateDocument = (_documentId, plan) =>
         new Promise((resolve, reject) => {
           const transaction = server.beginTransaction(documentId, plan);
-          uploads.set(documentId, { ...transaction, resolve, reject, done, isCommitted: false });
+          uploads.set(documentId, {
+            ...transaction,
+            resolve,
+            reject,
+            completion,
+            isCommitted: false,
+          });
           resume();
         });
       const options = { uid: UID, server: { updateDocument }, hasProClaim, timeoutMs: 600_000 };
-      const done = pushDocument(runtime, documentId, options);
-      done.then(() => resume(), fail);
+      const completion = pushDocument(runtime, documentId, options);
+      completion.then(() => resume(), fail);
     });
   }
 
@@ -60,7 +66,7 @@ export async function createSimulatedDevice(database, server, deviceIndex: numbe
     uploads.delete(documentId);
     if (!upload.isCommitted) stalledCommits.push(upload.commit);
     upload.reject(new Error('The simulated connection dropped.'));
-    await upload.done.catch(() => undefined);
+    await upload.completion.catch(() => undefined);
   }
 
   /** Commits the upload, or delivers its acknowledgement if it is committed already. */
@@ -73,7 +79,7 @@ export async function createSimulatedDevice(database, server, deviceIndex: numbe
     }
     uploads.delete(documentId);
     upload.resolve(upload.result);
-    await upload.done;
+    await upload.completion;
     await onMerge();
   }
 

@@ -1,5 +1,5 @@
 import { parseLinkHeader } from '../../http/headers';
-import { getPageKey, getSiteName, getUrlKey, isSecure, parseHttpUrl } from '../../http/url';
+import { getPageKey, getBareDomain, getUrlKey, isSecure, parseHttpUrl } from '../../http/url';
 import type { PageResource } from '../../website/resource';
 import type { Crawl } from '../crawlSite';
 import {
@@ -68,7 +68,7 @@ function findTargetReason(resource: PageResource, target: URL, { home, links }: 
       state === 'broken' && visit.chain.some(({ url }) => getPageKey(url) === getPageKey(target))
   );
   if (isBroken) return 'canonicalTargetBroken';
-  if (getSiteName(target) !== getSiteName(resource.url)) return 'canonicalOtherDomain';
+  if (getBareDomain(target) !== getBareDomain(resource.url)) return 'canonicalOtherDomain';
   if (isHomePath(target, home) && target.search === '' && !isHomeAlias(resource, home)) {
     return 'canonicalPointsToHome';
   }

@@ -1,17 +1,10 @@
+import { REASON_BY_CERTIFICATE_PROBLEM } from '~/contracts/auditReasons';
+
 import { isSecure } from '../../http/url';
 import { isSuccessStatus, type Resource } from '../../website/resource';
 import type { Visit } from '../../website/websiteClient';
 import type { Crawl } from '../crawlSite';
 import { createResponseEvidence, createValueEvidence, type Problem } from '../problem';
-
-const REASON_BY_CERTIFICATE_PROBLEM = {
-  expired: 'certificateExpired',
-  notYetValid: 'certificateNotYetValid',
-  selfSigned: 'certificateSelfSigned',
-  wrongHost: 'certificateWrongHost',
-  untrusted: 'certificateUntrusted',
-  incompleteChain: 'certificateIncompleteChain',
-} as const;
 
 /** At most one problem for each origin. */
 function checkCertificates(resources: Resource[]): Problem[] {
@@ -55,7 +48,9 @@ function checkRedirect({ homeVisit, schemeVisits: { http, https } }: Crawl): Pro
 
 export function checkHttps(crawl: Crawl): Problem[] {
   const { homeVisit, schemeVisits, links } = crawl;
-  const homeVisits = [homeVisit, schemeVisits.http, schemeVisits.https].flatMap((v) => v ?? []);
+  const homeVisits = [homeVisit, schemeVisits.http, schemeVisits.https].flatMap(
+    (visit) => visit ?? []
+  );
   const linkVisits = links.map((link) => link.visit);
   // An inner redirect through http: and back is untidy; one that ends there is a downgrade.
   const insecureLinkVisits = linkVisits.filter(

@@ -4,7 +4,7 @@ const FORWARDED_PARAMETERS = ['code', 'state', 'error'];
 const MAX_INSTANCES = 2;
 
 /** No part of the destination comes from the request, so this cannot serve as an open redirect. */
-export function createReturnUrl(appReturnUri: string, query: Record<string, unknown>): string {
+function createReturnUrl(appReturnUri: string, query: Record<string, unknown>): string {
   const parameters = new URLSearchParams();
   for (const name of FORWARDED_PARAMETERS) {
     const value = query[name];

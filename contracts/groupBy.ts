@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which the emulator's Node 20 lacks. */
+/** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string

@@ -1,4 +1,3 @@
-import { getDisplayUrl } from '~/lib/inspection/inspectionUrl';
 import { getDisplayDomain } from '~/lib/sites/parseDomain';
 
 /** Null unless `text` is an HTTP(S) URL. A site's own text must never open another app. */
@@ -9,6 +8,25 @@ export function parseWebUrl(text: string): URL | null {
   } catch {
     return null;
   }
+}
+
+/** The URL as a browser's address bar shows it: a Unicode hostname and a decoded path. */
+export function getDisplayUrl(url: string): string {
+  const unicodeUrl = url.replace(/^(\w+:\/\/)([^/:?#]+)/, (_, scheme, host) => {
+    return `${scheme}${getDisplayDomain(host)}`;
+  });
+  try {
+    return decodeURI(unicodeUrl);
+  } catch {
+    // The path has a `%` that is not a UTF-8 escape.
+    return unicodeUrl;
+  }
+}
+
+/** The path for a URL on the origin of `homeUrl`, and the whole URL for any other. */
+export function getShortUrl(url: string, homeUrl: string): string {
+  const { origin } = new URL(homeUrl);
+  return getDisplayUrl(url.startsWith(`${origin}/`) ? url.slice(origin.length) : url);
 }
 
 /** The path and query as a person reads them: `/ürünler?sayfa=2`. */
