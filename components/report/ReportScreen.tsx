@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
 import { Card } from '~/components/ui/Card';
@@ -95,18 +96,20 @@ export function ReportScreen({ settings }: { settings: ReportSettings }) {
         />
       }>
       <SectionPicker selectedSections={sections} timesMs={timesMs} onToggle={toggleSection} />
-      <Card className="gap-3">
-        <Text variant="label">{t('language')}</Text>
-        <SegmentedControl
-          accessibilityLabel={t('language')}
-          surface="card"
-          options={languageSchema.options.map((value) => ({
-            value,
-            label: t(`common:languages.${value}`),
-          }))}
-          value={language}
-          onChange={setLanguage}
-        />
+      <Card className="gap-4">
+        <View className="gap-1.5">
+          <Text variant="label">{t('language')}</Text>
+          <SegmentedControl
+            accessibilityLabel={t('language')}
+            surface="card"
+            options={languageSchema.options.map((value) => ({
+              value,
+              label: t(`common:languages.${value}`),
+            }))}
+            value={language}
+            onChange={setLanguage}
+          />
+        </View>
         <TextField
           label={t('note.label')}
           placeholder={t('note.placeholder')}

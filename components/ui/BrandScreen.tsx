@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
+
 import { BrandMark } from './BrandMark';
 import { BrandRings } from './BrandRings';
 import { Text } from './Text';
@@ -28,7 +30,8 @@ export function BrandScreen({
   footer,
 }: BrandScreenProps) {
   const insets = useSafeAreaInsets();
-  const hasCards = Boolean(children);
+  const isCompact = useIsCompactLayout();
+  const isDense = isCompact || Boolean(children);
   // The rings lie outside the scroll view, which would clip them, and follow the illustration.
   const [scrollViewTop, setScrollViewTop] = useState(0);
   const [illustrationCenter, setIllustrationCenter] = useState<number | null>(null);
@@ -54,10 +57,13 @@ export function BrandScreen({
           onLayout={({ nativeEvent: { layout } }) =>
             setIllustrationCenter(layout.y + layout.height / 2)
           }
-          className={`items-center ${hasCards ? 'mb-1' : 'mb-10'}`}>
-          {illustration ?? <BrandMark size={hasCards ? 72 : 116} />}
+          className={`items-center ${isDense ? 'mb-1' : 'mb-10'}`}>
+          {illustration ?? <BrandMark size={isDense ? 72 : 116} />}
         </View>
-        <Text variant="display" role="heading" className="text-center">
+        <Text
+          variant={isCompact ? 'headline' : 'display'}
+          role="heading"
+          className="px-3 text-center">
           {headline}
         </Text>
         {message ? (

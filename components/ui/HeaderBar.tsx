@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '~/lib/navigation/goBack';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { BrandRings } from './BrandRings';
 import { IconButton } from './IconButton';
@@ -37,12 +38,13 @@ export interface HeaderBarProps {
 /** The fixed top of the brand field. `Hero` continues it inside the scrolling content. */
 export function HeaderBar({ title, subtitle, leading = <BackButton />, actions }: HeaderBarProps) {
   const insets = useSafeAreaInsets();
+  const gapClassName = useIsCompactLayout() ? 'gap-1.5' : 'gap-2.5';
   return (
     <View className="overflow-hidden bg-brand" style={{ paddingTop: insets.top }}>
       <View className="absolute bottom-[52px] right-9">
         <BrandRings />
       </View>
-      <View className="h-[60px] flex-row items-center gap-2.5 px-4">
+      <View className={`h-[60px] flex-row items-center px-4 ${gapClassName}`}>
         {leading}
         <View className="flex-1">
           <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>

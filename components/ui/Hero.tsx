@@ -49,7 +49,10 @@ export function Hero({
           </View>
           {action}
         </View>
-      ) : null}
+      ) : (
+        // An empty first item, so that the gap keeps `children` clear of the header's buttons.
+        <View />
+      )}
       {children}
     </View>
   );

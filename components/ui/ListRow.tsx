@@ -31,17 +31,20 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="label" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
+      {/* `trailing` wraps under the text when it would leave the text too narrow to read. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="min-w-20 flex-1">
+          <Text variant="label" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
     </>
   );

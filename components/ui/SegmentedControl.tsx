@@ -38,13 +38,13 @@ export function SegmentedControl<Value extends string | number>({
     onChange(option.value);
   }
 
-  // Two segments share the width equally; more take it in proportion to their labels.
+  // Two segments share the width equally; more take it in proportion to their labels, and wrap.
   const widthClassName = options.length > 2 ? 'flex-auto' : 'flex-1';
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      className={`flex-row rounded-2xl px-0.5 ${TRACK_CLASSES[surface]}`}>
+      className={`flex-row flex-wrap rounded-2xl px-0.5 ${TRACK_CLASSES[surface]}`}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'surface' : 'foreground';
@@ -57,7 +57,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => selectOption(option)}
             className={`min-h-11 min-w-11 px-0.5 py-1 active:opacity-70 ${widthClassName}`}>
             <View
-              className={`grow flex-row items-center justify-center gap-1.5 rounded-tile px-1.5 ${isSelected ? 'bg-foreground' : 'bg-transparent'}`}>
+              className={`grow flex-row items-center justify-center gap-1.5 rounded-tile px-1 ${isSelected ? 'bg-foreground' : 'bg-transparent'}`}>
               {option.icon && <Icon icon={option.icon} size={16} color={color} />}
               <Text
                 variant="label"

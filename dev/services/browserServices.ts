@@ -1,5 +1,5 @@
 import { browserLocalPersistence } from 'firebase/auth';
-import { AccessibilityInfo, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 import { createImagePicker } from '~/lib/services/phone/imagePicker';
 import type {
@@ -70,6 +70,8 @@ export function createBrowserServices() {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   // Sheets move the screen reader's focus with this, which react-native-web lacks.
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
+  // Sheets listen for Android's back button, for which react-native-web only logs an error.
+  Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
 
   return {
     secrets,

@@ -1,7 +1,7 @@
 export default {
   movers: {
     title: 'Winners and losers',
-    description: 'Largest change in Google clicks, {{range}} against the 28 days before.',
+    description: 'Google clicks, {{range}} against the 28 days before',
     none: 'No change in clicks to show yet.',
     failed: 'These couldn’t be loaded',
     seeAll: 'See the full lists',

@@ -42,7 +42,7 @@ export default {
     address: 'Website address',
     addressPlaceholder: 'example.com',
     addressHint: 'Type it, or paste a link to any of its pages.',
-    savedAs: 'Saved as {{domain}}',
+    savedAs: 'Will be saved as {{domain}}',
     name: 'Name (optional)',
     namePlaceholder: 'My shop',
     nameTooLong: 'Shorten the name to {{maximum}} characters or fewer.',

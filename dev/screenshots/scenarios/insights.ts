@@ -40,6 +40,12 @@ export const scenarios = [
     steps: ({ page }) => page.getByText('handmade ceramic mugs', { exact: true }).click(),
   }),
   defineScenario({
+    name: 'view-sheet',
+    seed: seedInsights,
+    url: getBreakdownUrl('dimension=device'),
+    steps: ({ page, t }) => page.getByRole('button', { name: t('insights:viewLabel') }).click(),
+  }),
+  defineScenario({
     name: 'offline',
     async seed(runtime) {
       const site = await seedInsights(runtime);
