@@ -12,7 +12,7 @@ import {
 } from './auditRunStore';
 import { getAuditTaskKey, runAudit } from './runAudit';
 
-async function setUp() {
+async function setUpSite() {
   const call = jest.fn(async () => createAuditResult(['metaMissing'], { platform: 'wix' }));
   const runtime = { ...(await createTestRuntime({ tier: 'pro' })), backend: { call } };
   const site = await createSite(runtime, { domain: 'shop.example', displayName: null });
@@ -33,14 +33,14 @@ it('streams the progress of the real function', async () => {
 }, 90_000);
 
 it('stores one run for a double tap', async () => {
-  const { runtime, site, readHistory } = await setUp();
+  const { runtime, site, readHistory } = await setUpSite();
   await Promise.all([runAudit(runtime, { site }), runAudit(runtime, { site })]);
 
   expect((await readHistory()).scores).toHaveLength(1);
 });
 
 it('keeps the previous run when the home page is blocked', async () => {
-  const { runtime, site, call, readHistory } = await setUp();
+  const { runtime, site, call, readHistory } = await setUpSite();
   await runAudit(runtime, { site });
   const previousHistory = await readHistory();
   call.mockRejectedValue(new AppError('siteBlocked', 'The home page is a challenge.'));
@@ -56,7 +56,7 @@ it.each([
     (runtime, site) => updateSite(runtime, site.id, { domain: 'new.example' }),
   ],
 ])('silently drops the result for a site that %s during the run', async (_, changeSite) => {
-  const { runtime, site, call, readHistory } = await setUp();
+  const { runtime, site, call, readHistory } = await setUpSite();
   call.mockImplementation(() => changeSite(runtime, site).then(() => createAuditResult()));
 
   expect(await runAudit(runtime, { site })).toEqual({ status: 'idle' });
@@ -64,14 +64,14 @@ it.each([
 });
 
 it('fills in an unknown platform', async () => {
-  const { runtime, site } = await setUp();
+  const { runtime, site } = await setUpSite();
   await runAudit(runtime, { site });
 
   expect((await findSite(runtime.database, site.id)).platform).toBe('wix');
 });
 
 it('keeps a competitor’s run and platform apart from the site’s', async () => {
-  const { runtime, site, readHistory } = await setUp();
+  const { runtime, site, readHistory } = await setUpSite();
   const competitor = await addCompetitor(runtime, site.id, 'rival.example');
   await runAudit(runtime, { site, competitor });
 
@@ -90,7 +90,7 @@ it('keeps a competitor’s run and platform apart from the site’s', async () =
 
 describe('the history', () => {
   it('keeps the latest scores, and the details of the last two runs only', async () => {
-    const { runtime, site, readHistory } = await setUp();
+    const { runtime, site, readHistory } = await setUpSite();
     const results = Array.from({ length: MAX_RUN_COUNT + 5 }, (_, score) =>
       createAuditResult([], { score })
     );
@@ -105,7 +105,7 @@ describe('the history', () => {
   });
 
   it('shows the last run as the latest after the clock was set back', async () => {
-    const { runtime, site, readHistory } = await setUp();
+    const { runtime, site, readHistory } = await setUpSite();
     await saveWeeklyAudits(runtime, site.id, [createAuditResult()]);
     runtime.clock.setTimeMs(0);
     await runAudit(runtime, { site });
@@ -117,7 +117,7 @@ describe('the history', () => {
   });
 
   it('is cleared when the domain changes', async () => {
-    const { runtime, site, readHistory } = await setUp();
+    const { runtime, site, readHistory } = await setUpSite();
     await runAudit(runtime, { site });
     await updateSite(runtime, site.id, { domain: 'new.example' });
 

@@ -77,7 +77,7 @@ it('keeps the cached result when a function dies, and stores the result of the r
 });
 
 describe('a refused token refresh', () => {
-  async function setUp(authErrorCode) {
+  async function setUpRefusedUser(authErrorCode) {
     const runtime = await createTestRuntime();
     const user = await runtime.backend.ensureUser();
     jest.spyOn(user, 'getIdToken').mockRejectedValue(new FirebaseError(authErrorCode, 'Refused.'));
@@ -86,14 +86,14 @@ describe('a refused token refresh', () => {
   }
 
   it('replaces a user whose session ended, without failing the calls', async () => {
-    const { auth, user, checkSsl } = await setUp('auth/invalid-refresh-token');
+    const { auth, user, checkSsl } = await setUpRefusedUser('auth/invalid-refresh-token');
     const results = await Promise.all([checkSsl(), checkSsl()]);
     expect(results).toMatchObject([{ reachable: true }, { reachable: true }]);
     expect(auth.currentUser.uid).not.toBe(user.uid);
   });
 
   it('keeps the user when only the network failed', async () => {
-    const { auth, user, checkSsl } = await setUp('auth/network-request-failed');
+    const { auth, user, checkSsl } = await setUpRefusedUser('auth/network-request-failed');
     await expect(checkSsl()).rejects.toMatchObject({ code: 'serverUnreachable' });
     expect(auth.currentUser).toBe(user);
   });

@@ -20,7 +20,7 @@ const HOME_URL = `https://${DOMAIN}/`;
 
 let runtime, account, site, link;
 
-const inspect = (url = HOME_URL) => runInspection(runtime, { site, link, url, language: 'en' });
+const inspectPage = (url = HOME_URL) => runInspection(runtime, { site, link, url, language: 'en' });
 const listPages = () => listInspectedPages(runtime.database, site.id);
 
 function storeInspections(urls) {
@@ -49,7 +49,7 @@ beforeEach(async () => {
 describe('runInspection', () => {
   it('stores Google’s answer after refreshing an expired token', async () => {
     await account.setFault('expiredToken');
-    await inspect();
+    await inspectPage();
     expect(await listPages()).toMatchObject([
       { latest: { url: HOME_URL, status: { verdict: 'indexed' } }, earlier: [] },
     ]);
@@ -57,24 +57,24 @@ describe('runInspection', () => {
 
   it('spends one request on a double tap', async () => {
     const requestCount = await account.getRequestCount();
-    await Promise.all([inspect(), inspect()]);
+    await Promise.all([inspectPage(), inspectPage()]);
     expect(await account.getRequestCount()).toBe(requestCount + 1);
   });
 
   it('makes no request for a URL outside the property', async () => {
     const requestCount = await account.getRequestCount();
-    expect(await inspect('https://other.example/')).toMatchObject({ errorCode: 'noAccess' });
+    expect(await inspectPage('https://other.example/')).toMatchObject({ errorCode: 'noAccess' });
     expect(await account.getRequestCount()).toBe(requestCount);
   });
 
   it('refuses a site that is read-only after Pro lapsed', async () => {
     runtime.billing.setTier('expired');
     await verifyEntitlement(runtime);
-    expect(await inspect()).toMatchObject({ errorCode: 'proRequired' });
+    expect(await inspectPage()).toMatchObject({ errorCode: 'proRequired' });
   });
 
   it('drops an answer that arrives after the site was deleted', async () => {
-    const [state] = await Promise.all([inspect(), deleteSite(runtime, site.id)]);
+    const [state] = await Promise.all([inspectPage(), deleteSite(runtime, site.id)]);
     expect(state).toEqual({ status: 'idle' });
     expect(await listPages()).toEqual([]);
   });

@@ -17,7 +17,7 @@ const FIGURES = {
 };
 
 /** `requests` lists the keywords of each call, and `hooks.afterCall` runs before its result returns. */
-async function setUp(options = {}) {
+async function setUpKeywords(options = {}) {
   const runtime = await createTestRuntime({ tier: 'pro' });
   const seeded = await seedKeywords(runtime, { texts: ['Blue Mug'], figures: FIGURES, ...options });
   const source = { siteId: seeded.site.id, engine: options.engines?.[0] ?? 'google' };
@@ -45,16 +45,16 @@ async function setUp(options = {}) {
   };
 }
 
-const closeTo = (value) => expect.closeTo(value, 1);
+const expectCloseTo = (value) => expect.closeTo(value, 1);
 
 it('stores the position of each keyword, whatever its case or symbols', async () => {
-  const { refresh, readPositions } = await setUp({ texts: ['Blue Mug', 'c++', 'IŞIK'] });
+  const { refresh, readPositions } = await setUpKeywords({ texts: ['Blue Mug', 'c++', 'IŞIK'] });
   await refresh();
-  expect(await readPositions()).toEqual([closeTo(7.4), closeTo(2), closeTo(5)]);
+  expect(await readPositions()).toEqual([expectCloseTo(7.4), expectCloseTo(2), expectCloseTo(5)]);
 });
 
 it('tells a keyword without rows from one that was never fetched', async () => {
-  const { runtime, site, readList } = await setUp({ texts: ['tajine'], isRefreshed: true });
+  const { runtime, site, readList } = await setUpKeywords({ texts: ['tajine'], isRefreshed: true });
   await addKeywords(runtime, site.id, ['c++']);
   expect((await readList()).keywords).toMatchObject([
     { snapshot: { current: null } },
@@ -63,26 +63,26 @@ it('tells a keyword without rows from one that was never fetched', async () => {
 });
 
 it('marks the figures of Bing as approximate', async () => {
-  const { readList } = await setUp({ engines: ['bing'], isRefreshed: true });
+  const { readList } = await setUpKeywords({ engines: ['bing'], isRefreshed: true });
   expect((await readList()).keywordWindow.isApproximate).toBe(true);
 });
 
 it('requests only a new keyword while the others are under an hour old', async () => {
-  const { runtime, site, refresh, requests } = await setUp({ isRefreshed: true });
+  const { runtime, site, refresh, requests } = await setUpKeywords({ isRefreshed: true });
   await addKeywords(runtime, site.id, ['c++']);
   await refresh();
   expect(requests).toEqual([['c++']]);
 });
 
 it('requests every keyword again after an hour', async () => {
-  const { runtime, refresh, requests } = await setUp({ isRefreshed: true });
+  const { runtime, refresh, requests } = await setUpKeywords({ isRefreshed: true });
   runtime.clock.advanceTime(HOUR_MS);
   await refresh();
   expect(requests).toEqual([['Blue Mug']]);
 });
 
 it('requests every keyword when a new one comes back with a later window', async () => {
-  const { runtime, site, refresh, requests, hooks } = await setUp({ isRefreshed: true });
+  const { runtime, site, refresh, requests, hooks } = await setUpKeywords({ isRefreshed: true });
   await addKeywords(runtime, site.id, ['c++']);
   hooks.afterCall = (report) => (report.currentRange.endDay = '2099-01-01');
   await refresh();
@@ -90,15 +90,15 @@ it('requests every keyword when a new one comes back with a later window', async
 });
 
 it('fetches a keyword that was added during the request', async () => {
-  const { runtime, site, refresh, hooks, readPositions } = await setUp();
+  const { runtime, site, refresh, hooks, readPositions } = await setUpKeywords();
   hooks.afterCall = () => addKeywords(runtime, site.id, ['c++']);
   await refresh();
-  expect(await readPositions()).toEqual([closeTo(7.4), closeTo(2)]);
+  expect(await readPositions()).toEqual([expectCloseTo(7.4), expectCloseTo(2)]);
 });
 
 it('refreshes 100 typical keywords in at most two Search Console requests', async () => {
   const texts = Array.from({ length: 100 }, (_, index) => `handmade ceramic mugs ${index}`);
-  const { account, refresh, requests } = await setUp({ texts });
+  const { account, refresh, requests } = await setUpKeywords({ texts });
   const initialRequestCount = await account.getRequestCount('google');
   await refresh();
   expect(requests).toEqual([texts]);
@@ -107,47 +107,47 @@ it('refreshes 100 typical keywords in at most two Search Console requests', asyn
 
 it('splits a list that is longer than one call allows', async () => {
   const texts = Array.from({ length: 501 }, (_, index) => `k${index}`);
-  const { refresh, requests } = await setUp({ texts });
+  const { refresh, requests } = await setUpKeywords({ texts });
   await refresh();
   expect(requests.map((keywords) => keywords.length)).toEqual([500, 1]);
 });
 
 it('keeps the stored figures when a refresh fails', async () => {
-  const { account, refresh, readPositions } = await setUp({ isRefreshed: true });
+  const { account, refresh, readPositions } = await setUpKeywords({ isRefreshed: true });
   await account.setFault('quota');
   expect(await refresh({ force: true })).toEqual({ status: 'failed', errorCode: 'quotaExceeded' });
-  expect(await readPositions()).toEqual([closeTo(7.4)]);
+  expect(await readPositions()).toEqual([expectCloseTo(7.4)]);
 });
 
 it('drops a result that arrives after its site was deleted', async () => {
-  const { runtime, site, refresh, hooks, readList } = await setUp();
+  const { runtime, site, refresh, hooks, readList } = await setUpKeywords();
   hooks.afterCall = () => deleteSite(runtime, site.id);
   expect(await refresh()).toEqual({ status: 'idle' });
   expect((await readList()).keywordWindow).toBeNull();
 });
 
 it('brings the figures back when a deletion is undone', async () => {
-  const { runtime, readList, readPositions } = await setUp({ isRefreshed: true });
+  const { runtime, readList, readPositions } = await setUpKeywords({ isRefreshed: true });
   const [keyword] = (await readList()).keywords;
   await deleteKeyword(runtime, keyword.id);
   await restoreKeyword(runtime, keyword, 1);
-  expect(await readPositions()).toEqual([closeTo(7.4)]);
+  expect(await readPositions()).toEqual([expectCloseTo(7.4)]);
 });
 
 it('keeps the figures after a disconnect', async () => {
-  const { runtime, connectionIds, readPositions } = await setUp({ isRefreshed: true });
+  const { runtime, connectionIds, readPositions } = await setUpKeywords({ isRefreshed: true });
   await disconnectAccount(runtime, connectionIds[0]);
-  expect(await readPositions()).toEqual([closeTo(7.4)]);
+  expect(await readPositions()).toEqual([expectCloseTo(7.4)]);
 });
 
 it('clears the figures when the domain changes', async () => {
-  const { runtime, site, readPositions } = await setUp({ isRefreshed: true });
+  const { runtime, site, readPositions } = await setUpKeywords({ isRefreshed: true });
   await updateSite(runtime, site.id, { domain: 'other.example' });
   expect(await readPositions()).toEqual([undefined]);
 });
 
 it('clears the figures when the site is linked to another property', async () => {
-  const { runtime, site, readPositions } = await setUp({ isRefreshed: true });
+  const { runtime, site, readPositions } = await setUpKeywords({ isRefreshed: true });
   const [link] = await listPropertyLinks(runtime.database, site.id);
   await runtime.database.runTransaction((transaction) =>
     upsertPropertyLinks(transaction, [{ ...link, propertyId: 'https://lunaceramics.example/' }])

@@ -15,7 +15,7 @@ import {
 } from './refreshSearchFigures';
 import { HISTORY_DAY_COUNT, listEngineSeries } from './seriesStore';
 
-async function setUp({ siteCount = 1, engines = ['google'] } = {}) {
+async function setUpLinkedSites({ siteCount = 1, engines = ['google'] } = {}) {
   const runtime = await createTestRuntime({ tier: 'pro' });
   const inputs = Array.from({ length: siteCount }, (_, index) => ({
     domain: `shop${index}.example`,
@@ -38,7 +38,7 @@ async function setUp({ siteCount = 1, engines = ['google'] } = {}) {
 }
 
 it('makes one Search Console request a site', async () => {
-  const { runtime, account, listSeries } = await setUp({ siteCount: 2 });
+  const { runtime, account, listSeries } = await setUpLinkedSites({ siteCount: 2 });
   const initialCount = await account.getRequestCount();
   await refreshSearchFigures(runtime);
   expect((await account.getRequestCount()) - initialCount).toBe(2);
@@ -46,7 +46,7 @@ it('makes one Search Console request a site', async () => {
 });
 
 it('shares one request between two refreshes at once', async () => {
-  const { runtime, listRequestedDayCounts } = await setUp();
+  const { runtime, listRequestedDayCounts } = await setUpLinkedSites();
   await Promise.all([
     refreshSearchFigures(runtime),
     refreshSearchFigures(runtime, { force: true }),
@@ -55,14 +55,14 @@ it('shares one request between two refreshes at once', async () => {
 });
 
 it('makes no request while the cache is recent', async () => {
-  const { runtime, listRequestedDayCounts } = await setUp();
+  const { runtime, listRequestedDayCounts } = await setUpLinkedSites();
   await refreshSearchFigures(runtime);
   await refreshSearchFigures(runtime);
   expect(listRequestedDayCounts()).toHaveLength(1);
 });
 
 it('fetches the whole history first, then the recent days, then the history once it is old', async () => {
-  const { runtime, listRequestedDayCounts } = await setUp();
+  const { runtime, listRequestedDayCounts } = await setUpLinkedSites();
   for (const elapsedMs of [0, MAX_CACHE_AGE_MS, MAX_HISTORY_AGE_MS]) {
     runtime.clock.advanceTime(elapsedMs);
     await refreshSearchFigures(runtime);
@@ -71,7 +71,7 @@ it('fetches the whole history first, then the recent days, then the history once
 });
 
 it('overwrites nothing when a refresh fails', async () => {
-  const { runtime, account, listSeries } = await setUp();
+  const { runtime, account, listSeries } = await setUpLinkedSites();
   await refreshSearchFigures(runtime);
   const expected = await listSeries();
   await account.setFault('quota');
@@ -83,14 +83,14 @@ it('overwrites nothing when a refresh fails', async () => {
 });
 
 it('stores the other engines when one fails', async () => {
-  const { runtime, account, listSeries } = await setUp({ engines: ENGINES });
+  const { runtime, account, listSeries } = await setUpLinkedSites({ engines: ENGINES });
   await account.setFault('noAccess', 'bing');
   await refreshSearchFigures(runtime);
   expect((await listSeries()).map(({ engine }) => engine)).toEqual(['google', 'yandex']);
 });
 
 it('refreshes only the first site after Pro lapses', async () => {
-  const { runtime, site, listSeries } = await setUp({ siteCount: 2 });
+  const { runtime, site, listSeries } = await setUpLinkedSites({ siteCount: 2 });
   runtime.billing.setTier('expired');
   await verifyEntitlement(runtime);
   await refreshSearchFigures(runtime);
@@ -98,7 +98,7 @@ it('refreshes only the first site after Pro lapses', async () => {
 });
 
 it('bounds the concurrent requests of each engine, and runs the engines in parallel', async () => {
-  const { runtime, call } = await setUp({
+  const { runtime, call } = await setUpLinkedSites({
     siteCount: MAX_CONCURRENT_REQUEST_COUNT + 2,
     engines: ['google', 'bing'],
   });
@@ -116,14 +116,14 @@ it('bounds the concurrent requests of each engine, and runs the engines in paral
 
 it('stops sending a key that the engine has refused', async () => {
   const siteCount = MAX_CONCURRENT_REQUEST_COUNT + 3;
-  const { runtime, call } = await setUp({ siteCount, engines: ['bing'] });
+  const { runtime, call } = await setUpLinkedSites({ siteCount, engines: ['bing'] });
   call.mockRejectedValue(new AppError('invalidApiKey', 'The key was refused.'));
   await refreshSearchFigures(runtime);
   expect(call).toHaveBeenCalledTimes(MAX_CONCURRENT_REQUEST_COUNT);
 });
 
 it('makes no request for a site that was deleted while it was queued', async () => {
-  const { runtime, listRequestedDayCounts } = await setUp({
+  const { runtime, listRequestedDayCounts } = await setUpLinkedSites({
     siteCount: MAX_CONCURRENT_REQUEST_COUNT + 1,
   });
   const sites = await listSites(runtime.database);

@@ -11,11 +11,11 @@ const SITE_ID = 'site';
 let database;
 let source;
 
-const link = (propertyId) =>
+const linkProperty = (propertyId) =>
   database.runTransaction((transaction) => insertLink(transaction, SITE_ID, 'google', propertyId));
-const disconnect = () =>
+const disconnectGoogle = () =>
   database.runTransaction((transaction) => deleteConnection(transaction, 'google'));
-const save = (series) =>
+const storeSeries = (series) =>
   database.runTransaction((transaction) => saveSeries(transaction, source, series, 1000));
 const readSeries = async (options = {}) => (await listEngineSeries(database, options))[0];
 const countDayRows = async () => (await database.getAll('SELECT day FROM daily_figures')).length;
@@ -24,53 +24,53 @@ beforeEach(async () => {
   database = await createTestDatabase();
   const runtime = { database, clock: { getTimeMs: () => 0 }, createId: () => SITE_ID };
   await createSite(runtime, { domain: 'shop.example', displayName: null });
-  source = await link('first');
-  await save(createFlatSeries(END_DAY, 10));
+  source = await linkProperty('first');
+  await storeSeries(createFlatSeries(END_DAY, 10));
 });
 
 describe('saveSeries', () => {
   it('stores a missing position as missing', async () => {
     const series = createFlatSeries(END_DAY, 10, { position: null });
-    await save(series);
+    await storeSeries(series);
     expect(await readSeries()).toMatchObject(series);
   });
 
   it('overwrites the fetched days and keeps the earlier ones', async () => {
-    await save(createFlatSeries('2027-01-08', 3, { clicks: 1 }));
+    await storeSeries(createFlatSeries('2027-01-08', 3, { clicks: 1 }));
     const { days } = await readSeries();
     expect(days.map(({ clicks }) => clicks)).toEqual([...Array(8).fill(10), 1, 1, 1]);
   });
 
   it('keeps days that directly precede the fetched ones', async () => {
-    await save(createFlatSeries('2027-01-09', 2));
+    await storeSeries(createFlatSeries('2027-01-09', 2));
     expect(await countDayRows()).toBe(12);
   });
 
   it('drops days that a gap separates from the fetched ones', async () => {
-    await save(createFlatSeries('2027-01-10', 2));
+    await storeSeries(createFlatSeries('2027-01-10', 2));
     expect((await readSeries()).range).toEqual({ startDay: '2027-01-09', endDay: '2027-01-10' });
   });
 
   it('drops days after the last complete day', async () => {
-    await save(createFlatSeries('2027-01-05', 2));
+    await storeSeries(createFlatSeries('2027-01-05', 2));
     expect(await countDayRows()).toBe(8);
   });
 
   it('bounds the history', async () => {
-    await save(createFlatSeries(END_DAY, HISTORY_DAY_COUNT));
-    await save(createFlatSeries('2027-01-20', 56));
+    await storeSeries(createFlatSeries(END_DAY, HISTORY_DAY_COUNT));
+    await storeSeries(createFlatSeries('2027-01-20', 56));
     expect(await countDayRows()).toBe(HISTORY_DAY_COUNT);
   });
 
   it('drops a result that arrives after the site was linked to another property', async () => {
-    await link('second');
-    await save(createFlatSeries(END_DAY, 10));
+    await linkProperty('second');
+    await storeSeries(createFlatSeries(END_DAY, 10));
     expect(await readSeries()).toBeUndefined();
   });
 
   it('drops a result that arrives after the site was deleted', async () => {
     await deleteSite({ database }, SITE_ID);
-    await save(createFlatSeries(END_DAY, 10));
+    await storeSeries(createFlatSeries(END_DAY, 10));
     expect(await countDayRows()).toBe(0);
   });
 });
@@ -85,19 +85,19 @@ describe('a stored series', () => {
   });
 
   it('is kept and marked stale after a disconnect', async () => {
-    await disconnect();
+    await disconnectGoogle();
     expect(await readSeries()).toMatchObject({ isStale: true, range: { endDay: END_DAY } });
   });
 
   it('is current again once its property is linked again', async () => {
-    await disconnect();
-    await link('first');
+    await disconnectGoogle();
+    await linkProperty('first');
     expect((await readSeries()).isStale).toBe(false);
   });
 
   it('is cleared when another property is linked after a disconnect', async () => {
-    await disconnect();
-    await link('second');
+    await disconnectGoogle();
+    await linkProperty('second');
     expect(await countDayRows()).toBe(0);
   });
 

@@ -16,7 +16,7 @@ const REACHABLE = {
   error: null,
 };
 
-async function setUp({ tier } = {}) {
+async function setUpRuntime({ tier } = {}) {
   const checkSsl = jest.fn(async () => REACHABLE);
   const detectPlatform = jest.fn(async () => ({ platform: 'wix' }));
   const call = ({ name }, input) => ({ checkSsl, detectPlatform })[name](input);
@@ -32,7 +32,7 @@ describe('the hourly limit', () => {
     ['an hour later', HOUR_MS, 2],
     ['after the clock was set back', -HOUR_MS, 2],
   ])('allows the right number of checks %s', async (_, elapsedMs, expectedCount) => {
-    const { runtime, site, checkSsl } = await setUp();
+    const { runtime, site, checkSsl } = await setUpRuntime();
     await checkSites(runtime, [site]);
     runtime.clock.advanceTime(elapsedMs);
     await checkSites(runtime, [site]);
@@ -41,7 +41,7 @@ describe('the hourly limit', () => {
   });
 
   it('does not apply to a forced check', async () => {
-    const { runtime, site, checkSsl } = await setUp();
+    const { runtime, site, checkSsl } = await setUpRuntime();
     await checkSites(runtime, [site]);
     await checkSites(runtime, [site], { force: true });
 
@@ -49,7 +49,7 @@ describe('the hourly limit', () => {
   });
 
   it('holds for concurrent callers with more sites than the concurrency limit', async () => {
-    const { runtime, site, checkSsl } = await setUp({ tier: 'pro' });
+    const { runtime, site, checkSsl } = await setUpRuntime({ tier: 'pro' });
     const sites = [site];
     for (let index = 0; index < 9; index++) {
       sites.push(await createSite(runtime, { domain: `site${index}.example`, displayName: null }));
@@ -61,7 +61,7 @@ describe('the hourly limit', () => {
 });
 
 it('stores nothing while the phone is offline', async () => {
-  const { runtime, site } = await setUp();
+  const { runtime, site } = await setUpRuntime();
   runtime.network.setOnline(false);
   await checkSites(runtime, [site]);
 
@@ -69,7 +69,7 @@ it('stores nothing while the phone is offline', async () => {
 });
 
 it('keeps the previous check when the server fails', async () => {
-  const { runtime, site, checkSsl } = await setUp();
+  const { runtime, site, checkSsl } = await setUpRuntime();
   await checkSites(runtime, [site]);
   const previousCheck = await findSslCheck(runtime.database, site.id);
   checkSsl.mockRejectedValue(new AppError('serverUnreachable', 'checkSsl failed.'));
@@ -82,7 +82,7 @@ it('keeps the previous check when the server fails', async () => {
 });
 
 it('skips read-only sites', async () => {
-  const { runtime, site, checkSsl } = await setUp({ tier: 'pro' });
+  const { runtime, site, checkSsl } = await setUpRuntime({ tier: 'pro' });
   const secondSite = await createSite(runtime, { domain: 'blog.example', displayName: null });
   runtime.billing.setTier('expired');
   await verifyEntitlement(runtime);
@@ -98,7 +98,7 @@ it.each([
     (runtime, site) => updateSite(runtime, site.id, { domain: 'new.example' }),
   ],
 ])('drops the result for a site that %s during the check', async (_, changeSite) => {
-  const { runtime, site, checkSsl } = await setUp();
+  const { runtime, site, checkSsl } = await setUpRuntime();
   checkSsl.mockImplementation(() => changeSite(runtime, site).then(() => REACHABLE));
   await checkSites(runtime, [site]);
 
@@ -106,7 +106,7 @@ it.each([
 });
 
 it('clears the check when the domain changes', async () => {
-  const { runtime, site } = await setUp();
+  const { runtime, site } = await setUpRuntime();
   await checkSites(runtime, [site]);
   await updateSite(runtime, site.id, { domain: 'new.example' });
 
@@ -118,7 +118,7 @@ describe('platform detection', () => {
     (await findSite(runtime.database, site.id)).platform;
 
   it('is retried with the next check while the platform is unknown', async () => {
-    const { runtime, site, detectPlatform } = await setUp();
+    const { runtime, site, detectPlatform } = await setUpRuntime();
     detectPlatform.mockResolvedValueOnce({ platform: 'unknown' });
     await checkSites(runtime, [site]);
     await checkSites(runtime, [site], { force: true });
@@ -127,7 +127,7 @@ describe('platform detection', () => {
   });
 
   it('is not repeated once the platform is known', async () => {
-    const { runtime, site, detectPlatform } = await setUp();
+    const { runtime, site, detectPlatform } = await setUpRuntime();
     await checkSites(runtime, [site]);
     await checkSites(runtime, [site], { force: true });
 
@@ -135,7 +135,7 @@ describe('platform detection', () => {
   });
 
   it('keeps a correction that the user made while it ran', async () => {
-    const { runtime, site, detectPlatform } = await setUp();
+    const { runtime, site, detectPlatform } = await setUpRuntime();
     detectPlatform.mockImplementation(async () => {
       await updateSite(runtime, site.id, { platform: 'webflow' });
       return { platform: 'wix' };

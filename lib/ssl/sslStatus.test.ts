@@ -16,17 +16,17 @@ const createCheck = (fields) => ({
   checkedAtMs: NOW_MS,
   ...fields,
 });
-const expireIn = (durationMs) => ({ certExpiresAtMs: NOW_MS + durationMs });
+const createExpiry = (durationMs) => ({ certExpiresAtMs: NOW_MS + durationMs });
 
 it.each([
-  ['14 days and a second left', expireIn(14 * DAY_MS + 1000), 'valid', 'pass'],
-  ['exactly 14 days left', expireIn(14 * DAY_MS), 'expiring', 'warn'],
-  ['a second left', expireIn(1000), 'expiring', 'warn'],
-  ['no time left', expireIn(0), 'expired', 'fail'],
+  ['14 days and a second left', createExpiry(14 * DAY_MS + 1000), 'valid', 'pass'],
+  ['exactly 14 days left', createExpiry(14 * DAY_MS), 'expiring', 'warn'],
+  ['a second left', createExpiry(1000), 'expiring', 'warn'],
+  ['no time left', createExpiry(0), 'expired', 'fail'],
   ['an expiry that only the server saw', { certProblem: 'expired' }, 'expired', 'fail'],
   [
     'the wrong host and 5 days left',
-    { ...expireIn(5 * DAY_MS), certProblem: 'wrongHost' },
+    { ...createExpiry(5 * DAY_MS), certProblem: 'wrongHost' },
     'wrongHost',
     'fail',
   ],
@@ -40,11 +40,11 @@ it.each([
 });
 
 it('rounds the days left up', () => {
-  expect(getSslStatus(createCheck(expireIn(10 * DAY_MS - 1000)), NOW_MS).daysLeft).toBe(10);
+  expect(getSslStatus(createCheck(createExpiry(10 * DAY_MS - 1000)), NOW_MS).daysLeft).toBe(10);
 });
 
 it('counts a stored check down as time passes', () => {
-  const check = createCheck(expireIn(20 * DAY_MS));
+  const check = createCheck(createExpiry(20 * DAY_MS));
 
   expect(getSslStatus(check, NOW_MS + 7 * DAY_MS)).toMatchObject({
     state: 'expiring',
@@ -57,9 +57,9 @@ it('does not report an expiry from a check that is months old', () => {
 });
 
 it.each([
-  ['en', expireIn(10 * DAY_MS), 'SSL 10 days'],
-  ['en', expireIn(1000), 'SSL 1 day'],
-  ['tr', expireIn(10 * DAY_MS), 'SSL 10 gün'],
+  ['en', createExpiry(10 * DAY_MS), 'SSL 10 days'],
+  ['en', createExpiry(1000), 'SSL 1 day'],
+  ['tr', createExpiry(10 * DAY_MS), 'SSL 10 gün'],
   ['en', { fetchError: 'hostNotFound' }, 'Unreachable'],
 ])('words the badge in %s for %j', (language, fields, expectedBadge) => {
   const t = createI18n(language).getFixedT(language, 'ssl');

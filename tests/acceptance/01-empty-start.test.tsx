@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 async function listTablesWithRows(database) {
@@ -12,7 +13,7 @@ async function listTablesWithRows(database) {
 
 it('opens a fresh install on "Add your first site", with no demo data', async () => {
   const { runtime } = await renderApp({ isOnboarded: false });
-  await userEvent.press(await screen.findByRole('button', { name: 'Get started' }));
+  await pressButton('Get started');
 
   expect(await screen.findByText('Add your first site')).toBeOnTheScreen();
   expect(await listTablesWithRows(runtime.database)).toEqual(['settings']);

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSite, listSites } from '~/lib/sites/siteStore';
+import { pressButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 it('opens the Paywall and adds no site when a free user with one site taps +', async () => {
@@ -8,7 +9,7 @@ it('opens the Paywall and adds no site when a free user with one site taps +', a
     seed: (device) => createSite(device, { domain: 'trailnotes.example', displayName: null }),
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add a site' }));
+  await pressButton('Add a site');
 
   expect(await screen.findByText('The free plan covers one site.')).toBeOnTheScreen();
   expect(getPathname()).toBe('/paywall');

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { seedKeywords } from '~/dev/samples/seedKeywords';
+import { findButton, pressButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 it('shows 7.4 for an added keyword whose 28-day position is 7.4', async () => {
@@ -10,10 +11,10 @@ it('shows 7.4 for an added keyword whose 28-day position is 7.4', async () => {
     url: ({ site }) => `/sites/${site.id}/keywords`,
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add keywords' }));
+  await pressButton('Add keywords');
   fireEvent.changeText(await screen.findByPlaceholderText('One keyword a line'), 'blue mug');
   fireEvent.press(screen.getByRole('button', { name: 'Add 1 keyword' }));
 
-  const row = await screen.findByRole('button', { name: /blue mug/ });
+  const row = await findButton(/blue mug/);
   expect(await within(row).findByText('7.4')).toBeOnTheScreen();
 });

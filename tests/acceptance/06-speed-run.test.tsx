@@ -1,15 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSite } from '~/lib/sites/siteStore';
 import { LIGHT_COLORS } from '~/lib/theme/tokens';
+import { pressButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
-async function runSpeedTestOn(domain) {
+async function runSpeedTest(domain) {
   await renderApp({
     seed: (runtime) => createSite(runtime, { domain, displayName: null }),
     url: (site) => `/sites/${site.id}/speed`,
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Run speed test' }));
+  await pressButton('Run speed test');
 }
 
 function listFillColors(element) {
@@ -19,7 +20,7 @@ function listFillColors(element) {
 }
 
 it('shows the score and five coloured lab metrics, and says when CrUX is absent', async () => {
-  await runSpeedTestOn('northside.example');
+  await runSpeedTest('northside.example');
 
   expect(await screen.findByLabelText('58 out of 100')).toBeOnTheScreen();
   for (const [name, colorName] of [
@@ -36,7 +37,7 @@ it('shows the score and five coloured lab metrics, and says when CrUX is absent'
 });
 
 it('shows INP from real visitors when CrUX has the site', async () => {
-  await runSpeedTestOn('lunaceramics.example');
+  await runSpeedTest('lunaceramics.example');
 
   expect(await screen.findByLabelText('Response to taps (INP): 160 ms, Good')).toBeOnTheScreen();
   expect(screen.queryByText('Not enough real-user data')).toBeNull();

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createSite } from '~/lib/sites/siteStore';
+import { pressButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 it('fails Headings and Meta for a page with two H1s and no description', async () => {
@@ -8,7 +9,7 @@ it('fails Headings and Meta for a page with two H1s and no description', async (
     seed: (runtime) => createSite(runtime, { domain: 'twoheadings.example', displayName: null }),
     url: (site) => `/sites/${site.id}/audit`,
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Run audit' }));
+  await pressButton('Run audit');
 
   expect(await screen.findByLabelText('78 out of 100')).toBeOnTheScreen();
   expect(screen.getByLabelText('Failed: 2. Warnings: 0. Passed: 7.')).toBeOnTheScreen();

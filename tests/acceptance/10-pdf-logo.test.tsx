@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { createReportSite, SAMPLE_LOGO } from '~/dev/samples/reportSite';
-import { pressButton } from '~/tests/support/interactions';
+import { findButton, pressButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 async function openReport(tier) {
@@ -27,7 +27,7 @@ async function shareReport({ printedPdfs, sharedPdfUris }) {
 it("shares a PDF that shows a Pro user's logo", async () => {
   const { documents } = await openReport('pro');
   await pressButton('Add your logo');
-  await screen.findByRole('button', { name: 'Replace' });
+  await findButton('Replace');
 
   expect(await shareReport(documents)).toContain(`<img src="${SAMPLE_LOGO}"`);
 });

@@ -6,6 +6,7 @@ import { runAudit } from '~/lib/audit/runAudit';
 import { addCompetitor } from '~/lib/competitors/competitorStore';
 import { refreshSites } from '~/lib/dashboard/refreshSites';
 import { runSpeedTest } from '~/lib/speed/runSpeedTest';
+import { findButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 const DOMAIN = 'lunaceramics.example';
@@ -24,7 +25,6 @@ async function seedCachedResults(runtime) {
   return site;
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
 const openTab = (name) => userEvent.press(screen.getByRole('tab', { name }));
 
 it('shows cached values with "Last updated", and disables every Run button until it is online', async () => {

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressRadio } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 it('changes the labels of every screen to Turkish without a restart', async () => {
   await renderApp();
-  fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  await pressButton('Settings');
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Türkçe' }));
+  await pressRadio('Türkçe');
 
   expect(await screen.findByRole('heading', { name: 'Ayarlar' })).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Geri' }));

@@ -2,17 +2,9 @@ import type { Page } from 'playwright-core';
 
 import { createProviderAccount } from '~/dev/providers/client';
 import { openPhone } from '~/tests/support/openPhone';
+import { expectText, pressButton } from '~/tests/support/pageInteractions';
 
 const DOMAIN = 'lunaceramics.example';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Rejects unless `text` becomes visible. Screens lower in the stack stay in the page, hidden. */
-function waitForText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
 
 async function connectGoogle(page: Page, accountId: string) {
   const [popup] = await Promise.all([
@@ -37,23 +29,23 @@ it('goes from an empty install to Google figures that outlast a reload, offline 
 
   await connectGoogle(page, account.id);
   await pressButton(page, 'Use this property');
-  await waitForText(page, '+20%');
+  await expectText(page, '+20%');
 
   await pressButton(page, 'Back');
-  await waitForText(page, '120 clicks');
+  await expectText(page, '120 clicks');
 
   await page.reload();
-  await waitForText(page, '120 clicks');
+  await expectText(page, '120 clicks');
 
   await page.context().setOffline(true);
-  await waitForText(page, 'You’re offline');
-  await waitForText(page, /Last updated/);
+  await expectText(page, 'You’re offline');
+  await expectText(page, /Last updated/);
 
   await pressButton(page, 'Settings');
   await page.getByRole('radio', { name: 'Türkçe' }).click();
   await pressButton(page, 'Geri');
-  await waitForText(page, '120 tıklama');
-  await waitForText(page, '+%20');
+  await expectText(page, '120 tıklama');
+  await expectText(page, '+%20');
 });
 
 it('loads the sample sites from the dev panel', async () => {
@@ -63,6 +55,6 @@ it('loads the sample sites from the dev panel', async () => {
   await pressButton(page, 'Dev panel');
   await pressButton(page, 'Load sample sites');
 
-  await waitForText(page, 'Luna Ceramics');
-  await waitForText(page, /clicks in 7 days/);
+  await expectText(page, 'Luna Ceramics');
+  await expectText(page, /clicks in 7 days/);
 });

@@ -1,13 +1,6 @@
 import { createUniqueCredentials } from '~/dev/accounts/throwawayAccount';
 import { openPhone } from '~/tests/support/openPhone';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function findText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
+import { expectText, getVisibleText, pressButton } from '~/tests/support/pageInteractions';
 
 async function openSyncedPhone({ email, password }, entryButton, submitButton) {
   const page = await openPhone();
@@ -18,7 +11,7 @@ async function openSyncedPhone({ email, password }, entryButton, submitButton) {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await pressButton(page, submitButton);
-  await findText(page, 'Up to date').waitFor();
+  await expectText(page, 'Up to date');
   return page;
 }
 
@@ -31,12 +24,12 @@ it('shows a site that was added on one phone on another, which stays signed in o
     'Sign in and sync'
   );
   await second.goto('/');
-  await findText(second, 'Add your first site').waitFor();
+  await expectText(second, 'Add your first site');
 
   await first.goto('/sites/new');
   await first.getByLabel('Website address').fill('northside.example');
   await pressButton(first, 'Add site');
 
-  await findText(second, 'northside.example').waitFor();
-  expect(await findText(second, /10 days/).textContent()).toContain('SSL');
+  await expectText(second, 'northside.example');
+  expect(await getVisibleText(second, /10 days/).textContent()).toContain('SSL');
 });

@@ -12,7 +12,7 @@ import { DOMAIN, startScriptedServer } from './adapters';
 const dependencies = createDevProviderDependencies();
 const codeVerifier = 'v'.repeat(43);
 
-async function authorize(engine, account, decision) {
+async function requestAuthorization(engine, account, decision) {
   const config = getOAuthConfig(dependencies, engine);
   const parameters = new URLSearchParams({
     response_type: 'code',
@@ -31,7 +31,7 @@ async function authorize(engine, account, decision) {
   return Object.fromEntries(new URL(returnUrl).searchParams);
 }
 
-async function refresh(engine, fault) {
+async function refreshTokens(engine, fault) {
   const account = await createProviderAccount();
   const { refreshToken } = await account.getTokens(engine);
   if (fault) await account.setFault(fault);
@@ -49,20 +49,20 @@ describe.each(['google', 'yandex'])('%s', (engine) => {
   });
 
   it('turns a consent into a token that reads the account’s properties', async () => {
-    const { accessToken } = await exchangeCode((await authorize(engine, account)).code);
+    const { accessToken } = await exchangeCode((await requestAuthorization(engine, account)).code);
     const properties = await createAdapter(dependencies, { engine, accessToken }).listProperties();
     expect(properties).toMatchObject([{ host: DOMAIN }]);
   });
 
   it('returns a denial with its state', async () => {
-    expect(await authorize(engine, account, 'deny')).toEqual({
+    expect(await requestAuthorization(engine, account, 'deny')).toEqual({
       error: 'access_denied',
       state: 'state value',
     });
   });
 
   it('refuses a code with another verifier', async () => {
-    const { code } = await authorize(engine, account);
+    const { code } = await requestAuthorization(engine, account);
     await expect(exchangeCode(code, { codeVerifier: 'w'.repeat(43) })).rejects.toMatchObject({
       code: 'authorizationFailed',
     });
@@ -70,16 +70,18 @@ describe.each(['google', 'yandex'])('%s', (engine) => {
 
   it('refuses a grant that lacks a scope', async () => {
     await account.setFault('scopeMissing');
-    const { code } = await authorize(engine, account);
+    const { code } = await requestAuthorization(engine, account);
     await expect(exchangeCode(code)).rejects.toMatchObject({ code: 'scopeMissing' });
   });
 
   it('reports a revoked refresh token as expired', async () => {
-    await expect(refresh(engine, 'revoked')).rejects.toMatchObject({ code: 'credentialsExpired' });
+    await expect(refreshTokens(engine, 'revoked')).rejects.toMatchObject({
+      code: 'credentialsExpired',
+    });
   });
 
   it('does not report an outage as expired', async () => {
-    await expect(refresh(engine, 'serverError')).rejects.toMatchObject({
+    await expect(refreshTokens(engine, 'serverError')).rejects.toMatchObject({
       code: 'providerUnavailable',
     });
   });
@@ -100,17 +102,17 @@ it('asks Google for the read-only scope alone', () => {
 });
 
 it('keeps the refresh token that Google omits from a refresh', async () => {
-  const { tokens, oldRefreshToken } = await refresh('google');
+  const { tokens, oldRefreshToken } = await refreshTokens('google');
   expect(tokens.refreshToken).toBe(oldRefreshToken);
 });
 
 it('returns the new refresh token from Yandex', async () => {
-  const { tokens, oldRefreshToken } = await refresh('yandex');
+  const { tokens, oldRefreshToken } = await refreshTokens('yandex');
   expect(tokens.refreshToken).not.toBe(oldRefreshToken);
 });
 
 it('schedules a Yandex refresh months before the token expires', async () => {
-  const { tokens } = await refresh('yandex');
+  const { tokens } = await refreshTokens('yandex');
   expect([tokens.refreshAfterSeconds, tokens.expiresInSeconds]).toEqual([
     30 * 86_400,
     180 * 86_400,

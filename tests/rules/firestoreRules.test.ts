@@ -48,11 +48,12 @@ beforeEach(() => {
   uid = randomUUID();
 });
 
-const connectAs = (userId, claims = {}) =>
+const connectAsUser = (userId, claims = {}) =>
   environment
     .authenticatedContext(userId, { email: 'user@sitepano.example', ...claims })
     .firestore();
-const getOwnDocument = (path, claims = {}) => connectAs(uid, claims).doc(`users/${uid}/${path}`);
+const getOwnDocument = (path, claims = {}) =>
+  connectAsUser(uid, claims).doc(`users/${uid}/${path}`);
 const storeAsAdmin = (path, data) =>
   environment.withSecurityRulesDisabled((context) => context.firestore().doc(path).set(data));
 const storeOwnDocument = (path, data) => storeAsAdmin(`users/${uid}/${path}`, data);
@@ -69,7 +70,7 @@ describe('access', () => {
   });
 
   describe.each([
-    ['another user', () => connectAs('someone-else', createProClaims())],
+    ['another user', () => connectAsUser('someone-else', createProClaims())],
     ['a signed-out client', () => environment.unauthenticatedContext().firestore()],
     ['the owner without an account', () => environment.authenticatedContext(uid).firestore()],
   ])('%s', (_description, connect) => {
@@ -83,7 +84,7 @@ describe('access', () => {
   });
 
   it('denies a query across all users', () =>
-    expectDenied(connectAs(uid).collectionGroup('sites').get()));
+    expectDenied(connectAsUser(uid).collectionGroup('sites').get()));
 
   it.each([
     'users/UID',
@@ -92,7 +93,7 @@ describe('access', () => {
     'users/UID/sites/a/keywords/b',
     'deletedUsers/UID',
   ])('denies a write to %s', (path) =>
-    expectDenied(connectAs(uid).doc(path.replace('UID', uid)).set(METADATA))
+    expectDenied(connectAsUser(uid).doc(path.replace('UID', uid)).set(METADATA))
   );
 
   it('denies a write from a deleted account', async () => {
@@ -104,7 +105,7 @@ describe('access', () => {
   it('does not let a deleted account remove its marker', async () => {
     await storeAsAdmin(`deletedUsers/${uid}`, {});
 
-    await expectDenied(connectAs(uid).doc(`deletedUsers/${uid}`).delete());
+    await expectDenied(connectAsUser(uid).doc(`deletedUsers/${uid}`).delete());
   });
 });
 

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { createAuditPage, createAuditResult, saveWeeklyAudits } from '~/dev/samples/auditResults';
 import { getAuditTaskKey } from '~/lib/audit/runAudit';
 import { createSite, findSite, updateSite } from '~/lib/sites/siteStore';
+import { findButton } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 const MUG_URL = 'https://shop.example/products/mug';
@@ -62,7 +63,7 @@ describe('the Audit tab', () => {
     const previousResult = createAuditResult(['sitemapMissing', 'metaMissing', 'metaTooShort']);
     await openSiteScreen('audit', { results: [previousResult, RESULT] });
 
-    expect(await screen.findByRole('button', { name: /^Headings/ })).toHaveTextContent(/New$/);
+    expect(await findButton(/^Headings/)).toHaveTextContent(/New$/);
     expect(screen.getByRole('button', { name: /^Sitemap/ })).toHaveTextContent(/Fixed$/);
   });
 

@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { refreshInsights } from '~/lib/insights/refreshInsights';
 import { listKeywords } from '~/lib/keywords/keywordStore';
-import { pressButton, typeInto } from '~/tests/support/interactions';
+import { findButton, pressButton, pressRadio, typeInto } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 const KEYWORDS = {
@@ -32,14 +32,12 @@ function openSite(path, { isOffline = false, queryCount = 0 } = {}) {
 
 it("shows a winner's gain on Overview", async () => {
   await openSite('');
-  expect(await screen.findByRole('button', { name: 'blue mug' })).toHaveTextContent(/\+50/);
+  expect(await findButton('blue mug')).toHaveTextContent(/\+50/);
 });
 
 it('shows the lost queries offline', async () => {
   await openSite('/breakdown?view=lost', { isOffline: true });
-  expect(await screen.findByRole('button', { name: 'red vase' })).toHaveTextContent(
-    /no longer shown/
-  );
+  expect(await findButton('red vase')).toHaveTextContent(/no longer shown/);
 });
 
 it('finds a query beyond the stored rows', async () => {
@@ -50,7 +48,7 @@ it('finds a query beyond the stored rows', async () => {
 
 it('names countries in words', async () => {
   await openSite('/breakdown', { queryCount: 20 });
-  fireEvent.press(await screen.findByRole('radio', { name: 'Countries' }));
+  await pressRadio('Countries');
   expect(await screen.findByText('Germany')).toBeOnTheScreen();
 });
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '~/contracts/duration';
 import { seedKeywords } from '~/dev/samples/seedKeywords';
 import { listKeywords } from '~/lib/keywords/keywordStore';
-import { pressButton } from '~/tests/support/interactions';
+import { findButton, pressButton, pressRadio } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 const FIGURES = { 'blue mug': { current: { position: 7.4 }, previous: { position: 9 } } };
@@ -27,7 +27,6 @@ async function renderKeywords({ path = 'keywords', tier, afterSeed, ...options }
   return { ...app, readTexts };
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
 const typeKeywords = async (text) =>
   fireEvent.changeText(await screen.findByPlaceholderText('One keyword a line'), text);
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -54,7 +53,7 @@ describe('the list', () => {
 
   it('labels the figures of Bing as approximate', async () => {
     await renderKeywords({ tier: 'pro', engines: ['google', 'bing'] });
-    fireEvent.press(await screen.findByRole('radio', { name: 'Bing' }));
+    await pressRadio('Bing');
     await expectText(/^Approximate position/);
   });
 

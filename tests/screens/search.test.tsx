@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { RefreshControl } from 'react-native';
 
@@ -8,6 +8,7 @@ import { unlinkProperty } from '~/lib/connections/propertyLinks';
 import { refreshSites } from '~/lib/dashboard/refreshSites';
 import { saveSeries } from '~/lib/search/seriesStore';
 import { createSite } from '~/lib/sites/siteStore';
+import { findButton, pressButton, pressRadio } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 jest.mock('expo-haptics');
@@ -15,9 +16,6 @@ jest.mock('expo-haptics');
 const END_DAY = '2027-01-07';
 const SHOP = { domain: 'shop.example', displayName: null };
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
-const pressRadio = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
 const getOverviewUrl = ({ site }) => `/sites/${site.id}`;
 
 /** Stores a site's figures and turns the network off, so that no request replaces them. */

@@ -7,6 +7,7 @@ import { verifyEntitlement } from '~/lib/billing/subscription';
 import { listCompetitors } from '~/lib/competitors/competitorStore';
 import { createSite } from '~/lib/sites/siteStore';
 import { runSpeedTest } from '~/lib/speed/runSpeedTest';
+import { findButton, pressButton, pressRadio } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 function openSiteScreen(path, { domain = 'lunaceramics.example', tier, seed } = {}) {
@@ -20,9 +21,6 @@ function openSiteScreen(path, { domain = 'lunaceramics.example', tier, seed } = 
     url: (site) => `/sites/${site.id}/${path}`,
   });
 }
-
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
 
 describe('the Speed tab', () => {
   const seed = (runtime, site) => runSpeedTest(runtime, { site }, 'mobile');
@@ -48,7 +46,7 @@ describe('the Speed tab', () => {
 
   it('keeps desktop results apart from mobile ones', async () => {
     await openSiteScreen('speed', { seed });
-    await userEvent.press(await screen.findByRole('radio', { name: 'Desktop' }));
+    await pressRadio('Desktop');
     await screen.findByText('How fast is it on a computer?');
     await pressButton('Run speed test');
 

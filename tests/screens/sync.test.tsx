@@ -12,7 +12,7 @@ import { signOutOfAccount } from '~/lib/account/account';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
 import { listSites } from '~/lib/sites/siteStore';
 import { findSslCheck } from '~/lib/ssl/sslCheckStore';
-import { pressButton, typeInto } from '~/tests/support/interactions';
+import { findButton, pressButton, typeInto } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 import { addSite, createSyncedDevice, listServerDomains } from '~/tests/sync/syncDevice';
 
@@ -152,6 +152,6 @@ it('returns to onboarding after erasing the data on the phone', async () => {
   await pressButton('Erase data on this phone');
   await pressButton('Erase data');
 
-  await screen.findByRole('button', { name: 'Get started' });
+  await findButton('Get started');
   expect(await listSites(runtime.database)).toEqual([]);
 });

@@ -23,7 +23,7 @@ import {
   createDevice,
   createDevicePair,
   createSyncedDevice,
-  disconnect,
+  disconnectDevices,
   holdNextAcknowledgement,
   listServerDomains,
   waitForConvergence,
@@ -205,7 +205,7 @@ describe('deleting the account', () => {
   it('leaves a device that was offline signed out, with its data and no upload', async () => {
     const { first, second, credentials } = await createDevicePair();
     const uid = first.getUid();
-    await disconnect(second);
+    await disconnectDevices(second);
     await addSite(second, 'blog.example');
     await deleteAccount(first, credentials.password);
 

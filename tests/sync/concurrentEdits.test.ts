@@ -7,7 +7,7 @@ import { deleteSite, reorderSites, updateSite } from '~/lib/sites/siteStore';
 import {
   addSite,
   createDevicePair,
-  disconnect,
+  disconnectDevices,
   reconnectInOrder,
   waitForConvergence,
 } from './syncDevice';
@@ -66,7 +66,7 @@ describe('after both devices were offline', () => {
 
   beforeEach(async () => {
     ({ first, second, site } = await createDevicePair({}, { deviceLanguage: 'tr' }));
-    await disconnect(first, second);
+    await disconnectDevices(first, second);
   });
 
   it('keeps edits to different fields', async () => {

@@ -10,7 +10,7 @@ import {
   addSite,
   createDevicePair,
   createSyncedDevice,
-  disconnect,
+  disconnectDevices,
   holdNextAcknowledgement,
   interceptNextUpload,
   listServerDomains,
@@ -66,7 +66,7 @@ describe('during a push', () => {
 describe('with a failing connection', () => {
   it('adds nothing twice when an acknowledgement is lost', async () => {
     const { first, second } = await createDevicePair();
-    await disconnect(first);
+    await disconnectDevices(first);
     await addKeywords(first, (await addSite(first, 'blog.example')).id, ['mug']);
     interceptNextUpload(first, (upload) => upload().then(failUpload));
 
@@ -101,7 +101,7 @@ describe('with a failing connection', () => {
 
   it('uploads the other documents when one keeps failing', async () => {
     const { device } = await createSyncedDevice();
-    await disconnect(device);
+    await disconnectDevices(device);
     const failingSite = await addSite(device, 'failing.example');
     await addSite(device, 'blog.example');
     device.interceptUpload = (upload, documentId) =>
@@ -115,7 +115,7 @@ describe('with a failing connection', () => {
 
   it('counts a new site and each keyword as one waiting change while offline', async () => {
     const { device } = await createSyncedDevice();
-    await disconnect(device);
+    await disconnectDevices(device);
 
     await addKeywords(device, (await addSite(device)).id, ['mug', 'vase']);
 
@@ -192,7 +192,7 @@ describe('a document that is held back', () => {
 
   it('does not block the other sites when it is too large', async () => {
     const { device } = await createSyncedDevice();
-    await disconnect(device);
+    await disconnectDevices(device);
     const site = await addSite(device);
     await addKeywords(
       device,

@@ -83,7 +83,7 @@ export function waitForConvergence(...devices) {
   });
 }
 
-export async function disconnect(...devices) {
+export async function disconnectDevices(...devices) {
   for (const device of devices) {
     device.network.setOnline(false);
     await waitForStatus(device, { type: 'offline' });

@@ -16,7 +16,7 @@ import {
   createDevice,
   createDevicePair,
   createSyncedDevice,
-  disconnect,
+  disconnectDevices,
   reconnectInOrder,
   waitForConvergence,
   waitForStatus,
@@ -45,7 +45,7 @@ describe('a merge beyond the free limits', () => {
 
   it('keeps every keyword', async () => {
     const { first, second, site } = await createDevicePair({ tier: 'free' }, { tier: 'free' });
-    await disconnect(first, second);
+    await disconnectDevices(first, second);
     await addKeywords(first, site.id, ['a', 'b', 'c', 'd']);
     await addKeywords(second, site.id, ['e', 'f', 'g', 'h']);
 
@@ -58,7 +58,7 @@ describe('a lapse with pending changes', () => {
 
   beforeEach(async () => {
     ({ first, second, site } = await createDevicePair());
-    await disconnect(first);
+    await disconnectDevices(first);
     await addCompetitor(first, site.id, 'rival.example');
     await addKeywords(first, site.id, ['mug']);
     first.billing.setTier('expired');

@@ -24,12 +24,12 @@ const SHARED_KEYWORDS = ['mug', 'Mug', 'isi', 'ısı', 'ISI', 'İsi'];
 const LOGOS = ['data:image/png;base64,AAAA', 'data:image/png;base64,BBBB', null];
 
 /** `choice` selects one of `options`; with no options the step does nothing. */
-async function withChoice(options, choice: number, execute) {
+async function runWithChoice(options, choice: number, execute) {
   if (options.length > 0) await execute(options[choice % options.length]);
 }
 
-const onSite = (edit) => async (context) =>
-  withChoice(await listSites(context.runtime.database), context.target, (site) =>
+const createSiteStep = (edit) => async (context) =>
+  runWithChoice(await listSites(context.runtime.database), context.target, (site) =>
     edit({ ...context, site })
   );
 
@@ -41,31 +41,33 @@ const STEPS = {
   ],
   renameSite: [
     5,
-    onSite(({ runtime, site, value }) =>
+    createSiteStep(({ runtime, site, value }) =>
       updateSite(runtime, site.id, { displayName: value === 0 ? null : `Name ${value}` })
     ),
   ],
   changeDomain: [
     1,
-    onSite(({ runtime, site, value }) =>
+    createSiteStep(({ runtime, site, value }) =>
       updateSite(runtime, site.id, { domain: DOMAINS[value % 3] })
     ),
   ],
-  moveSiteFirst: [1, onSite(({ runtime, site }) => reorderSites(runtime, [site.id]))],
+  moveSiteFirst: [1, createSiteStep(({ runtime, site }) => reorderSites(runtime, [site.id]))],
   deleteSite: [
     1,
-    onSite(({ runtime, site, history }) => {
+    createSiteStep(({ runtime, site, history }) => {
       history.deletedSiteIds.add(site.id);
       return deleteSite(runtime, site.id);
     }),
   ],
   addSharedKeyword: [
     2,
-    onSite(({ runtime, site, value }) => addKeywords(runtime, site.id, [SHARED_KEYWORDS[value]])),
+    createSiteStep(({ runtime, site, value }) =>
+      addKeywords(runtime, site.id, [SHARED_KEYWORDS[value]])
+    ),
   ],
   addUniqueKeyword: [
     4,
-    onSite(({ runtime, site, history }) => {
+    createSiteStep(({ runtime, site, history }) => {
       const text = `unique ${history.siteIdsByKeyword.size}`;
       history.siteIdsByKeyword.set(text, new Set([site.id]));
       return addKeywords(runtime, site.id, [text]);
@@ -73,8 +75,8 @@ const STEPS = {
   ],
   deleteKeyword: [
     2,
-    onSite(async ({ runtime, site, value, history }) =>
-      withChoice(await listKeywords(runtime.database, site.id), value, (keyword) => {
+    createSiteStep(async ({ runtime, site, value, history }) =>
+      runWithChoice(await listKeywords(runtime.database, site.id), value, (keyword) => {
         history.deletedKeywords.add(keyword.text);
         return deleteKeyword(runtime, keyword.id);
       })
@@ -82,12 +84,14 @@ const STEPS = {
   ],
   addCompetitor: [
     1,
-    onSite(({ runtime, site, value }) => addCompetitor(runtime, site.id, DOMAINS[value % 3])),
+    createSiteStep(({ runtime, site, value }) =>
+      addCompetitor(runtime, site.id, DOMAINS[value % 3])
+    ),
   ],
   deleteCompetitor: [
     1,
-    onSite(async ({ runtime, site, value }) =>
-      withChoice(await listCompetitors(runtime.database, site.id), value, ({ id }) =>
+    createSiteStep(async ({ runtime, site, value }) =>
+      runWithChoice(await listCompetitors(runtime.database, site.id), value, ({ id }) =>
         deleteCompetitor(runtime, id)
       )
     ),
@@ -104,17 +108,17 @@ const STEPS = {
   startUpload: [
     12,
     async ({ device, target, history }) =>
-      withChoice(await device.listPendingIds(), target, (id) =>
+      runWithChoice(await device.listPendingIds(), target, (id) =>
         device.startUpload(id, history.hasProClaim)
       ),
   ],
   advanceUpload: [
     16,
-    ({ device, target }) => withChoice(device.listUploadIds(), target, device.advanceUpload),
+    ({ device, target }) => runWithChoice(device.listUploadIds(), target, device.advanceUpload),
   ],
   loseResponse: [
     2,
-    ({ device, target }) => withChoice(device.listUploadIds(), target, device.loseResponse),
+    ({ device, target }) => runWithChoice(device.listUploadIds(), target, device.loseResponse),
   ],
   deliverStalledCommit: [1, ({ device }) => device.deliverStalledCommit()],
   restart: [1, ({ device }) => device.restart()],
