@@ -40,7 +40,6 @@ const opportunitySchema = searchFiguresSchema.extend({ query: z.string(), positi
 export type Opportunity = z.infer<typeof opportunitySchema>;
 
 export const opportunityKindSchema = z.enum(['nearFirstPage', 'rarelyClicked']);
-type OpportunityKind = z.infer<typeof opportunityKindSchema>;
 
 const comparedRangesSchema = z.object({ current: dayRangeSchema, previous: dayRangeSchema });
 export type ComparedRanges = z.infer<typeof comparedRangesSchema>;

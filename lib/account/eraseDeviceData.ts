@@ -13,7 +13,7 @@ export async function eraseDeviceData(runtime: Runtime): Promise<void> {
   await runtime.secrets.clear();
   // Last, so that after an interruption the user still sees their data and erases again.
   await runtime.database.runTransaction(clearAllTables);
-  // The subscription belongs to the store account. If the store is away, the next launch asks again.
+  // The subscription belongs to the store account. After a failure, the next launch asks again.
   verifyEntitlement(runtime).catch(() => undefined);
 }
 

@@ -19,7 +19,7 @@ import {
 
 /**
  * Refreshes the figures that are due on open, on return to the foreground, on reconnection, and
- * when a link or the tier changes. Mount it once, in the root layout.
+ * when a link or the tier changes. `Monitors` mounts it once.
  */
 export function useSearchRefresh(): void {
   const runtime = useRuntime();

@@ -17,7 +17,7 @@ async function readMonitoredSites(reader: SqlReader) {
 
 /**
  * Checks the sites that are due on open, on return to the foreground, on reconnection, and when a
- * site is saved or arrives by sync. Mount it once, in the root layout.
+ * site is saved or arrives by sync. `Monitors` mounts it once.
  */
 export function useSslMonitor(): void {
   const runtime = useRuntime();

@@ -4,7 +4,7 @@ import { createSecretStore } from './secretStore';
 
 const LONG_VALUE = 'ğ😀\n'.repeat(2000);
 
-function setUp() {
+function setUpSecretStore() {
   const entries = new Map();
   const keychain = createMemorySecretStore(entries);
   return { entries, keychain, secrets: createSecretStore(keychain) };
@@ -15,7 +15,7 @@ it.each([
   ['a short', 'token'],
   ['a long', LONG_VALUE],
 ])('returns %s value unchanged', async (_, value) => {
-  const { secrets } = setUp();
+  const { secrets } = setUpSecretStore();
 
   await secrets.setItem('key', value);
 
@@ -23,7 +23,7 @@ it.each([
 });
 
 it('writes no keychain entry above 2,048 bytes', async () => {
-  const { entries, secrets } = setUp();
+  const { entries, secrets } = setUpSecretStore();
 
   await secrets.setItem('key', '😀'.repeat(2000));
 
@@ -32,7 +32,7 @@ it('writes no keychain entry above 2,048 bytes', async () => {
 });
 
 it('keeps nothing of a longer previous value', async () => {
-  const { entries, secrets } = setUp();
+  const { entries, secrets } = setUpSecretStore();
   await secrets.setItem('key', LONG_VALUE);
 
   await secrets.setItem('key', 'short');
@@ -42,7 +42,7 @@ it('keeps nothing of a longer previous value', async () => {
 });
 
 it('keeps the previous value when a write fails partway', async () => {
-  const { keychain, secrets } = setUp();
+  const { keychain, secrets } = setUpSecretStore();
   await secrets.setItem('key', 'previous');
   const { setItem } = keychain;
   jest
@@ -56,7 +56,7 @@ it('keeps the previous value when a write fails partway', async () => {
 });
 
 it('keeps both values of concurrent writes', async () => {
-  const { secrets } = setUp();
+  const { secrets } = setUpSecretStore();
 
   await Promise.all([secrets.setItem('a', '1'), secrets.setItem('b', '2')]);
 
@@ -64,7 +64,7 @@ it('keeps both values of concurrent writes', async () => {
 });
 
 it('returns null after a removal', async () => {
-  const { secrets } = setUp();
+  const { secrets } = setUpSecretStore();
   await secrets.setItem('key', 'token');
 
   await secrets.removeItem('key');
@@ -73,7 +73,7 @@ it('returns null after a removal', async () => {
 });
 
 it('clears the secrets that an earlier install wrote', async () => {
-  const { entries, keychain, secrets } = setUp();
+  const { entries, keychain, secrets } = setUpSecretStore();
   await secrets.setItem('a', LONG_VALUE);
   await secrets.setItem('b', 'token');
 

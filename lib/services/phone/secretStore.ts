@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { SecretStore } from '~/lib/services/services';
 
-export type Keychain = Omit<SecretStore, 'clear'>;
+type Keychain = Omit<SecretStore, 'clear'>;
 
 type Generation = 0 | 1;
 type KeyIndex = Record<string, Generation>;
