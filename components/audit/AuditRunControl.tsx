@@ -6,9 +6,9 @@ import { Button } from '~/components/ui/Button';
 import { ProgressBar } from '~/components/ui/ProgressBar';
 import { Text } from '~/components/ui/Text';
 import type { AuditProgress } from '~/contracts/audit';
-import { getDisplayPath } from '~/lib/audit/pageUrl';
 import { useAuditTask } from '~/lib/audit/useAudit';
 import { useRunBlocker } from '~/lib/tasks/useRunBlocker';
+import { getDisplayPath } from '~/lib/urls/displayUrl';
 
 /** The Run button, which gives way to the server's progress while an audit runs. */
 export function AuditRunControl() {
@@ -37,7 +37,7 @@ function RunProgress({ progress, onCancel }: RunProgressProps) {
   }
 
   return (
-    <View className="gap-2.5 rounded-button bg-background p-3">
+    <View className="gap-2.5 rounded-button border border-border p-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="strong">{getStageText()}</Text>
