@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import type { Browser } from 'playwright-core';
 
+import { languageSchema } from '~/contracts/language';
 import { launchChromium } from '~/dev/browser/preview';
 import { captureScenario } from '~/dev/screenshots/captureScenario';
 import { writeContactSheet } from '~/dev/screenshots/contactSheet';
@@ -64,12 +65,16 @@ async function writeScenario(browser: Browser, scenario: Scenario, variants: Var
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { quick: { type: 'boolean' }, all: { type: 'boolean' } },
+    options: { quick: { type: 'boolean' }, all: { type: 'boolean' }, language: { type: 'string' } },
     allowPositionals: true,
   });
   const patterns = positionals.length > 0 ? positionals : [''];
   const isComplete = values.all ?? positionals.length === 0;
-  const variants = isComplete ? ALL_VARIANTS : CONTACT_SHEET_VARIANTS;
+  const defaultVariants = isComplete ? ALL_VARIANTS : CONTACT_SHEET_VARIANTS;
+  const language = languageSchema.optional().parse(values.language);
+  const variants = (values.quick ? QUICK_VARIANTS : defaultVariants).filter(
+    (variant) => !language || variant.language === language
+  );
   const scenarios = (await Promise.all(patterns.map(loadScenarios))).flat();
   await ensureServices([...BACKEND_SERVICES, METRO_SERVICE]);
   const browser = await launchChromium();
@@ -78,7 +83,7 @@ runCommand(async () => {
   let failureCount = 0;
   for (const scenario of scenarios) {
     try {
-      await writeScenario(browser, scenario, values.quick ? QUICK_VARIANTS : variants);
+      await writeScenario(browser, scenario, variants);
     } catch (error) {
       if (error instanceof SetupError) throw error;
       console.error(`${scenario.name} failed:`, error);

@@ -77,8 +77,10 @@ export async function captureScenario(
     for (const variant of variants.filter((candidate) => candidate.language === language)) {
       const { width, colorScheme, mode } = variant;
       const { height, insets } = PHONES[width];
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.emulateMedia({ colorScheme });
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      // A simultaneous resize can leave the old colour scheme, or a sheet at the old top inset.
+      await waitUntilIdle(RESIZE_QUIET_MS);
       await page.setViewportSize({ width, height });
       await waitUntilIdle(RESIZE_QUIET_MS);
 
@@ -96,6 +98,7 @@ export async function captureScenario(
       capture.screenshots.push({ variant, image });
       const problems = await page.evaluate<string[]>('pageScripts.listProblems()');
       for (const problem of problems) addProblem(problem, name);
+      if (mode === 'large-text') await page.evaluate('pageScripts.resetTextScale()');
     }
   }
 

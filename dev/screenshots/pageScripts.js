@@ -10,6 +10,7 @@ globalThis.pageScripts = (() => {
   let pendingSqlCount = 0;
   let lastSqlReplyMs = 0;
   let lastMutationMs = 0;
+  const unscaledStyles = new Map();
 
   // The only worker is expo-sqlite's, which answers each message once.
   globalThis.Worker = class extends Worker {
@@ -79,15 +80,15 @@ globalThis.pageScripts = (() => {
   function listTextProblems(element) {
     const text = getOwnText(element);
     const layoutProblem = findLayoutProblem(element);
-    const isRaw = RAW_TEXT_PATTERN.test(text) && !isDomainLike(text);
+    const isRaw = RAW_TEXT_PATTERN.test(text) && !isDomainOrFileName(text);
     return [
       layoutProblem && `${layoutProblem} text ${quote(text)}`,
       isRaw && `raw key or value ${quote(text)}`,
     ];
   }
 
-  const isDomainLike = (text) =>
-    /^[a-z\d.-]+\.(example|com|org|net|tr|txt|xml|html|php)$/.test(text);
+  const isDomainOrFileName = (text) =>
+    /^[a-z\d.-]+\.(example|com|org|net|tr|txt|xml|html|php|liquid)$/.test(text);
 
   function listControlProblems(element) {
     const name = getAccessibleName(element);
@@ -128,9 +129,15 @@ globalThis.pageScripts = (() => {
           return { element, fontSize, lineHeight };
         });
       for (const { element, fontSize, lineHeight } of sizes) {
+        unscaledStyles.set(element, element.style.cssText);
         element.style.fontSize = `calc(${fontSize} * ${scale})`;
         element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
       }
+    },
+
+    resetTextScale() {
+      for (const [element, cssText] of unscaledStyles) element.style.cssText = cssText;
+      unscaledStyles.clear();
     },
 
     /**

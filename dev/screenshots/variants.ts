@@ -23,12 +23,13 @@ const BASE_VARIANTS = languageSchema.options.flatMap((language) =>
   )
 );
 
-// A language's variants share one page in this order. Text scaling is not undone, so it is last.
+// A language's variants share one page in this order. `full` is last, because an open sheet
+// stays off screen after its viewport shrinks from the full height.
 export const ALL_VARIANTS: Variant[] = [
   ...BASE_VARIANTS,
+  { language: 'tr', colorScheme: 'light', width: 320, mode: 'large-text' },
   { language: 'en', colorScheme: 'light', width: 390, mode: 'full' },
   { language: 'tr', colorScheme: 'dark', width: 320, mode: 'full' },
-  { language: 'tr', colorScheme: 'light', width: 320, mode: 'large-text' },
 ];
 
 export const QUICK_VARIANTS: Variant[] = [

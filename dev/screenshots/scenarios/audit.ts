@@ -1,9 +1,9 @@
 import type { AuditCheck } from '~/contracts/audit';
 import { createAuditPage, createAuditResult, saveWeeklyAudits } from '~/dev/samples/auditResults';
 import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
+import { createLuna, createOfflineSeed, createReadOnlySeed } from '~/dev/screenshots/seeds';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
 import { runAudit } from '~/lib/audit/runAudit';
-import { verifyEntitlement } from '~/lib/billing/subscription';
 import type { Site } from '~/lib/sites/site';
 import { createSite, updateSite } from '~/lib/sites/siteStore';
 
@@ -14,9 +14,6 @@ const LONG_TITLE =
 
 const url = (site: Site) => `/sites/${site.id}/audit`;
 const pagesUrl = (site: Site) => `/sites/${site.id}/audit-pages`;
-
-const createLuna = (runtime: NodeRuntime) =>
-  createSite(runtime, { domain: 'lunaceramics.example', displayName: 'Luna Ceramics' });
 
 async function seedLuna(runtime: NodeRuntime): Promise<Site> {
   const site = await createLuna(runtime);
@@ -113,27 +110,8 @@ export const scenarios = [
     functionFaults: { auditSite: 'siteBlocked' },
     steps: startRun,
   }),
-  defineScenario({
-    name: 'offline',
-    url,
-    async seed(runtime) {
-      const site = await seedLuna(runtime);
-      runtime.network.setOnline(false);
-      return site;
-    },
-  }),
-  defineScenario({
-    name: 'read-only',
-    tier: 'pro',
-    url,
-    async seed(runtime) {
-      await createSite(runtime, { domain: 'trailnotes.example', displayName: null });
-      const site = await seedLuna(runtime);
-      runtime.billing.setTier('expired');
-      await verifyEntitlement(runtime);
-      return site;
-    },
-  }),
+  defineScenario({ name: 'offline', url, seed: createOfflineSeed(seedLuna) }),
+  defineScenario({ name: 'read-only', tier: 'pro', url, seed: createReadOnlySeed(seedLuna) }),
   defineFindingScenario('description', 'meta'),
   defineFindingScenario('links', 'brokenLinks'),
   defineFindingScenario('images', 'alt'),
@@ -151,5 +129,17 @@ export const scenarios = [
     url: pagesUrl,
     steps: ({ page, t }) =>
       page.getByText(t('auditFixes:reasons.metaMissing.label')).first().click(),
+  }),
+  defineScenario({
+    name: 'page-sheet-long-names',
+    seed: seedWorstCase,
+    url: pagesUrl,
+    steps: ({ page }) => page.getByText('/koleksiyonlar').click(),
+  }),
+  defineScenario({
+    name: 'page-sheet-passed',
+    seed: seedLuna,
+    url: pagesUrl,
+    steps: ({ page }) => page.getByText('/pages/pottery-classes').click(),
   }),
 ];

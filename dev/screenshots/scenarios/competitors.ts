@@ -1,10 +1,9 @@
 import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
+import { createLapsedSeed, createLuna, createOfflineSeed } from '~/dev/screenshots/seeds';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
 import { seedComparison } from '~/dev/speed/sampleComparison';
-import { verifyEntitlement } from '~/lib/billing/subscription';
 import { addCompetitor } from '~/lib/competitors/competitorStore';
 import type { Site } from '~/lib/sites/site';
-import { createSite } from '~/lib/sites/siteStore';
 
 const FEW_DOMAINS = ['clayandco.example', 'kilnhouse.example', 'mudworks.example'];
 const LONG_DOMAIN = 'handmade-ceramics-and-stoneware-from-the-north-coast.example';
@@ -12,9 +11,6 @@ const MANY_DOMAINS = [
   LONG_DOMAIN,
   ...Array.from({ length: 19 }, (_, index) => `${'bcdfghjklmnprstvwyz'[index]}-pottery.example`),
 ];
-
-const createLuna = (runtime: NodeRuntime) =>
-  createSite(runtime, { domain: 'lunaceramics.example', displayName: 'Luna Ceramics' });
 
 function createSeed(domains: string[]) {
   return async (runtime: NodeRuntime) => {
@@ -37,7 +33,7 @@ function defineCompetitorScenario(scenario: Omit<Scenario<Site>, 'url'>): Scenar
 const runAll = ({ page, t }: StepContext<Site>) =>
   page.getByRole('button', { name: t('competitors:run.all') }).click();
 const openRow = ({ page }: StepContext<Site>) =>
-  page.getByRole('button', { name: 'kilnhouse.example' }).click();
+  page.getByRole('button', { name: /^kilnhouse\.example, / }).click();
 
 export const scenarios = [
   defineCompetitorScenario({ name: 'locked', tier: 'free', seed: createLuna }),
@@ -75,6 +71,15 @@ export const scenarios = [
   }),
   defineCompetitorScenario({ name: 'row-sheet', seed: seedFew, steps: openRow }),
   defineCompetitorScenario({
+    name: 'row-sheet-failed',
+    seed: seedFew,
+    functionFaults: { auditSite: 'siteBlocked', measureSpeed: 'quotaExceeded' },
+    async steps(context) {
+      await runAll(context);
+      await openRow(context);
+    },
+  }),
+  defineCompetitorScenario({
     name: 'remove',
     seed: seedFew,
     async steps(context) {
@@ -83,21 +88,6 @@ export const scenarios = [
       await context.page.getByRole('button', { name }).click();
     },
   }),
-  defineCompetitorScenario({
-    name: 'offline',
-    async seed(runtime) {
-      const site = await seedFew(runtime);
-      runtime.network.setOnline(false);
-      return site;
-    },
-  }),
-  defineCompetitorScenario({
-    name: 'read-only',
-    async seed(runtime) {
-      const site = await seedFew(runtime);
-      runtime.billing.setTier('expired');
-      await verifyEntitlement(runtime);
-      return site;
-    },
-  }),
+  defineCompetitorScenario({ name: 'offline', seed: createOfflineSeed(seedFew) }),
+  defineCompetitorScenario({ name: 'read-only', seed: createLapsedSeed(seedFew) }),
 ];

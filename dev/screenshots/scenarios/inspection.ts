@@ -1,9 +1,9 @@
 import { createProviderAccount, type ProviderFault } from '~/dev/providers/client';
 import { connectStandInAccount } from '~/dev/samples/connectStandIn';
 import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
+import { createLuna, createOfflineSeed, createReadOnlySeed } from '~/dev/screenshots/seeds';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
 import { runAudit } from '~/lib/audit/runAudit';
-import { verifyEntitlement } from '~/lib/billing/subscription';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
 import { runInspection } from '~/lib/inspection/runInspection';
 import type { Site } from '~/lib/sites/site';
@@ -16,9 +16,6 @@ const LONG_PATH =
 const HISTORY_PATHS = ['/missing-page', '/thank-you', '/products/dune-mug-copy', '/about', '/'];
 
 const url = (site: Site) => `/sites/${site.id}/inspect`;
-
-const createLuna = (runtime: NodeRuntime) =>
-  createSite(runtime, { domain: DOMAIN, displayName: 'Luna Ceramics' });
 
 interface SeedOptions {
   domain?: string;
@@ -86,27 +83,9 @@ export const scenarios = [
     name: 'expired',
     seed: createSeed({ paths: HISTORY_PATHS, fault: 'revoked' }),
     url,
-    steps: ({ page, t }) => page.getByText(t('connections:reconnect.action')).waitFor(),
+    steps: ({ page, t }) =>
+      page.getByText(t('connections:reconnect.action'), { exact: true }).waitFor(),
   }),
-  defineScenario({
-    name: 'offline',
-    url,
-    async seed(runtime) {
-      const site = await seedHistory(runtime);
-      runtime.network.setOnline(false);
-      return site;
-    },
-  }),
-  defineScenario({
-    name: 'read-only',
-    tier: 'pro',
-    url,
-    async seed(runtime) {
-      await createSite(runtime, { domain: 'trailnotes.example', displayName: null });
-      const site = await seedHistory(runtime);
-      runtime.billing.setTier('expired');
-      await verifyEntitlement(runtime);
-      return site;
-    },
-  }),
+  defineScenario({ name: 'offline', url, seed: createOfflineSeed(seedHistory) }),
+  defineScenario({ name: 'read-only', tier: 'pro', url, seed: createReadOnlySeed(seedHistory) }),
 ];

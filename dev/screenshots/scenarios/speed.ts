@@ -1,7 +1,7 @@
 import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
+import { createLuna, createOfflineSeed, createReadOnlySeed } from '~/dev/screenshots/seeds';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
 import { createSampleSpeedResult } from '~/dev/speed/sampleComparison';
-import { verifyEntitlement } from '~/lib/billing/subscription';
 import type { Site } from '~/lib/sites/site';
 import { createSite } from '~/lib/sites/siteStore';
 import { runSpeedTest } from '~/lib/speed/runSpeedTest';
@@ -11,9 +11,6 @@ const WEEK_MS = 7 * 86_400_000;
 const EARLIER_SCORES = [61, 64, 63, 72, 70, 76];
 
 const url = (site: Site) => `/sites/${site.id}/speed`;
-
-const createLuna = (runtime: NodeRuntime) =>
-  createSite(runtime, { domain: 'lunaceramics.example', displayName: 'Luna Ceramics' });
 
 async function seedLuna(runtime: NodeRuntime): Promise<Site> {
   const site = await createLuna(runtime);
@@ -103,25 +100,6 @@ export const scenarios = [
     functionFaults: { measureSpeed: 'quotaExceeded' },
     steps: startRun,
   }),
-  defineScenario({
-    name: 'offline',
-    url,
-    async seed(runtime) {
-      const site = await seedLuna(runtime);
-      runtime.network.setOnline(false);
-      return site;
-    },
-  }),
-  defineScenario({
-    name: 'read-only',
-    tier: 'pro',
-    url,
-    async seed(runtime) {
-      await createSite(runtime, { domain: 'trailnotes.example', displayName: null });
-      const site = await seedLuna(runtime);
-      runtime.billing.setTier('expired');
-      await verifyEntitlement(runtime);
-      return site;
-    },
-  }),
+  defineScenario({ name: 'offline', url, seed: createOfflineSeed(seedLuna) }),
+  defineScenario({ name: 'read-only', tier: 'pro', url, seed: createReadOnlySeed(seedLuna) }),
 ];

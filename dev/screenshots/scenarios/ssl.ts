@@ -1,10 +1,7 @@
 import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
-import type { NodeRuntime } from '~/dev/services/nodeRuntime';
+import { createLuna, createOfflineSeed } from '~/dev/screenshots/seeds';
 import { createSite } from '~/lib/sites/siteStore';
 import { checkSites } from '~/lib/ssl/checkSites';
-
-const createLuna = (runtime: NodeRuntime) =>
-  createSite(runtime, { domain: 'lunaceramics.example', displayName: 'Luna Ceramics' });
 
 const openSheet = ({ page, t }: StepContext<unknown>) =>
   page.getByRole('button', { name: t('ssl:badgeLabel', { status: '' }) }).click();
@@ -28,6 +25,7 @@ export const scenarios = [
   defineSheetScenario('incomplete-chain', 'incompletechain.example'),
   defineSheetScenario('no-https', 'httponly.example'),
   defineSheetScenario('unreachable', 'down.example'),
+  defineSheetScenario('long-domain', 'anadolu-el-yapimi-seramik-ve-porselen-atolyeleri.example'),
   defineScenario({
     name: 'checking',
     seed: createLuna,
@@ -43,9 +41,6 @@ export const scenarios = [
   defineScenario({
     name: 'offline',
     steps: openSheet,
-    async seed(runtime) {
-      await checkSites(runtime, [await createLuna(runtime)]);
-      runtime.network.setOnline(false);
-    },
+    seed: createOfflineSeed(async (runtime) => checkSites(runtime, [await createLuna(runtime)])),
   }),
 ];

@@ -1,9 +1,9 @@
 import { writeDocumentAsAdmin } from '~/dev/accounts/adminFirestore';
 import { createUniqueCredentials, syncWithNewAccount } from '~/dev/accounts/throwawayAccount';
 import { defineScenario, type StepContext } from '~/dev/screenshots/scenario';
+import { createLapsedSeed, createLuna, createOfflineSeed } from '~/dev/screenshots/seeds';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
 import { createAccount, signOutOfAccount } from '~/lib/account/account';
-import { verifyEntitlement } from '~/lib/billing/subscription';
 import { addCompetitor } from '~/lib/competitors/competitorStore';
 import { addKeywords } from '~/lib/keywords/keywordStore';
 import { createSite } from '~/lib/sites/siteStore';
@@ -11,19 +11,13 @@ import { createSite } from '~/lib/sites/siteStore';
 const ACCOUNT_URL = '/settings/account';
 
 async function seedSyncedSite(runtime: NodeRuntime) {
-  const site = await createSite(runtime, {
-    domain: 'lunaceramics.example',
-    displayName: 'Luna Ceramics',
-  });
+  const site = await createLuna(runtime);
   await addKeywords(runtime, site.id, ['handmade mugs', 'pottery vase']);
   await syncWithNewAccount(runtime);
   return { site, uid: (await runtime.backend.ensureUser()).uid };
 }
 
-async function seedOfflineChanges(runtime: NodeRuntime) {
-  await seedSyncedSite(runtime);
-  runtime.network.setOnline(false);
-}
+const seedOffline = createOfflineSeed(seedSyncedSite);
 
 function pressButton({ page }: StepContext<unknown>, name: string) {
   return page.getByRole('button', { name }).last().click();
@@ -93,24 +87,22 @@ export const scenarios = [
     },
     steps: (context) => showText(context, context.t('sync:status.signedOut')),
   }),
-  defineScenario({ name: 'account-offline', url: ACCOUNT_URL, seed: seedOfflineChanges }),
+  defineScenario({ name: 'account-offline', url: ACCOUNT_URL, seed: seedOffline }),
   defineScenario({
     name: 'held-back',
     tier: 'pro',
     url: ACCOUNT_URL,
-    async seed(runtime) {
+    seed: createLapsedSeed(async (runtime) => {
       const { site, uid } = await seedSyncedSite(runtime);
       await addCompetitor(runtime, site.id, 'rival.example');
       await writeDocumentAsAdmin(`users/${uid}/sites/newer`, { schemaVersion: 2, revision: 1 });
-      runtime.billing.setTier('expired');
-      await verifyEntitlement(runtime);
-    },
+    }),
     steps: (context) => showText(context, context.t('sync:held.needsPro.title')),
   }),
   defineScenario({
     name: 'sign-out',
     url: ACCOUNT_URL,
-    seed: seedOfflineChanges,
+    seed: seedOffline,
     steps: (context) => pressButton(context, context.t('account:signOut.action')),
   }),
   defineScenario({
@@ -130,7 +122,7 @@ export const scenarios = [
   defineScenario({
     name: 'erase',
     url: '/settings',
-    seed: seedOfflineChanges,
+    seed: seedOffline,
     steps: (context) => pressButton(context, context.t('account:erase.action')),
   }),
 ];
