@@ -19,6 +19,7 @@ import { listImportableProperties } from '~/lib/connections/matchProperties';
 import { useProperties } from '~/lib/connections/useConnections';
 import type { Site } from '~/lib/sites/site';
 import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { PropertyLoadState } from './PropertyLoadState';
 import { PropertyRow } from './PropertyRow';
@@ -32,6 +33,7 @@ export function ImportScreen({ connection, sites }: ImportScreenProps) {
   const { t } = useTranslation('sites', { keyPrefix: 'import' });
   const runtime = useRuntime();
   const { isPro } = useEntitlement();
+  const isCompact = useIsCompactLayout();
   const query = useProperties(connection);
   const siteDomains = sites.map(({ domain }) => domain);
   const properties = listImportableProperties(query.data ?? [], siteDomains);
@@ -105,7 +107,7 @@ export function ImportScreen({ connection, sites }: ImportScreenProps) {
             <PropertyRow
               role="checkbox"
               property={item}
-              leading={<SiteAvatar domain={item.host} displayName={null} />}
+              leading={!isCompact && <SiteAvatar domain={item.host} displayName={null} />}
               isChecked={selectedIds.has(item.id)}
               onPress={() => toggleProperty(item.id)}
             />

@@ -30,6 +30,11 @@ export function NoMatchingProperty({ engine, isChecking, onCheck }: NoMatchingPr
         />
       )}
       <Button
+        label={t('picker.noMatch.useAnotherAccount')}
+        variant={engine === 'google' ? 'secondary' : 'primary'}
+        onPress={() => router.replace(`/connect?siteId=${site.id}&engine=${engine}`)}
+      />
+      <Button
         label={t('picker.noMatch.checkAgain')}
         variant="link"
         size="compact"

@@ -14,7 +14,7 @@ import { useIsAwaitingFigures } from '~/lib/search/useSearchRefresh';
 import { useSearchText } from '~/lib/search/useSearchText';
 
 const SPARKLINE_WIDTH_RATIO = 0.32;
-const TREND_COLORS = { better: 'success', worse: 'danger', unchanged: 'muted' } as const;
+const TREND_COLORS = { better: 'success', worse: 'danger' } as const;
 
 export function SiteCardFigures({ summary }: { summary: SiteSummary }) {
   const { t } = useTranslation('dashboard');
@@ -54,6 +54,8 @@ function ClicksRow({ figures, hasRealDrop }: { figures: CardFigures; hasRealDrop
   const { width } = useWindowDimensions();
   const { week, engines, dailyClicks, isStale } = figures;
   const activeTone = hasRealDrop ? 'danger' : 'accent';
+  // Several engines do not fit beside the label.
+  const separator = engines.length > 1 ? '\n' : ' · ';
 
   return (
     <View className="flex-row items-center gap-2">
@@ -63,7 +65,7 @@ function ClicksRow({ figures, hasRealDrop }: { figures: CardFigures; hasRealDrop
           <MetricChangeChip metric="clicks" comparison={week} />
         </View>
         <Text variant="caption" color="muted">
-          {`${t('card.clicks', { count: countDays(week.current.range) })} · ${listEngines(engines)}`}
+          {`${t('card.clicks', { count: countDays(week.current.range) })}${separator}${listEngines(engines)}`}
         </Text>
       </View>
       <Sparkline
@@ -90,7 +92,7 @@ function SecondaryFigures({ figures: { week, engines, position } }: { figures: C
       <View className="min-w-[44%]">
         <View className="flex-row items-baseline gap-1">
           <Text variant="label">{formatMetric('impressions', week.current.impressions)}</Text>
-          {change && (
+          {change && change.trend !== 'unchanged' && (
             <Text variant="captionStrong" color={TREND_COLORS[change.trend]}>
               {formatChange('impressions', change)}
             </Text>
@@ -100,8 +102,8 @@ function SecondaryFigures({ figures: { week, engines, position } }: { figures: C
           {t('common:metrics.impressions')}
         </Text>
       </View>
-      <View>
-        <View className="flex-row items-baseline gap-1">
+      <View className="min-w-[38%] flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-1">
           <Text variant="label">{formatMetric('position', position?.value ?? null)}</Text>
           {position?.hasLittleData && (
             <Text variant="small" color="muted">

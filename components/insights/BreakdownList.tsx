@@ -7,6 +7,7 @@ import { ListCardItem } from '~/components/ui/Card';
 import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { Hero } from '~/components/ui/Hero';
 import { ListRow } from '~/components/ui/ListRow';
+import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { SearchField } from '~/components/ui/SearchField';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { ListSkeleton } from '~/components/ui/Skeleton';
@@ -56,6 +57,7 @@ export function BreakdownList({ insights, activeLink, ...props }: BreakdownListP
           previous: formatDayRange(insights.ranges.previous),
         })}
         overlap={24}>
+        <OfflineBanner />
         <SegmentedControl
           accessibilityLabel={t('dimensionLabel')}
           options={breakdownDimensionSchema.options.map((value) => ({

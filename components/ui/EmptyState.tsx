@@ -29,7 +29,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
           {message}
         </Text>
       </View>
-      {children ? <View className="gap-1">{children}</View> : null}
+      {children ? <View className="gap-2">{children}</View> : null}
     </Card>
   );
 }

@@ -20,7 +20,7 @@ export function ScreenFrame({ footer, children, ...headerProps }: ScreenFramePro
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <HeaderBar {...headerProps} />
         <View className="flex-1">{children}</View>
-        {footer ? <View className="gap-1 px-4 py-3">{footer}</View> : null}
+        {footer ? <View className="gap-1 border-t border-border px-4 py-3">{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -115,7 +115,7 @@ export function Sheet(props: SheetProps) {
           <View className="flex-row items-start gap-1">
             <View className="flex-1 items-start gap-2 pt-2">
               {badge}
-              <Text ref={titleRef} variant="headline" role="heading">
+              <Text ref={titleRef} variant="headline" role="heading" className="self-stretch">
                 {title}
               </Text>
             </View>

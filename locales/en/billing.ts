@@ -10,12 +10,15 @@ export default {
   cancelled: { title: 'Cancelled', message: 'You haven’t been charged.' },
   paywall: {
     general: {
-      headline: 'Get the whole picture.',
+      headline: 'Get the whole\u00A0picture.',
       message: 'Pro lifts every limit of the free plan.',
     },
-    sites: { headline: 'All your sites, in one place.', message: 'The free plan covers one site.' },
+    sites: {
+      headline: 'All your sites, in\u00A0one\u00A0place.',
+      message: 'The free plan covers one site.',
+    },
     connections: {
-      headline: 'Every engine, side by side.',
+      headline: 'Every engine, side\u00A0by\u00A0side.',
       message: 'The free plan has one connection.',
     },
     keywords: {
@@ -26,9 +29,12 @@ export default {
       headline: 'See how you compare.',
       message: 'Competitor comparison is part of Pro.',
     },
-    logo: { headline: 'Your reports, your logo.', message: 'A logo on reports is part of Pro.' },
+    logo: {
+      headline: 'Your reports, your\u00A0logo.',
+      message: 'A logo on reports is part of Pro.',
+    },
     readOnlySite: {
-      headline: 'Keep every site up to date.',
+      headline: 'Keep every site up\u00A0to\u00A0date.',
       message: 'Without Pro, only your first site stays active.',
     },
     active: { headline: 'You have Pro.', message: 'Everything below is yours to use.' },

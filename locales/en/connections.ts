@@ -81,7 +81,7 @@ export default {
     headline: 'Which one is this site?',
     caption: 'Verified properties in {{label}}',
     others: 'Other properties',
-    othersHint: 'These belong to other addresses, so their figures aren’t this site’s.',
+    othersHint: 'Their figures belong to other addresses.',
     kinds: {
       domain: 'Domain: every subdomain and page',
       prefix: 'Pages under this address',
@@ -91,6 +91,7 @@ export default {
     noMatch: {
       title: 'This site isn’t in that account',
       message: 'Add and verify {{domain}} in {{service}}, or connect the account that has it.',
+      useAnotherAccount: 'Use another account',
       checkAgain: 'Check again',
     },
   },

@@ -96,6 +96,7 @@ export default {
       title: 'Site bu hesapta yok',
       message:
         '{{domain}} adresini {{service}} hesabınıza ekleyip doğrulayın ya da sitenin bulunduğu hesabı bağlayın.',
+      useAnotherAccount: 'Başka bir hesap kullan',
       checkAgain: 'Yeniden kontrol et',
     },
   },

@@ -22,7 +22,7 @@ export default {
   logo: {
     title: 'Logonuz',
     add: 'Logo ekle',
-    hint: 'Fotoğraflarınızdan seçilir, her raporda yer alır',
+    hint: 'Her raporda yer alır',
     pro: 'Pro',
     replace: 'Değiştir',
     remove: 'Kaldır',

@@ -6,6 +6,7 @@ import { OpportunityLists } from '~/components/insights/OpportunityLists';
 import { Banner } from '~/components/ui/Banner';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Hero } from '~/components/ui/Hero';
+import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { Screen } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
 import { useSite } from '~/contexts/SiteContext';
@@ -34,7 +35,11 @@ export default function OpportunitiesScreen() {
   return (
     <Screen
       {...screenProps}
-      hero={<Hero headline={t('headline', { count })} caption={caption} overlap={40} />}>
+      hero={
+        <Hero headline={t('headline', { count })} caption={caption} overlap={40}>
+          <OfflineBanner />
+        </Hero>
+      }>
       {count === 0 ? (
         <EmptyState icon={Lightbulb} title={t('empty.title')} message={t('empty.message')} />
       ) : (
