@@ -42,7 +42,7 @@ export function DashboardHero({ summaries, children }: DashboardHeroProps) {
       }
       headlineVariant="display"
       caption={captionParts.join(' · ')}
-      overlap={104}>
+      overlap={totals ? 104 : undefined}>
       {lastUpdatedText ? (
         <Text variant="caption" className="-mt-2.5 px-1">
           {lastUpdatedText}

@@ -35,7 +35,7 @@ export function ReorderRow({ site, isFirst, isLast, onMove }: ReorderRowProps) {
 
   return (
     <View className="-mr-2 flex-row items-center py-1.5">
-      <Text variant="label" numberOfLines={2} className="flex-1 pr-2">
+      <Text variant="label" numberOfLines={2} className="min-w-0 flex-1 pr-2">
         {name}
       </Text>
       {MOVE_BUTTONS.map(({ direction, icon }) => (

@@ -31,14 +31,16 @@ export function OverviewHero({ search }: { search: SiteSearch }) {
   const hasCardBelow = view !== null || emptyState !== 'unavailable';
 
   return (
-    <Hero
-      headline={headlineText?.title ?? t(`${emptyState}.title`)}
-      caption={view ? null : t(`${emptyState}.caption`)}
-      overlap={hasCardBelow ? 80 : 0}>
-      {view && headlineText && <HeadlineDetail view={view} detail={headlineText.detail} />}
-      {option && <EngineSwitch options={options} value={option} onChange={selectOption} />}
-      <OverviewBanners search={search} />
-    </Hero>
+    <View className={hasCardBelow ? 'mb-0' : 'mb-3'}>
+      <Hero
+        headline={headlineText?.title ?? t(`${emptyState}.title`)}
+        caption={view ? null : t(`${emptyState}.caption`)}
+        overlap={hasCardBelow ? 80 : 0}>
+        {view && headlineText && <HeadlineDetail view={view} detail={headlineText.detail} />}
+        {option && <EngineSwitch options={options} value={option} onChange={selectOption} />}
+        <OverviewBanners search={search} />
+      </Hero>
+    </View>
   );
 }
 

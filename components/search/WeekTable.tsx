@@ -14,7 +14,8 @@ import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 import { MetricChangeChip } from './MetricChangeChip';
 import { MetricSheet } from './MetricSheet';
 
-const VALUE_COLUMN = 'min-w-[58px] pl-1 text-right';
+const PREVIOUS_COLUMN = 'mr-2 pl-1 text-right';
+const CURRENT_COLUMN = 'min-w-[58px] pl-1 text-right';
 const CHANGE_COLUMN = 'w-[102px] items-end pl-1.5';
 
 interface WeekTableProps {
@@ -36,11 +37,11 @@ export function WeekTable({ week, metrics }: WeekTableProps) {
             {t('table.title', { count: countDays(week.current.range) })}
           </Text>
           {!isCompact && (
-            <Text variant="caption" color="muted" className={VALUE_COLUMN}>
+            <Text variant="caption" color="muted" className={PREVIOUS_COLUMN}>
               {t('table.before')}
             </Text>
           )}
-          <Text variant="caption" color="muted" className={VALUE_COLUMN}>
+          <Text variant="caption" color="muted" className={CURRENT_COLUMN}>
             {t('table.now')}
           </Text>
           <View className={CHANGE_COLUMN}>
@@ -100,13 +101,17 @@ function WeekTableRow({ metric, week, isCompact, onPress }: WeekTableRowProps) {
           {t(`common:metrics.${metric}`)}
         </Text>
         {!isCompact && (
-          <Text variant="caption" color="muted" className={VALUE_COLUMN} aria-label={previousLabel}>
+          <Text
+            variant="caption"
+            color="muted"
+            className={PREVIOUS_COLUMN}
+            aria-label={previousLabel}>
             {previousText}
           </Text>
         )}
         <Text
           variant="strong"
-          className={VALUE_COLUMN}
+          className={CURRENT_COLUMN}
           aria-label={`${t('table.now')} ${currentText}`}>
           {currentText}
         </Text>

@@ -24,8 +24,8 @@ async function seedSite(
   return seeded;
 }
 
-async function seedCheckedSite(runtime: NodeRuntime, input: SiteInput = LUNA) {
-  const { site } = await seedSite(runtime, input);
+async function seedCheckedSite(runtime: NodeRuntime, input: SiteInput = LUNA, engines?: Engine[]) {
+  const { site } = await seedSite(runtime, input, engines);
   await Promise.all([runAudit(runtime, { site }), runSpeedTest(runtime, { site }, 'mobile')]);
   return { site };
 }
@@ -53,8 +53,11 @@ export const scenarios = [
   }),
   defineOverview({
     name: 'all-clear',
+    // With Google linked, an opportunity would be the next action.
     seed: (runtime) =>
-      seedCheckedSite(runtime, { domain: 'trailnotes.example', displayName: 'Trail Notes' }),
+      seedCheckedSite(runtime, { domain: 'trailnotes.example', displayName: 'Trail Notes' }, [
+        'bing',
+      ]),
   }),
   ...['kahvedukkani', 'megamarket', 'newsite'].map((name) =>
     defineOverview({
@@ -114,7 +117,7 @@ export const scenarios = [
   defineOverview({
     name: 'no-access',
     seed: (runtime) => addLinkedSites(runtime, [LUNA]),
-    functionFaults: { getDailyFigures: 'noAccess' },
+    functionFaults: { getDailyFigures: 'noAccess', getInsights: 'noAccess' },
   }),
   defineOverview({
     name: 'quota',
