@@ -24,7 +24,7 @@ export function EraseDataRow() {
     onSuccess: () => toast.success(t('erase.done')),
   });
   const consequence = email
-    ? `${t('erase.withAccount')} ${unsyncedChangesText}`.trim()
+    ? `${t('erase.withAccount')}\n\n${unsyncedChangesText}`.trim()
     : t('erase.withoutAccount');
 
   function handleConfirm() {

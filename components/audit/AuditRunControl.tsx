@@ -37,7 +37,7 @@ function RunProgress({ progress, onCancel }: RunProgressProps) {
   }
 
   return (
-    <View className="gap-2.5 rounded-button border border-border p-3">
+    <View className="gap-2">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="strong">{getStageText()}</Text>

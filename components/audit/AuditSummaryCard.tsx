@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '~/components/ui/Card';
 import { ChangeChip } from '~/components/ui/ChangeChip';
@@ -13,10 +13,10 @@ import { sortFindings } from '~/lib/audit/findings';
 import { summarizeFindings } from '~/lib/audit/findingText';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { AuditRunControl } from './AuditRunControl';
 
-const MIN_LARGE_RING_WIDTH = 360;
 const SEGMENT_CLASSES = {
   fail: 'bg-danger-mark',
   warn: 'bg-warning-mark',
@@ -30,18 +30,18 @@ interface AuditSummaryCardProps {
 
 export function AuditSummaryCard({ run, previousRun }: AuditSummaryCardProps) {
   const { t } = useTranslation('audit');
-  const isNarrow = useWindowDimensions().width < MIN_LARGE_RING_WIDTH;
+  const isCompact = useIsCompactLayout();
   const lastUpdatedText = useLastUpdatedText(run.ranAtMs);
   return (
     <Card className="gap-3.5">
       <View className="flex-row items-center gap-4">
-        <ScoreRing score={run.score} size={isNarrow ? 'medium' : 'large'} />
+        <ScoreRing score={run.score} size={isCompact ? 'medium' : 'large'} />
         <View className="flex-1 items-start gap-1">
           <Text variant="subheadline" role="heading">
             {summarizeFindings(t, run.findings)}
           </Text>
           <Text variant="caption" color="muted">
-            {`${t('summary.pageCount', { count: run.pagesChecked })} · ${lastUpdatedText}`}
+            {`${t('summary.pageCount', { count: run.pagesChecked })}\n${lastUpdatedText}`}
           </Text>
           {previousRun && <ScoreChange run={run} previousRun={previousRun} />}
         </View>

@@ -8,6 +8,7 @@ import { SectionHeader } from '~/components/ui/SectionHeader';
 import type { AuditCheck, AuditFinding } from '~/contracts/audit';
 import { getFindingChange, groupFindings } from '~/lib/audit/findings';
 import { summarizeFinding } from '~/lib/audit/findingText';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { SeverityTile } from './SeverityTile';
 
@@ -21,6 +22,7 @@ interface FindingGroupsProps {
 
 export function FindingGroups({ findings, previousFindings, onSelect }: FindingGroupsProps) {
   const { t } = useTranslation('audit');
+  const isCompact = useIsCompactLayout();
   return groupFindings(findings).map((group) => (
     <Fragment key={group.severity}>
       <SectionHeader title={t(`groups.${group.severity}`)} />
@@ -36,6 +38,7 @@ export function FindingGroups({ findings, previousFindings, onSelect }: FindingG
               trailing={
                 change && <Chip label={t(`changes.${change}`)} tone={CHANGE_TONES[change]} />
               }
+              hasChevron={!(change && isCompact)}
               onPress={() => onSelect(finding.check)}
             />
           );

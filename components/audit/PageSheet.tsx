@@ -16,6 +16,7 @@ import { getReasonLabel, summarizePage } from '~/lib/audit/findingText';
 import { listPageIssues } from '~/lib/audit/pages';
 import { truncateSnippet } from '~/lib/audit/snippet';
 import { useOpenWebUrl, useSendToDeveloper } from '~/lib/audit/useAuditActions';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { IssueDetails } from './IssueDetails';
 import { IssueSelector } from './IssueSelector';
@@ -33,6 +34,7 @@ interface PageSheetProps {
 
 export function PageSheet({ run, page, isOpen, onClose, onInspect }: PageSheetProps) {
   const { t } = useTranslation('audit');
+  const isCompact = useIsCompactLayout();
   const openWebUrl = useOpenWebUrl();
   const sendToDeveloper = useSendToDeveloper(run);
   const [selectedReason, setSelectedReason] = useState<AuditReason | null>(null);
@@ -52,14 +54,14 @@ export function PageSheet({ run, page, isOpen, onClose, onInspect }: PageSheetPr
       <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('pages.open')}
-          icon={ArrowUpRight}
+          icon={isCompact ? undefined : ArrowUpRight}
           variant="secondary"
           size="compact"
           onPress={() => openWebUrl(page.url)}
         />
         <Button
           label={t('pages.inspect')}
-          icon={ScanSearch}
+          icon={isCompact ? undefined : ScanSearch}
           variant="secondary"
           size="compact"
           onPress={() => onInspect(page.url)}

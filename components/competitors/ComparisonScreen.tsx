@@ -63,6 +63,7 @@ export function ComparisonScreen({ rows }: { rows: ComparisonRow[] }) {
         ) : (
           <Banner
             icon={Lock}
+            tone="warning"
             title={t('lapsed.title')}
             message={t('lapsed.message')}
             action={{ label: t('lapsed.action'), onPress: showPaywall }}

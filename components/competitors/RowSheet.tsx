@@ -8,10 +8,10 @@ import { View } from 'react-native';
 import { Button } from '~/components/ui/Button';
 import { SeparatedRows } from '~/components/ui/Card';
 import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
+import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { ListRow } from '~/components/ui/ListRow';
 import { ScoreRing } from '~/components/ui/ScoreRing';
 import { Sheet } from '~/components/ui/Sheet';
-import { Text } from '~/components/ui/Text';
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSite } from '~/contexts/SiteContext';
 import {
@@ -83,7 +83,7 @@ interface RowDetailsProps extends RowSheetProps {
 }
 
 function RowDetails({ row, canRun, onClose, onRemove }: RowDetailsProps) {
-  const { t } = useTranslation(['competitors', 'errors']);
+  const { t } = useTranslation('competitors');
   const { state, run, cancel } = useComparisonRow(row);
 
   function runAndClose() {
@@ -101,11 +101,8 @@ function RowDetails({ row, canRun, onClose, onRemove }: RowDetailsProps) {
         </SeparatedRows>
       </View>
       {state.status === 'failed' && (
-        <View className="rounded-2xl bg-danger-fill p-3">
-          <Text variant="strong" color="danger">
-            {t(`errors:${state.errorCode}.title`)}
-          </Text>
-          <Text variant="caption">{t(`errors:${state.errorCode}.message`)}</Text>
+        <View className="rounded-card border border-border">
+          <ErrorBanner errorCode={state.errorCode} />
         </View>
       )}
       <View className="gap-2">

@@ -3,8 +3,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { Chip } from '~/components/ui/Chip';
 import { Icon } from '~/components/ui/Icon';
+import { IconButton } from '~/components/ui/IconButton';
 import { ScoreRing } from '~/components/ui/ScoreRing';
 import { Text } from '~/components/ui/Text';
 import { getScore, SCORE_COLUMNS, type ComparisonRow } from '~/lib/competitors/comparison';
@@ -73,10 +73,7 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
               </View>
             )}
             {(statusText ?? isLeader) && (
-              <Text
-                variant="caption"
-                color={statusText ? 'muted' : 'foreground'}
-                className="shrink">
+              <Text variant="caption" color={isLeader ? 'foreground' : 'muted'} className="shrink">
                 {statusText ?? t('leader')}
               </Text>
             )}
@@ -93,16 +90,15 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
         ))}
       </Pressable>
       {state.status === 'failed' && (
-        <View className="flex-row items-center gap-2 pb-1.5 pl-9 pr-2 pt-1">
+        <View className="flex-row items-center gap-2 pl-9 pr-2.5 pt-1">
           <Text variant="caption" color="danger" className="flex-1" aria-live="polite">
             {t(`errors:${state.errorCode}.title`)}
           </Text>
           {canRun && (
-            <Chip
-              label={t('common:retry')}
+            <IconButton
               accessibilityLabel={t('run.retry', { domain })}
               icon={RotateCw}
-              tone="accent"
+              variant="secondary"
               onPress={retry}
             />
           )}

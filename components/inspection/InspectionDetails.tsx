@@ -36,7 +36,7 @@ export function InspectionDetails({ page: { latest, earlier } }: { page: Inspect
         <Button
           label={t('openSearchConsole')}
           icon={ExternalLink}
-          variant="secondary"
+          variant="link"
           size="compact"
           onPress={() => openLink.mutate(searchConsoleUrl)}
         />

@@ -53,8 +53,8 @@ export function InspectionSheet(props: InspectionSheetProps) {
           onPress={() => url && onInspect(url)}
         />
       }>
-      <View className="-mt-1">
-        <Text variant="label" selectable>
+      <View className="-mt-1 gap-0.5">
+        <Text variant="captionStrong" selectable>
           {url && getDisplayUrl(url)}
         </Text>
         {lastUpdatedText && (

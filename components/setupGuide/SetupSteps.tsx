@@ -53,6 +53,7 @@ export function SetupSteps({ method }: { method: VerificationMethod }) {
         />
         <Button
           label={t('connect')}
+          variant="secondary"
           onPress={() => router.navigate(`/connect?siteId=${site.id}&engine=google`)}
         />
       </Card>

@@ -12,6 +12,7 @@ import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
 import type { ScoreChange } from '~/lib/speed/scoreHistory';
 import type { SpeedRun } from '~/lib/speed/speedRunStore';
 import { useSpeedText } from '~/lib/speed/useSpeedText';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { RatingLegend } from './RatingLegend';
 
@@ -29,6 +30,7 @@ export function ScoreCard({ run, change, children }: ScoreCardProps) {
   const { formatDay, formatSigned } = useFormatter();
   const { verdict, sentence } = useSpeedText().describeScore(run);
   const lastUpdatedText = useLastUpdatedText(run.ranAtMs);
+  const isCompact = useIsCompactLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -38,7 +40,7 @@ export function ScoreCard({ run, change, children }: ScoreCardProps) {
         accessibilityHint={t('sheet.hint')}
         onPress={() => setIsSheetOpen(true)}
         className="flex-row items-center gap-4 active:opacity-60">
-        <ScoreRing score={run.score} />
+        <ScoreRing score={run.score} size={isCompact ? 'medium' : 'large'} />
         <View className="flex-1 items-start gap-1">
           <Text variant="subheadline">{verdict}</Text>
           <Text variant="caption">{sentence}</Text>

@@ -39,11 +39,9 @@ export function SslFacts({ site, check }: { site: Site; check: SslCheck }) {
 
 function Fact({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible className="flex-row justify-between gap-4 py-2.5">
-      <Text color="muted" className="max-w-[55%]">
-        {label}
-      </Text>
-      <Text variant="label" className="flex-1 text-right">
+    <View accessible className="flex-row flex-wrap justify-between gap-x-4 py-2.5">
+      <Text color="muted">{label}</Text>
+      <Text variant="label" className="max-w-full">
         {value}
       </Text>
     </View>

@@ -50,7 +50,7 @@ export function SslSheet({ site, check, isOpen, onClose }: SslSheetProps) {
       footer={
         <>
           {notice && (
-            <Text variant="caption" color="muted" aria-live="polite" className="pb-1 text-center">
+            <Text variant="caption" color="warning" aria-live="polite" className="pb-1">
               {notice}
             </Text>
           )}

@@ -85,7 +85,7 @@ export default {
       explanation:
         'It can appear in search results. Being indexed doesn’t decide how high it ranks.',
       steps:
-        'There is nothing to fix.\nIf you changed the page since Google’s last visit, open it in Search Console and choose **Request indexing**.',
+        'There is nothing to fix. If you changed the page since Google’s last visit, open it in Search Console and choose **Request indexing**.',
     },
     indexedButBlocked: {
       label: 'On Google, but blocked',

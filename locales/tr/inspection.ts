@@ -89,7 +89,7 @@ export default {
       explanation:
         'Arama sonuçlarında görünebilir. Dizine eklenmiş olması kaçıncı sırada çıkacağını belirlemez.',
       steps:
-        'Düzeltilecek bir şey yok.\nSayfayı son taramadan sonra değiştirdiyseniz Search Console’da açıp **Dizine eklenmesini iste** seçeneğine dokunun.',
+        'Düzeltilecek bir şey yok. Sayfayı son taramadan sonra değiştirdiyseniz Search Console’da açıp **Dizine eklenmesini iste** seçeneğine dokunun.',
     },
     indexedButBlocked: {
       label: 'Google’da ama taranamıyor',

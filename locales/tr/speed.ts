@@ -246,7 +246,7 @@ export default {
     title: 'Puan geçmişi',
     runCount_one: '{{count, integer}} test',
     runCount_other: '{{count, integer}} test',
-    point: 'Puan {{score}}',
+    point: '{{score}} puan',
     summary: '{{count, integer}} testte performans puanı: ilk {{first}}, son {{last}}.',
   },
 } satisfies Translation<typeof english>;
