@@ -80,7 +80,7 @@ export function DevPanel({ services: { billing, network } }: { services: DevServ
 
   return (
     <>
-      <View className="absolute -right-2 top-1/2 opacity-40">
+      <View className="absolute right-0 top-1/2 opacity-40">
         <IconButton
           icon={FlaskConical}
           variant="primary"
@@ -96,7 +96,7 @@ export function DevPanel({ services: { billing, network } }: { services: DevServ
             onPress={loadSamples.mutate}
           />
           <Text variant="caption" color="muted">
-            Turns Pro on, connects Google and adds seven sites. A fault shows at the next refresh.
+            Turns Pro on, connects Google and adds seven sites.
           </Text>
           <SwitchGroup
             title="Subscription"
@@ -128,6 +128,9 @@ export function DevPanel({ services: { billing, network } }: { services: DevServ
             value={speedState}
             onChange={changeSpeedState}
           />
+          <Text variant="caption" color="muted">
+            A fault shows at the next refresh, and stays on the server until you press Normal.
+          </Text>
         </Sheet>
       </BottomSheetModalProvider>
     </>
