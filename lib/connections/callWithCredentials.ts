@@ -6,7 +6,12 @@ import {
 import { getErrorCode, type ErrorCode } from '~/contracts/errors';
 import type { Runtime } from '~/lib/services/runtime';
 
-import { getCredentials, type ConnectionSecret } from './connectionSecrets';
+import {
+  getCredentials,
+  isSameSecret,
+  readSecret,
+  type ConnectionSecret,
+} from './connectionSecrets';
 import { updateConnectionStatus, type ConnectionStatus } from './connectionStore';
 import { refreshSecret, requireSecret, type SecretRuntime } from './refreshSecret';
 
@@ -33,17 +38,21 @@ export async function callWithCredentials<Result>(
   { connectionId }: { connectionId: string },
   call: (credentials: Credentials) => Promise<Result>
 ): Promise<Result> {
+  let secret: ConnectionSecret | null = null;
   try {
-    const secret = await getCurrentSecret(runtime, connectionId);
+    secret = await requireSecret(runtime, connectionId);
+    secret = await refreshIfDue(runtime, connectionId, secret);
     try {
       return await call(getCredentials(secret));
     } catch (error) {
       if (secret.engine === 'bing' || getErrorCode(error) !== 'credentialsExpired') throw error;
-      return await call(getCredentials(await refreshSecret(runtime, connectionId, secret)));
+      secret = await refreshSecret(runtime, connectionId, secret);
+      return await call(getCredentials(secret));
     }
   } catch (error) {
     const status = STATUS_BY_ERROR_CODE[getErrorCode(error)];
-    if (status) {
+    // A refusal that arrives after a reconnect says nothing about the new secret.
+    if (status && isSameSecret(secret, await readSecret(runtime.secrets, connectionId))) {
       await runtime.database.runTransaction((transaction) =>
         updateConnectionStatus(transaction, connectionId, status)
       );
@@ -63,11 +72,11 @@ export function callWithGoogleCredentials<Result>(
   );
 }
 
-async function getCurrentSecret(
+async function refreshIfDue(
   runtime: SecretRuntime,
-  connectionId: string
+  connectionId: string,
+  secret: ConnectionSecret
 ): Promise<ConnectionSecret> {
-  const secret = await requireSecret(runtime, connectionId);
   const nowMs = runtime.clock.getTimeMs();
   if (secret.engine === 'bing' || nowMs < secret.refreshAtMs) return secret;
   try {

@@ -32,6 +32,10 @@ export function getCredentials(secret: ConnectionSecret): Credentials {
   return { engine: secret.engine, accessToken: secret.accessToken };
 }
 
+export function isSameSecret(first: ConnectionSecret | null, second: ConnectionSecret | null) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 function getSecretKey(connectionId: string): string {
   return `connection.${connectionId}`;
 }

@@ -1,13 +1,15 @@
+import { AppError } from '~/contracts/errors';
 import { DAY_MS } from '~/contracts/duration';
 import { createProviderAccount } from '~/dev/providers/client';
 import { connectStandInAccount } from '~/dev/samples/connectStandIn';
 import { createSite, listSites, updateSite } from '~/lib/sites/siteStore';
 import { createTestRuntime } from '~/tests/support/testRuntime';
 
+import { callWithCredentials } from './callWithCredentials';
 import { readSecret } from './connectionSecrets';
 import { findConnection, listConnections, listPropertyLinks } from './connectionStore';
 import { importSites } from './importSites';
-import { disconnectAccount } from './manageConnections';
+import { disconnectAccount, saveConnection } from './manageConnections';
 import { fetchProperties, linkMatchingProperties, unlinkProperty } from './propertyLinks';
 
 const DOMAINS = ['first.example', 'second.example'];
@@ -57,6 +59,18 @@ describe('credentials', () => {
     runtime.clock.advanceTime(DAY_MS);
     runtime.network.setOnline(false);
     await expect(fetchProperties(runtime, connectionId)).rejects.toMatchObject({ code: 'offline' });
+    expect(await findConnection(runtime.database, connectionId)).toMatchObject({
+      status: 'active',
+    });
+  });
+
+  it('keeps a renewed connection active when its old key is refused afterwards', async () => {
+    const { runtime, connectionId } = await setUpConnection({ engine: 'bing' });
+    async function renewThenRefuse() {
+      await saveConnection(runtime, { engine: 'bing', apiKey: 'new-key' }, { connectionId });
+      throw new AppError('invalidApiKey', 'Test refusal.');
+    }
+    await callWithCredentials(runtime, { connectionId }, renewThenRefuse).catch(() => undefined);
     expect(await findConnection(runtime.database, connectionId)).toMatchObject({
       status: 'active',
     });

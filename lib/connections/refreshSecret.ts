@@ -4,6 +4,7 @@ import type { Runtime } from '~/lib/services/runtime';
 
 import {
   createOAuthSecret,
+  isSameSecret,
   readSecret,
   writeSecret,
   type ConnectionSecret,
@@ -45,11 +46,8 @@ async function exchangeRefreshToken(
   connectionId: string,
   staleSecret: OAuthSecret
 ): Promise<ConnectionSecret> {
-  const isReplaced = (secret: ConnectionSecret) =>
-    JSON.stringify(secret) !== JSON.stringify(staleSecret);
-
   const secretBefore = await requireSecret(runtime, connectionId);
-  if (isReplaced(secretBefore)) return secretBefore;
+  if (!isSameSecret(secretBefore, staleSecret)) return secretBefore;
 
   const { engine, refreshToken } = staleSecret;
   const tokens = await runtime.backend.call(oauthExchangeContract, {
@@ -59,7 +57,7 @@ async function exchangeRefreshToken(
 
   // A disconnect or a reconnect during the exchange wins over its result.
   const secretAfter = await requireSecret(runtime, connectionId);
-  if (isReplaced(secretAfter)) return secretAfter;
+  if (!isSameSecret(secretAfter, staleSecret)) return secretAfter;
 
   const secret = createOAuthSecret(engine, tokens, runtime.clock.getTimeMs());
   await writeSecret(runtime.secrets, connectionId, secret);

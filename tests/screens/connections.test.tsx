@@ -76,7 +76,9 @@ it('removes the reconnect banner after a new consent', async () => {
   await refreshSearchFigures(runtime, { force: true });
   runtime.oauthBrowser.signInAs(seeded.account, 'allow');
   fireEvent.press(await screen.findByText('Google: connection expired'));
-  await waitFor(() => expect(screen.queryByText('Google: connection expired')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Google: connection expired')).not.toBeOnTheScreen()
+  );
 });
 
 it('connects Bing with a key that was pasted with whitespace', async () => {
