@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Expo's own fetch needs a native module; this keeps Node's, which reaches the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -43,6 +45,8 @@ function createPhoneProject(platform, testDirectories) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       ...ROOT_ALIAS,
     },
     modulePathIgnorePatterns: GENERATED_PATHS,
@@ -51,6 +55,8 @@ function createPhoneProject(platform, testDirectories) {
 }
 
 module.exports = {
+  // Jest's default is one worker on two cores, which would idle while its test waits for a server.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   reporters: ['default', '<rootDir>/tests/jest/totalsReporter.js'],
   projects: [
     createNodeProject('node', {

@@ -42,6 +42,11 @@ console.warn = (...args) => {
 jest.setTimeout(300_000);
 configure({ asyncUtilTimeout: 30_000 });
 
+// The app updates when real SQLite and emulator calls end, which no `act` call can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   cleanup();
   await runCleanups();
