@@ -12,8 +12,8 @@ export default {
     allIndexed_other: 'Kontrol ettiğiniz {{count, integer}} sayfanın hepsi Google’da.',
     noneIndexed_one: 'Kontrol ettiğiniz sayfa Google’da yok.',
     noneIndexed_other: 'Kontrol ettiğiniz {{count, integer}} sayfanın hiçbiri Google’da yok.',
-    someIndexed_one: '{{total}} sayfadan {{count, integer}} tanesi Google’da.',
-    someIndexed_other: '{{total}} sayfadan {{count, integer}} tanesi Google’da.',
+    someIndexed_one: 'Kontrol ettiğiniz {{total}} sayfadan {{count, integer}} tanesi Google’da.',
+    someIndexed_other: 'Kontrol ettiğiniz {{total}} sayfadan {{count, integer}} tanesi Google’da.',
   },
   form: {
     label: 'Sayfa adresi ya da yolu',
