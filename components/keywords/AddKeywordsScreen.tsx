@@ -14,7 +14,7 @@ import { TextField } from '~/components/ui/TextField';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import type { Keyword } from '~/lib/keywords/keywordStore';
 import type { ParsedKeywordList } from '~/lib/keywords/parseKeywordList';
-import { useAddKeywords } from '~/lib/keywords/useKeywordActions';
+import { useAddKeywords } from '~/lib/keywords/useAddKeywords';
 import { useKeywordForm } from '~/lib/keywords/useKeywordForm';
 import { goBack } from '~/lib/navigation/goBack';
 import { useDiscardGuard } from '~/lib/navigation/useDiscardGuard';

@@ -29,7 +29,12 @@ export function KeywordListPlaceholder({ state, onAdd }: KeywordListPlaceholderP
     <EmptyState icon={KeyRound} title={t('empty.title')} message={t('empty.message')}>
       <Button label={t('addKeywords')} icon={Plus} onPress={() => onAdd('typing')} />
       {state.activeLink && (
-        <Button label={t('empty.pick')} variant="link" onPress={() => onAdd('topQueries')} />
+        <Button
+          label={t('empty.pick')}
+          variant="link"
+          size="compact"
+          onPress={() => onAdd('topQueries')}
+        />
       )}
     </EmptyState>
   );

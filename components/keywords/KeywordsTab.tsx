@@ -19,7 +19,6 @@ import {
   type KeywordSortOrder,
 } from '~/lib/keywords/sortKeywords';
 import type { TrackedKeyword } from '~/lib/keywords/trackedKeyword';
-import { useDeleteKeyword } from '~/lib/keywords/useKeywordActions';
 import { useKeywordList } from '~/lib/keywords/useKeywordList';
 
 import type { KeywordInputMode } from './AddKeywordsScreen';
@@ -29,6 +28,7 @@ import { KeywordListPlaceholder } from './KeywordListPlaceholder';
 import { KeywordNotices } from './KeywordNotices';
 import { KeywordRow } from './KeywordRow';
 import { KeywordSheet } from './KeywordSheet';
+import { useDeleteKeyword } from './useDeleteKeyword';
 
 const MIN_FILTERED_KEYWORD_COUNT = 10;
 

@@ -1,5 +1,7 @@
+import Info from 'lucide-react-native/icons/info';
 import { Toaster } from 'sonner-native';
 
+import { Icon } from '~/components/ui/Icon';
 import { FONT_FAMILIES } from '~/lib/theme/tokens';
 import { useColors } from '~/lib/theme/useColors';
 
@@ -13,21 +15,11 @@ export function Toasts() {
     <Toaster
       invert
       duration={TOAST_DURATION_MS}
+      icons={{ info: <Icon icon={Info} size={20} color="surface" /> }}
       toastOptions={{
         style: { backgroundColor: colors.foreground, borderRadius: 18 },
         titleStyle: { ...textStyle, fontFamily: FONT_FAMILIES.medium, fontSize: 15 },
         descriptionStyle: { ...textStyle, fontFamily: FONT_FAMILIES.regular, fontSize: 13 },
-        actionButtonStyle: {
-          backgroundColor: colors.surface,
-          borderWidth: 0,
-          minHeight: 44,
-          justifyContent: 'center',
-        },
-        actionButtonTextStyle: {
-          ...textStyle,
-          color: colors.foreground,
-          fontFamily: FONT_FAMILIES.bold,
-        },
       }}
     />
   );

@@ -68,7 +68,7 @@ export default {
     noPages: 'Google names no page for this keyword.',
     homePage: 'Home page',
     previousPosition: 'In the 28 days before, its position was {{position}}.',
-    likelyReasons: 'Likely reasons',
+    likelyReasons: 'Why there may be no data',
     reasons: {
       notShown: 'Your site didn’t appear for this search, or nobody searched for it.',
       exactMatch: 'Only the exact words count. A plural or another spelling is another keyword.',

@@ -71,7 +71,7 @@ export default {
     noPages: 'Google bu kelime için sayfa bildirmiyor.',
     homePage: 'Ana sayfa',
     previousPosition: 'Önceki 28 gündeki konumu: {{position}}.',
-    likelyReasons: 'Olası nedenler',
+    likelyReasons: 'Neden veri olmayabilir?',
     reasons: {
       notShown: 'Siteniz bu aramada çıkmamış ya da kimse bunu aramamış olabilir.',
       exactMatch: 'Yalnızca birebir aynı yazım sayılır. Ek almış hâli başka bir kelimedir.',

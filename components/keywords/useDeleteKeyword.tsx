@@ -2,22 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { Button } from '~/components/ui/Button';
 import { useRuntime } from '~/contexts/RuntimeContext';
-import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
-
-import { addKeywords, deleteKeyword, restoreKeyword, type Keyword } from './keywordStore';
+import { deleteKeyword, restoreKeyword, type Keyword } from '~/lib/keywords/keywordStore';
 
 /** One id, so that only the latest deletion offers its undo. */
 const UNDO_TOAST_ID = 'keywordDeleted';
 const UNDO_DURATION_MS = 8000;
-
-/** A list past the free limit adds nothing and opens the Paywall. */
-export function useAddKeywords(siteId: string) {
-  const runtime = useRuntime();
-  return useExclusiveMutation({
-    mutationFn: (texts: readonly string[]) => addKeywords(runtime, siteId, texts),
-  });
-}
 
 interface Deletion {
   keyword: Keyword;
@@ -46,7 +37,15 @@ export function useDeleteKeyword(): (deletion: Deletion) => Promise<boolean> {
         id: UNDO_TOAST_ID,
         description: deletion.keyword.text,
         duration: UNDO_DURATION_MS,
-        action: { label: t('common:undo'), onClick: () => undoDeletion(deletion) },
+        // The toast library's own button has no accessibility role.
+        action: (
+          <Button
+            label={t('common:undo')}
+            variant="secondary"
+            size="compact"
+            onPress={() => undoDeletion(deletion)}
+          />
+        ),
       });
     },
   });
