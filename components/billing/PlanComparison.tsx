@@ -11,6 +11,7 @@ import { ListCard } from '~/components/ui/Card';
 import { Icon, type IconComponent } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import { FREE_LIMITS, type LimitReason } from '~/lib/billing/limits';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 interface Feature {
   name: Exclude<LimitReason, 'readOnlySite'>;
@@ -72,6 +73,7 @@ export function PlanComparison({ reason }: { reason?: LimitReason }) {
 
 function FeatureRow({ name, icon, limits, isEmphasized }: Feature & { isEmphasized: boolean }) {
   const { t } = useTranslation('billing');
+  const isCompact = useIsCompactLayout();
   const feature = t(`comparison.${name}`);
   const free = limits?.free ?? t('comparison.notIncluded');
   const pro = t(`comparison.${limits?.pro ?? 'included'}`);
@@ -81,8 +83,10 @@ function FeatureRow({ name, icon, limits, isEmphasized }: Feature & { isEmphasiz
       accessible
       aria-label={t('comparison.rowLabel', { feature, free, pro })}
       className={`-mx-4 min-h-11 flex-row items-center px-4 py-2 ${isEmphasized ? 'bg-background' : 'bg-transparent'} ${name === 'logo' ? '-mb-0.5 rounded-b-card' : ''}`}>
-      <Icon icon={icon} size={19} color="accent" />
-      <Text variant={isEmphasized ? 'strong' : 'label'} className="ml-2.5 flex-1">
+      {!isCompact && <Icon icon={icon} size={19} color="accent" />}
+      <Text
+        variant={isEmphasized ? 'strong' : 'label'}
+        className={`flex-1 ${isCompact ? 'ml-0' : 'ml-2.5'}`}>
         {feature}
       </Text>
       <View className={FREE_COLUMN_CLASS_NAME}>
