@@ -39,7 +39,7 @@ export function SslFacts({ site, check }: { site: Site; check: SslCheck }) {
 
 function Fact({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible className="flex-row flex-wrap justify-between gap-x-4 py-2.5">
+    <View accessible className="flex-row flex-wrap justify-between gap-x-2 py-2.5">
       <Text color="muted">{label}</Text>
       <Text variant="label" className="max-w-full">
         {value}
