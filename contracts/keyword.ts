@@ -12,7 +12,7 @@ export function cleanKeyword(text: string): string {
 }
 
 export function isKeywordTooLong(text: string): boolean {
-  return [...text].length > MAX_KEYWORD_LENGTH;
+  return text.length > MAX_KEYWORD_LENGTH && [...text].length > MAX_KEYWORD_LENGTH;
 }
 
 export const keywordTextSchema = z

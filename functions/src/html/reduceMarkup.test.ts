@@ -32,11 +32,21 @@ describe('reduceMarkup', () => {
 
   it.each([
     ['a heading and a link after long text', `${LONG_TEXT}<h1><b>A</b> B</h1><a href=a>C</a>`],
+    [
+      'a hidden element around a dropped one',
+      `${LONG_TEXT}<span hidden><span>A</span><img></span><img>`,
+    ],
     ['text after a long template', `<template>${LONG_TEXT}</template><p>${LONG_TEXT}`],
     ['text after long padding', `<h1>${' '.repeat(5000)}A</h1>`],
     ['a long script that writes one', `<script><!--${LONG_TEXT}<script></script><h1>--></script>`],
   ])('keeps the content of %s', (_name, html) => {
     expect(readContent(reduceMarkup(html))).toEqual(readContent(html));
+  });
+
+  it('drops the plain leaf elements that follow the kept text', () => {
+    expect(reduceMarkup(`${LONG_TEXT}<li><p class=a>A</p><b id=b>B</b>`)).toMatch(
+      /<li><b id=b><\/b>$/
+    );
   });
 
   it.each([

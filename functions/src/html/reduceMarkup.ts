@@ -18,12 +18,15 @@ const MAX_DATA_URL_LENGTH = 50;
 const MAX_TEXT_LENGTH = 2000;
 /** A template's text is kept too, because it must not count as the page's. */
 const TEXT_TAGS = new Set(['a', 'h1', 'template']);
+/** Without attributes, child elements or kept text, one of these tells the checks nothing. */
+const PLAIN_TAGS = new Set('p div span h2 h3 h4 h5 h6 b i em strong small label'.split(' '));
 
 // These patterns follow the token boundaries of the HTML standard, section 13.2.5.
 const TAG_OR_COMMENT =
   /<(?:(\/?)([a-z][^\t\n\f\r />]*)|!--(?:-?>|[^]*?(?:--!?>|$))|[!?/][^>]*>?)/gi;
 const ATTRIBUTE_OR_TAG_END =
   /[\t\n\f\r /]*(?:>|$|([^>][^\t\n\f\r />=]*)(?:[\t\n\f\r ]*=[\t\n\f\r ]*("[^"]*"?|'[^']*'?|[^\t\n\f\r >]*))?)/y;
+const TEXT_AND_END_TAG = /[^<]*<\/([a-z0-9]+)>/y;
 const RAW_TEXT_END_BY_TAG = new Map(
   ['script', 'style', 'title', 'textarea', 'noscript', 'iframe', 'noframes', 'noembed', 'xmp'].map(
     (tagName) => [tagName, new RegExp(`</${tagName}[\\t\\n\\f\\r />]|$`, 'gi')]
@@ -77,16 +80,17 @@ function readAttributes(html: string, startIndex: number) {
 function createTextFilter() {
   const openTagNames = new Set<string>();
   let pageTextLength = 0;
+  const isDroppingText = () => pageTextLength >= MAX_TEXT_LENGTH && openTagNames.size === 0;
   return {
+    isDroppingText,
     addTag(tagName: string, isEndTag: boolean) {
       if (isEndTag) openTagNames.delete(tagName);
       else if (TEXT_TAGS.has(tagName)) openTagNames.add(tagName);
     },
     filterText(text: string): string {
-      const isPageTextComplete = pageTextLength >= MAX_TEXT_LENGTH;
-      if (isPageTextComplete && openTagNames.size === 0) return '';
+      if (isDroppingText()) return '';
       const shortText = shortenText(text, MAX_TEXT_LENGTH);
-      if (!isPageTextComplete && !openTagNames.has('template')) {
+      if (pageTextLength < MAX_TEXT_LENGTH && !openTagNames.has('template')) {
         pageTextLength += normalizeText(shortText).length;
       }
       return shortText;
@@ -95,12 +99,12 @@ function createTextFilter() {
 }
 
 /**
- * Removes the attributes and text that no check reads, and shortens what stays. Every tag is kept,
- * so the tree keeps its shape. This saves most of the parser's time and memory: it builds each
+ * Removes the attributes, text and leaf elements that no check reads, and shortens what stays. The
+ * other tags keep the tree's shape. This saves most of the parser's time and memory: it builds each
  * token one character at a time, at 32 bytes a character.
  */
 export function reduceMarkup(html: string): string {
-  const { addTag, filterText } = createTextFilter();
+  const { addTag, filterText, isDroppingText } = createTextFilter();
   let output = '';
   let index = 0;
   let isInSvg = false;
@@ -115,9 +119,16 @@ export function reduceMarkup(html: string): string {
 
     const { attributes, tagEnd, endIndex } = readAttributes(html, index);
     if (!tagEnd) return output;
+    const tagName = writtenName.toLowerCase();
+    const isPlain =
+      !slash && !attributes && !isInSvg && PLAIN_TAGS.has(tagName) && isDroppingText();
+    if (isPlain && matchFromIndex(TEXT_AND_END_TAG, html, endIndex)?.[1] === tagName) {
+      index = TEXT_AND_END_TAG.lastIndex;
+      continue;
+    }
+
     output += token.slice(0, MAX_TEXT_LENGTH) + attributes + tagEnd;
     index = endIndex;
-    const tagName = writtenName.toLowerCase();
     addTag(tagName, slash === '/');
     if (tagName === 'svg') isInSvg = !slash && tagEnd === '>';
 

@@ -51,10 +51,12 @@ export function selectRows(rows: readonly BreakdownRow[], view: BreakdownView): 
   const { isListed, getWeight } = VIEW_RULES[view];
   return rows
     .filter(isListed)
+    .map((row) => ({ row, weight: getWeight(row), impressions: row.current.impressions }))
     .sort(
       (first, second) =>
-        getWeight(second) - getWeight(first) ||
-        second.current.impressions - first.current.impressions ||
-        (first.key < second.key ? -1 : 1)
-    );
+        second.weight - first.weight ||
+        second.impressions - first.impressions ||
+        (first.row.key < second.row.key ? -1 : 1)
+    )
+    .map(({ row }) => row);
 }

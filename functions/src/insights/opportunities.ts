@@ -36,9 +36,14 @@ function isRarelyClicked(candidate: Opportunity): boolean {
 
 /** The largest opportunities among the queries that are short enough to track. */
 export function findOpportunities(queryRows: readonly BreakdownRow[]): Insights['opportunities'] {
-  const candidates = queryRows.flatMap(({ key, current: { clicks, impressions, position } }) =>
-    position === null ? [] : { query: key, clicks, impressions, position }
-  );
+  const candidates = queryRows
+    .map(({ key, current: { clicks, impressions, position } }) => ({
+      query: key,
+      clicks,
+      impressions,
+      position,
+    }))
+    .filter((row): row is Opportunity => row.position !== null);
   const selectLargest = (rows: Opportunity[], getSize: (row: Opportunity) => number) =>
     rows
       .filter(({ query }) => !isKeywordTooLong(query))

@@ -14,6 +14,9 @@ import { isBlockedResponse } from './botProtection';
 import { MAX_CONCURRENCY, THROTTLED_CONCURRENCY, type Timeouts } from './limits';
 import { getMaxBodyBytes, readResource, type Resource } from './resource';
 
+/** Responses to a batch arrive close together, and each frees a slot for a queued request. */
+const BURST_DURATION_MS = 5;
+
 export interface LoaderOptions {
   network: Network;
   timeouts: Timeouts;
@@ -45,7 +48,7 @@ export function createResourceLoader(options: LoaderOptions, signal: AbortSignal
 
   async function parseResponse(response: HttpResponse): Promise<Resource | FetchError> {
     // Parsing blocks the thread. Yielding first lets the next requests leave and timers fire.
-    await setImmediate();
+    await (limitRequests.pendingCount > 0 ? setTimeout(BURST_DURATION_MS) : setImmediate());
     if (signal.aborted) return 'timeout';
     try {
       return runWithClockStopped(() => readResource(response, timeouts.parseTimeoutMs));
