@@ -47,7 +47,7 @@ export async function createReportSite(
   }
 
   await runtime.database.runTransaction(async (transaction) => {
-    const source = await insertLink(transaction, site.id);
+    const source = await insertLink(transaction, site.id, 'google', `sc-domain:${site.domain}`);
     await saveSeries(transaction, source, createFlatSeries(endDay, 120), nowMs);
 
     const currentRange = getRangeEndingOn(endDay, 28);

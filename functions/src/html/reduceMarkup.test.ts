@@ -6,6 +6,7 @@ import { indexDocument } from './indexDocument';
 import { reduceMarkup } from './reduceMarkup';
 
 const LONG_TEXT = 'word '.repeat(500);
+const LONG_PARAGRAPHS = `<p>${LONG_TEXT}</p>`.repeat(2);
 const FRAGMENTS = [
   ...['<h1>', '</h1>', '<h1 class="a>b">', '<a href=/a/>', '<A class=x HREF="/b" href=/c>', '</a>'],
   ...['<img alt>', '<img src=a alt= >', '<img/src=b/alt="q"/>', `<img ="a" alt='>'>`, '<p', '<b>'],
@@ -34,7 +35,7 @@ describe('reduceMarkup', () => {
     ['a heading and a link after long text', `${LONG_TEXT}<h1><b>A</b> B</h1><a href=a>C</a>`],
     [
       'a hidden element around a dropped one',
-      `${LONG_TEXT}<span hidden><span>A</span><img></span><img>`,
+      `${LONG_PARAGRAPHS}<span hidden><span>A</span><img></span><img>`,
     ],
     ['text after a long template', `<template>${LONG_TEXT}</template><p>${LONG_TEXT}`],
     ['text after long padding', `<h1>${' '.repeat(5000)}A</h1>`],
@@ -44,7 +45,7 @@ describe('reduceMarkup', () => {
   });
 
   it('drops the plain leaf elements that follow the kept text', () => {
-    expect(reduceMarkup(`${LONG_TEXT}<li><p class=a>A</p><b id=b>B</b>`)).toMatch(
+    expect(reduceMarkup(`${LONG_PARAGRAPHS}<li><p class=a>A</p><b id=b>B</b>`)).toMatch(
       /<li><b id=b><\/b>$/
     );
   });
