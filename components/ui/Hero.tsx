@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { BrandRings } from './BrandRings';
 import { Text } from './Text';
 
-export interface HeroProps {
+interface HeroProps {
   /** The screen's answer, in a sentence or one number. */
   headline?: string;
   headlineVariant?: 'headline' | 'display';

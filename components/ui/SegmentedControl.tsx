@@ -10,7 +10,7 @@ const TRACK_CLASSES = {
   background: 'bg-surface',
 };
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   icon?: IconComponent;

@@ -28,7 +28,7 @@ export interface Screenshot {
   image: Buffer;
 }
 
-export interface Capture {
+interface Capture {
   screenshots: Screenshot[];
   /** Each problem with the names of the variants that have it. */
   problems: Map<string, Set<string>>;
