@@ -1,6 +1,7 @@
 import { toASCII, toUnicode } from 'punycode/';
 
 import { domainSchema, MAX_DOMAIN_LENGTH } from '~/contracts/domain';
+import { trimPastedText } from '~/lib/text/trimPastedText';
 
 export type DomainProblem =
   | 'empty'
@@ -15,7 +16,7 @@ export type DomainProblem =
 type DomainResult = { domain: string } | { problem: DomainProblem };
 
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
-const ENCLOSING_PUNCTUATION = /^[\s"'“‘«<(]+|[\s"'”’»>),;]+$/g;
+const SENTENCE_PUNCTUATION = '(),;';
 /** Also matches the usual typing slips `https//`, `https:/` and `https:\\`. */
 const WEB_PREFIX = /^(?:sc-domain:|https?(?::[/\\]*|\/\/)|\/\/)\s*/;
 const MAX_INPUT_LENGTH = 4096;
@@ -23,9 +24,8 @@ const MAX_INPUT_LENGTH = 4096;
 /** Turns an address as people type or paste it into a lowercase punycode hostname. */
 export function parseDomain(input: string): DomainResult {
   if (input.length > MAX_INPUT_LENGTH) return { problem: 'tooLong' };
-  const address = foldCase(input.replace(INVISIBLE_CHARACTERS, ''))
-    .replace(ENCLOSING_PUNCTUATION, '')
-    .replace(WEB_PREFIX, '');
+  const text = foldCase(input.replace(INVISIBLE_CHARACTERS, ''));
+  const address = trimPastedText(text, SENTENCE_PUNCTUATION).replace(WEB_PREFIX, '');
   if (/^[a-z][a-z0-9+]*:\/\//.test(address)) return { problem: 'unsupportedScheme' };
 
   const [authority = ''] = address.split(/[/\\?#]/);
