@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { View } from 'react-native';
 
 import { Monitors } from '~/components/shell/Monitors';
 import { Toasts } from '~/components/shell/Toasts';
+import { SheetProvider } from '~/components/ui/SheetProvider';
 import { EntitlementProvider } from '~/contexts/EntitlementContext';
 import { SyncProvider } from '~/contexts/SyncContext';
 import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
@@ -25,7 +25,7 @@ export default function RootLayout() {
     <EntitlementProvider>
       <SyncProvider>
         <View className="flex-1" onLayout={() => hideSplashScreen()}>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <ThemeProvider value={navigationTheme}>
               <Stack screenOptions={STACK_OPTIONS}>
                 <Stack.Protected guard={!preferences.hasCompletedOnboarding}>
@@ -37,7 +37,7 @@ export default function RootLayout() {
                 <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
               </Stack>
             </ThemeProvider>
-          </BottomSheetModalProvider>
+          </SheetProvider>
           <Toasts />
           <Monitors />
         </View>

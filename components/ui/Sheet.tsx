@@ -1,14 +1,12 @@
 import {
   BottomSheetBackdrop,
-  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -20,7 +18,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { useOpenSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
+import { useSheetFooter } from './useSheetFooter';
 
 /** Without these offsets a drag in any direction pans the sheet, and cancels a chart's scrubbing. */
 const PAN_OFFSETS: [number, number] = [-10, 10];
@@ -39,6 +39,21 @@ interface SheetProps {
 
 /** A bottom sheet as tall as its content, which scrolls. Forms belong on a `Screen`. */
 export function Sheet(props: SheetProps) {
+  const { isOpen } = props;
+  useOpenSheetRegistration(isOpen);
+
+  const [wasOpen, setWasOpen] = useState(false);
+  const [openingCount, setOpeningCount] = useState(0);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) setOpeningCount(openingCount + 1);
+  }
+
+  // Each opening gets its own modal: one that was dismissed before it appeared never shows again.
+  return openingCount > 0 && <SheetModal key={openingCount} {...props} />;
+}
+
+function SheetModal(props: SheetProps) {
   const { isOpen, onClose } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -50,17 +65,7 @@ export function Sheet(props: SheetProps) {
   const [lastOpenProps, setLastOpenProps] = useState(props);
   if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
   const { title, badge, footer, children } = lastOpenProps;
-
-  const renderFooter = useCallback(
-    (footerProps: BottomSheetFooterProps) => (
-      <BottomSheetFooter {...footerProps}>
-        <View className="gap-1 bg-surface px-5 pt-2" style={{ paddingBottom: insets.bottom + 12 }}>
-          {footer}
-        </View>
-      </BottomSheetFooter>
-    ),
-    [footer, insets.bottom]
-  );
+  const footerComponent = useSheetFooter(footer);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -79,7 +84,7 @@ export function Sheet(props: SheetProps) {
     };
   }, [isOpen]);
 
-  // The sheet is not a native modal, so a screen reader would stay on the screen behind it.
+  // The sheet is not a native modal, so a screen reader does not move to it by itself.
   function focusTitle(detentIndex: number) {
     if (detentIndex < 0 || !titleRef.current) return;
     AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
@@ -105,7 +110,7 @@ export function Sheet(props: SheetProps) {
       accessibilityLabel={null}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
-      footerComponent={footer ? renderFooter : undefined}
+      footerComponent={footerComponent}
       handleComponent={SheetHandle}>
       <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(footer)}>
         <View

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '~/components/shell/NotFoundScreen';
+import { SheetProvider } from '~/components/ui/SheetProvider';
 import { SiteContext } from '~/contexts/SiteContext';
 import { STACK_OPTIONS } from '~/lib/navigation/stackOptions';
 import { useRouteSite } from '~/lib/sites/useRouteSite';
@@ -15,9 +15,9 @@ export default function SiteLayout() {
   // A sheet renders where its provider is, so this one gives sheets the site's context.
   return (
     <SiteContext value={site}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack screenOptions={STACK_OPTIONS} />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </SiteContext>
   );
 }
