@@ -14,6 +14,8 @@ export function Toasts() {
   return (
     <Toaster
       invert
+      // The overlay is modal to VoiceOver, which could not leave a toast until it closed.
+      fullWindowOverlay={false}
       duration={TOAST_DURATION_MS}
       icons={{ info: <Icon icon={Info} size={20} color="surface" /> }}
       toastOptions={{
