@@ -37,6 +37,17 @@ export function findSiteByDomain(reader: SqlReader, domain: string): Promise<Sit
   return reader.getFirst(`${SELECT_SITES} WHERE domain = ?`, [domain]);
 }
 
+/**
+ * The sites that a result for `domain` belongs to when it arrives. Sync can re-key a site during a
+ * run, so the id from its start is not used.
+ */
+export async function listSiteIdsByDomain(reader: SqlReader, domain: string): Promise<string[]> {
+  const rows = await reader.getAll<{ id: string }>('SELECT id FROM sites WHERE domain = ?', [
+    domain,
+  ]);
+  return rows.map(({ id }) => id);
+}
+
 /** Throws `recordNotFound` if the site was deleted. */
 export async function requireSite(reader: SqlReader, siteId: string): Promise<Site> {
   const site = await findSite(reader, siteId);

@@ -1,4 +1,5 @@
 import type { Transaction } from '~/lib/database/database';
+import { listSiteIdsByDomain } from '~/lib/sites/siteStore';
 
 import { getSiteDocumentId, isFieldChange, type Change } from './changes';
 import type { SiteDocument } from './documents';
@@ -14,13 +15,10 @@ export async function mergeLocalDuplicate(
   siteId: string,
   document: SiteDocument
 ): Promise<boolean> {
-  const duplicates = await transaction.getAll<{ id: string }>(
-    'SELECT id FROM sites WHERE domain = ? AND id <> ?',
-    [document.domain, siteId]
-  );
+  const siteIds = await listSiteIdsByDomain(transaction, document.domain);
   let hasMerged = false;
-  for (const duplicate of duplicates) {
-    const duplicateDocumentId = getSiteDocumentId(duplicate.id);
+  for (const duplicateId of siteIds.filter((id) => id !== siteId)) {
+    const duplicateDocumentId = getSiteDocumentId(duplicateId);
     if (!(await isLocalOnly(transaction, duplicateDocumentId))) continue;
 
     const changes = (await listPendingChanges(transaction, duplicateDocumentId))
@@ -30,7 +28,7 @@ export async function mergeLocalDuplicate(
     await recordChanges(transaction, changes);
     // The duplicate's row takes over the id, so that its links and cached results follow by cascade.
     await transaction.run('DELETE FROM sites WHERE id = ?', [siteId]);
-    await transaction.run('UPDATE sites SET id = ? WHERE id = ?', [siteId, duplicate.id]);
+    await transaction.run('UPDATE sites SET id = ? WHERE id = ?', [siteId, duplicateId]);
     hasMerged = true;
   }
   return hasMerged;
