@@ -8,8 +8,11 @@ import { checkSslContract } from '~/contracts/ssl';
 import { readAuditHistory } from '~/lib/audit/auditRunStore';
 import { runAudit } from '~/lib/audit/runAudit';
 import { createSite } from '~/lib/sites/siteStore';
+import { sleep } from '~/lib/time/sleep';
 import { addCleanup } from '~/tests/support/cleanups';
 import { createTestRuntime } from '~/tests/support/testRuntime';
+
+import { createBackend } from './backend';
 
 const DOMAIN = 'shop.example';
 const EVENT_STREAM_HEADERS = { 'content-type': 'text/event-stream' };
@@ -74,6 +77,44 @@ it('keeps the cached result when a function dies, and stores the result of the r
   restoreFunctions();
   expect(await runAudit(runtime, { site })).toEqual({ status: 'idle' });
   expect(await countRuns()).toBe(2);
+});
+
+describe('a call that waits behind an unanswered one', () => {
+  const SHORT_TIMEOUT_MS = 50;
+
+  async function setUpFullQueue() {
+    const runtime = await createTestRuntime();
+    await runtime.backend.ensureUser();
+    await replaceFunctions(runtime, () => undefined);
+    const firebase = { ...runtime.firebase, maxConcurrentCallCount: 1 };
+    const backend = createBackend(firebase, runtime.network);
+    const controller = new AbortController();
+    backend
+      .call(checkSslContract, { domain: DOMAIN }, { signal: controller.signal })
+      .catch(() => undefined);
+    addCleanup(() => controller.abort());
+    return backend;
+  }
+
+  it('does not time out before it is sent', async () => {
+    const backend = await setUpFullQueue();
+    const contract = { ...checkSslContract, timeoutMs: SHORT_TIMEOUT_MS };
+    const outcome = backend.call(contract, { domain: DOMAIN }).catch(({ code }) => code);
+    const pending = sleep(3 * SHORT_TIMEOUT_MS).then(() => 'pending');
+    expect(await Promise.race([outcome, pending])).toBe('pending');
+  });
+
+  it('is cancelled at once', async () => {
+    const backend = await setUpFullQueue();
+    const controller = new AbortController();
+    const result = backend.call(
+      checkSslContract,
+      { domain: DOMAIN },
+      { signal: controller.signal }
+    );
+    controller.abort();
+    await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+  });
 });
 
 describe('a refused token refresh', () => {

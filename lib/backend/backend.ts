@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { signInAnonymously, signOut, type User } from 'firebase/auth';
 import { FunctionsError, httpsCallable } from 'firebase/functions';
+import pLimit from 'p-limit';
 
 import type { CallableContract } from '~/contracts/callable';
 import { AppError, errorDetailsSchema, type ErrorCode } from '~/contracts/errors';
@@ -34,9 +35,10 @@ const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
 };
 
 export function createBackend(
-  { auth, functions }: FirebaseConnection,
+  { auth, functions, maxConcurrentCallCount = Infinity }: FirebaseConnection,
   network: NetworkStatus
 ): Backend {
+  const enqueue = pLimit(maxConcurrentCallCount);
   let pendingSignIn: Promise<User> | null = null;
 
   async function ensureUser(): Promise<User> {
@@ -77,11 +79,16 @@ export function createBackend(
     ensureUser,
     async call(contract, input, options = {}) {
       assertOnline(network, contract.name);
+      const sendWithDeadline = () =>
+        runWithDeadline((signal) => sendRequest(contract, input, { ...options, signal }), {
+          timeoutMs: contract.timeoutMs,
+          signal: options.signal,
+        });
       try {
-        const data = await runWithDeadline(
-          (signal) => sendRequest(contract, input, { ...options, signal }),
-          { timeoutMs: contract.timeoutMs, signal: options.signal }
-        );
+        // A call can be cancelled in the queue, but its timeout starts only when it is sent.
+        const data = await runWithDeadline(() => enqueue(sendWithDeadline), {
+          signal: options.signal,
+        });
         return contract.output.parse(data);
       } catch (error) {
         if (error instanceof AppError) throw error;

@@ -1,7 +1,8 @@
 import { AppError } from '~/contracts/errors';
 
 interface DeadlineOptions {
-  timeoutMs: number;
+  /** Without it, only `signal` ends the wait. */
+  timeoutMs?: number;
   signal?: AbortSignal;
 }
 
@@ -27,7 +28,7 @@ export async function runWithDeadline<Result>(
   const handleTimeout = () => abort(new AppError('timeout', `No result within ${timeoutMs} ms.`));
   const handleCancel = () => abort(createCancelledError());
 
-  const timer = setTimeout(handleTimeout, timeoutMs);
+  const timer = timeoutMs === undefined ? undefined : setTimeout(handleTimeout, timeoutMs);
   signal?.addEventListener('abort', handleCancel);
   try {
     return await Promise.race([aborted, execute(controller.signal)]);

@@ -10,6 +10,8 @@ import type { Subscribe } from '~/lib/emitter';
 export interface FirebaseConnection {
   auth: Auth;
   functions: Functions;
+  /** How many function calls the platform's HTTP client sends at once, if it queues the rest. */
+  maxConcurrentCallCount?: number;
   /** Creates the client on first use, so that the app has none while sync is off. */
   getFirestore(): Firestore;
 }

@@ -2,6 +2,7 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { Platform } from 'react-native';
 
 import type { FirebaseConnection, SecretStore } from '~/lib/services/services';
 
@@ -9,6 +10,9 @@ import type { FirebaseConnection, SecretStore } from '~/lib/services/services';
 declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: Omit<SecretStore, 'clear'>): Persistence;
 }
+
+/** Android's HTTP client queues the requests beyond this, and all functions share one host. */
+const OKHTTP_MAX_REQUESTS_PER_HOST = 5;
 
 /** Keeps the Firebase session in the keychain, which refuses the `:` and `[]` in Firebase's keys. */
 export function createAuthPersistence(secrets: SecretStore): Persistence {
@@ -28,6 +32,7 @@ export function connectToFirebase(
   return {
     auth: initializeAuth(app, { persistence: createAuthPersistence(secrets) }),
     functions: getFunctions(app),
+    maxConcurrentCallCount: Platform.select({ android: OKHTTP_MAX_REQUESTS_PER_HOST }),
     getFirestore: () => getFirestore(app),
   };
 }
