@@ -7,6 +7,10 @@ import type { Language } from '~/contracts/language';
 const MINUS_SIGN = '−';
 const NO_BREAK_SPACE = '\u00A0';
 
+// A date wraps as a whole.
+const DAY_PATTERN = `D${NO_BREAK_SPACE}MMM`;
+const DATE_PATTERN = `${DAY_PATTERN}${NO_BREAK_SPACE}YYYY`;
+
 // Hermes lacks Intl's compact notation, sign display and units, so their symbols are listed here.
 const SYMBOLS = {
   en: { percent: ['', '%'], magnitudes: ['K', 'M', 'B'], seconds: 's', milliseconds: 'ms' },
@@ -90,24 +94,27 @@ export function createFormatter(language: Language) {
         ? addUnit(formatInteger(Math.ceil(byteCount / 1024)), 'KB')
         : addUnit(formatDecimal(byteCount / 1024 / 1024), 'MB'),
     /** A calendar day, or an instant in the device's time zone: `7 Jan` */
-    formatDay: (value: CalendarDay | number) => formatAs(value, 'D MMM'),
+    formatDay: (value: CalendarDay | number) => formatAs(value, DAY_PATTERN),
     /** `7 Jan 2027` */
-    formatDate: (value: CalendarDay | number) => formatAs(value, 'D MMM YYYY'),
+    formatDate: (value: CalendarDay | number) => formatAs(value, DATE_PATTERN),
     /** `January 2027` */
     formatMonth: (day: CalendarDay) => formatAs(day, 'MMMM YYYY'),
     /** `1–7 Jan`, `11 Dec–7 Jan`, and with years once the range is longer than half a year. */
     formatDayRange({ startDay, endDay }: DayRange): string {
-      const endPattern = dayjs(endDay).diff(startDay, 'month') >= 6 ? 'D MMM YYYY' : 'D MMM';
+      const endPattern = dayjs(endDay).diff(startDay, 'month') >= 6 ? DATE_PATTERN : DAY_PATTERN;
       if (startDay === endDay) return formatAs(endDay, endPattern);
       const startPattern = dayjs(startDay).isSame(endDay, 'month') ? 'D' : endPattern;
       return `${formatAs(startDay, startPattern)}–${formatAs(endDay, endPattern)}`;
     },
     /** `10 Jan 2027 14:05` */
-    formatDateTime: (timeMs: number) => formatAs(timeMs, 'D MMM YYYY HH:mm'),
+    formatDateTime: (timeMs: number) => formatAs(timeMs, `${DATE_PATTERN} HH:mm`),
     /** As short as `nowMs` allows: `09:38`, `3 Jan 09:38`, `3 Dec 2026` */
     formatTimestamp(timeMs: number, nowMs: number): string {
       if (dayjs(timeMs).isSame(nowMs, 'day')) return formatAs(timeMs, 'HH:mm');
-      return formatAs(timeMs, dayjs(timeMs).isSame(nowMs, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY');
+      return formatAs(
+        timeMs,
+        dayjs(timeMs).isSame(nowMs, 'year') ? `${DAY_PATTERN} HH:mm` : DATE_PATTERN
+      );
     },
   };
 }
