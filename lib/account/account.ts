@@ -22,6 +22,9 @@ export interface EmailCredentials {
   password: string;
 }
 
+/** A restart needs no such record: at launch, Firebase Auth signs a deleted user out. */
+const usersWithDeletionRequest = new WeakSet<User>();
+
 /** Links the anonymous user, which keeps its uid. */
 export async function createAccount(
   runtime: Runtime,
@@ -80,9 +83,26 @@ export async function signOutOfAccount(runtime: Runtime): Promise<void> {
 export async function deleteAccount(runtime: Runtime, password: string): Promise<void> {
   assertOnline(runtime.network, 'Firebase Auth');
   const user = requireAccountUser(runtime);
-  await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
-  await runtime.backend.call(deleteAccountContract, {});
+  try {
+    await reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
+    // The rules refuse the account from the function's first step on, which sync would report.
+    await disableSync(runtime);
+    usersWithDeletionRequest.add(user);
+    await runtime.backend.call(deleteAccountContract, {});
+  } catch (error) {
+    // After a lost response, this call or its retry fails although the account is gone.
+    const isDeleted = usersWithDeletionRequest.has(user) && (await hasSessionEnded(user));
+    if (!isDeleted) throw error;
+  }
   await signOutOfAccount(runtime);
+}
+
+/** False also when Firebase Auth cannot be reached. */
+function hasSessionEnded(user: User): Promise<boolean> {
+  return user.getIdToken(true).then(
+    () => false,
+    (error: unknown) => getAccountErrorCode(error) === 'sessionEnded'
+  );
 }
 
 function requireAccountUser({ firebase }: Runtime): User & { email: string } {

@@ -1,3 +1,4 @@
+import { AppError } from '~/contracts/errors';
 import { getServiceUrl, PROJECT_ID } from '~/dev/ports';
 import { readUserDocuments } from '~/dev/accounts/adminFirestore';
 import {
@@ -32,6 +33,18 @@ import {
 import { readSyncedRecords } from './syncedRecords';
 
 const getFailureCode = (promise) => promise.then(() => null, getAccountErrorCode);
+const failRequest = () =>
+  Promise.reject(new AppError('serverUnreachable', 'The test dropped the connection.'));
+
+/** The next function call runs on the server, and then fails on the device. */
+function loseNextResponse({ backend }, onLoss = () => undefined) {
+  const { call } = backend;
+  jest.spyOn(backend, 'call').mockImplementationOnce((...parameters) =>
+    call(...parameters)
+      .then(onLoss)
+      .then(failRequest)
+  );
+}
 
 describe('creating an account', () => {
   it('keeps the anonymous uid and uploads the existing sites', async () => {
@@ -200,6 +213,35 @@ describe('deleting the account', () => {
     expect(await getFailureCode(deleteAccount(first, 'wrong'))).toBe('wrongCredentials');
 
     expect(await listServerDomains(first.getUid())).toEqual(['shop.example']);
+  });
+
+  it('ends signed out when the response is lost', async () => {
+    const { device, credentials } = await createSyncedDevice();
+    loseNextResponse(device);
+
+    await deleteAccount(device, credentials.password);
+
+    expect(device.firebase.auth.currentUser).toBeNull();
+  });
+
+  it('ends signed out on the retry when the connection dropped with the response', async () => {
+    const { device, credentials } = await createSyncedDevice();
+    loseNextResponse(device, () =>
+      jest.spyOn(device.firebase.auth.currentUser, 'getIdToken').mockImplementationOnce(failRequest)
+    );
+    expect(await getFailureCode(deleteAccount(device, credentials.password))).toBe('network');
+
+    await deleteAccount(device, credentials.password);
+
+    expect(device.firebase.auth.currentUser).toBeNull();
+  });
+
+  it('still refuses a wrong password after a request that never arrived', async () => {
+    const { device, credentials } = await createSyncedDevice();
+    jest.spyOn(device.backend, 'call').mockImplementationOnce(failRequest);
+    expect(await getFailureCode(deleteAccount(device, credentials.password))).toBe('network');
+
+    expect(await getFailureCode(deleteAccount(device, 'wrong'))).toBe('wrongCredentials');
   });
 
   it('leaves a device that was offline signed out, with its data and no upload', async () => {
