@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { splitBoldText } from '~/lib/text/splitBoldText';
+
 import { Text } from './Text';
 
 interface NumberedStepsProps {
@@ -18,9 +20,9 @@ export function NumberedSteps({ steps }: NumberedStepsProps) {
             </Text>
           </View>
           <Text className="flex-1 pt-0.5">
-            {step.split('**').map((part, partIndex) => (
-              <Text key={partIndex} variant={partIndex % 2 === 1 ? 'strong' : 'body'}>
-                {part}
+            {splitBoldText(step).map(({ text, isBold }, partIndex) => (
+              <Text key={partIndex} variant={isBold ? 'strong' : 'body'}>
+                {text}
               </Text>
             ))}
           </Text>

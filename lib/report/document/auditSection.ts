@@ -9,6 +9,7 @@ import {
 import { describeIssue, summarizeFinding, summarizeFindings } from '~/lib/audit/findingText';
 import { getFix } from '~/lib/audit/fixes';
 import { describeSslCheck } from '~/lib/ssl/sslText';
+import { splitBoldText } from '~/lib/text/splitBoldText';
 import { getDisplayUrl } from '~/lib/urls/displayUrl';
 
 import { renderScoreRing } from './graphics';
@@ -67,7 +68,7 @@ function renderIssue(context: ReportContext, { check }: AuditFinding, issue: Aud
   const steps = fix.steps.map(
     (step) =>
       html`<li>
-        ${step.split('**').map((part, index) => (index % 2 === 1 ? html`<b>${part}</b>` : part))}
+        ${splitBoldText(step).map(({ text, isBold }) => (isBold ? html`<b>${text}</b>` : text))}
       </li>`
   );
 
