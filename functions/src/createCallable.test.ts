@@ -38,11 +38,22 @@ it('names the invalid field and not its value', async () => {
 });
 
 it('streams progress to the caller', async () => {
-  const sendChunk = jest.fn();
+  const sendChunk = jest.fn().mockResolvedValue(true);
 
   await callWith(async (_, { sendProgress }) => sendProgress(3), undefined, { sendChunk });
 
   expect(sendChunk).toHaveBeenCalledWith(3);
+});
+
+it('handles the rejection of a chunk that the caller no longer reads', async () => {
+  const write = Promise.reject(new Error('write EPIPE'));
+  const catchSpy = jest.spyOn(write, 'catch');
+
+  await callWith(async (_, { sendProgress }) => sendProgress(3), undefined, {
+    sendChunk: () => write,
+  });
+
+  expect(catchSpy).toHaveBeenCalled();
 });
 
 it('returns the code of an AppError in the details', async () => {
@@ -54,7 +65,7 @@ it('returns the code of an AppError in the details', async () => {
 });
 
 it('neither returns nor logs the message of an unexpected error', async () => {
-  const error = new TypeError('Cannot fetch https://shop.example/?token=secret');
+  const error = new TypeError('Cannot fetch\n    at https://shop.example/?token=secret');
 
   const httpsError = await callWith(() => Promise.reject(error)).catch((thrown) => thrown);
 
@@ -63,6 +74,11 @@ it('neither returns nor logs the message of an unexpected error', async () => {
     message: 'echo failed.',
     details: { code: 'internal' },
   });
-  expect(logError).toHaveBeenCalledTimes(1);
+  expect(logError.mock.calls).toEqual([
+    [
+      'echo threw an unexpected TypeError.',
+      { frames: expect.arrayContaining([expect.stringContaining(__filename)]) },
+    ],
+  ]);
   expect(JSON.stringify(logError.mock.calls)).not.toMatch(/shop\.example|secret/);
 });

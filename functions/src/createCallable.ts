@@ -24,6 +24,8 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 interface CallContext<Progress> {
   auth: NonNullable<CallableRequest['auth']>;
   sendProgress: (progress: Progress) => void;
+  /** Aborts when the caller disconnects. */
+  signal?: AbortSignal;
 }
 
 interface Options extends Pick<CallableOptions, 'secrets' | 'memory' | 'concurrency'> {
@@ -50,8 +52,12 @@ export function createCallable<Input, Output, Progress>(
           const message = `${contract.name} allows ${maxCallsPerMinute} calls per user per minute.`;
           throw new AppError('rateLimited', message);
         }
-        const sendProgress = (progress: Progress) => void response?.sendChunk(progress);
-        return await handleCall(parseInput(contract, data), { auth, sendProgress });
+        return await handleCall(parseInput(contract, data), {
+          auth,
+          // A write to a caller that has just left rejects, which would end the whole instance.
+          sendProgress: (progress) => void response?.sendChunk(progress).catch(() => {}),
+          signal: response?.signal,
+        });
       } catch (error) {
         throw toHttpsError(contract.name, error);
       }
@@ -76,8 +82,8 @@ function toHttpsError(functionName: string, error: unknown): HttpsError {
     return new HttpsError(status, error.message, { code: error.code });
   }
   // The message of an unexpected error can quote a URL or a token, so only its frames are logged.
-  const stack = error instanceof Error ? (error.stack ?? '') : '';
-  const frames = stack.split('\n').filter((line) => line.startsWith('    at '));
-  logger.error(`${functionName} threw an unexpected error.`, { frames });
+  const { name, message, stack = '' } = error instanceof Error ? error : new Error();
+  const frames = stack.replace(message, '').match(/(?<=^ {4})at .*/gm);
+  logger.error(`${functionName} threw an unexpected ${name}.`, { frames });
   return new HttpsError('internal', `${functionName} failed.`, { code: 'internal' });
 }

@@ -25,7 +25,8 @@ export function createWebsiteFunctions(dependencies: WebsiteDependencies) {
     auditSite: createCallable(
       auditSiteContract,
       { ...PARSING_OPTIONS, maxCallsPerMinute: 120 },
-      ({ domain }, { sendProgress }) => auditSite(dependencies, getHomeUrl(domain), sendProgress)
+      ({ domain }, { sendProgress, signal }) =>
+        auditSite(dependencies, getHomeUrl(domain), { onProgress: sendProgress, signal })
     ),
     checkSsl: createCallable(checkSslContract, { maxCallsPerMinute: 1200 }, ({ domain }) =>
       checkSsl(dependencies, getHomeUrl(domain))

@@ -12,12 +12,12 @@ import {
   getVerdict,
   HOST,
   listPagePaths,
+  listPaths,
   ORIGIN,
   SHORT_TIMEOUTS,
 } from './testWebsite';
 
 const PAGE = createPage({ path: '/a' });
-const listPaths = (count) => Array.from({ length: count }, (_, index) => `/p${index}`);
 const auditLinks = (links, routes, timeouts) =>
   auditRoutes({ '/': createPage({ links }), ...routes }, timeouts);
 

@@ -37,6 +37,10 @@ export function createPage({
   return `<!doctype html><html><head>${head}${title}${description}${canonical}</head><body>${heading}${body}${anchors}</body></html>`;
 }
 
+export function listPaths(count) {
+  return Array.from({ length: count }, (_, index) => `/p${index}`);
+}
+
 export function createTextFile(text) {
   return createFileReply('text/plain', text);
 }
@@ -101,7 +105,8 @@ export async function listenOnLoopback(server) {
 export async function auditWebsites(websites, { timeouts, url = ORIGIN } = {}) {
   const { dependencies, traffic } = await serveWebsites(websites, timeouts);
   const progress = [];
-  const result = await auditSite(dependencies, new URL(url), (chunk) => progress.push(chunk));
+  const onProgress = (chunk) => progress.push(chunk);
+  const result = await auditSite(dependencies, new URL(url), { onProgress });
   return { ...auditResultSchema.parse(result), traffic, progress };
 }
 

@@ -6,13 +6,20 @@ import { crawlSite } from './crawlSite';
 import { describePages, listNotes } from './describePages';
 import { createFindings, listCheckedPages, runChecks } from './runChecks';
 
+interface AuditOptions {
+  onProgress?: (progress: AuditProgress) => void;
+  /** Ends the crawl as its deadline does. */
+  signal?: AbortSignal;
+}
+
 /** Rejects with an AppError when the home page cannot be audited. */
 export async function auditSite(
   dependencies: WebsiteDependencies,
   url: URL,
-  onProgress: (progress: AuditProgress) => void = () => {}
+  { onProgress = () => {}, signal }: AuditOptions = {}
 ): Promise<AuditResult> {
-  const crawl = await runWithClient(dependencies, dependencies.timeouts.auditTimeoutMs, (client) =>
+  const timeoutMs = dependencies.timeouts.auditTimeoutMs;
+  const crawl = await runWithClient({ ...dependencies, timeoutMs, signal }, (client) =>
     crawlSite(client, url, onProgress)
   );
   const problems = runChecks(crawl);

@@ -1,6 +1,6 @@
 import type { Platform } from '~/contracts/platform';
 
-import { visitHome } from '../website/visitHome';
+import { getHomeTimeoutMs, visitHome } from '../website/visitHome';
 import { runWithClient, type Visit, type WebsiteDependencies } from '../website/websiteClient';
 import { matchPlatformHeaders } from './matchPlatform';
 
@@ -11,7 +11,8 @@ export function getVisitPlatform({ resource }: Visit): Platform {
 }
 
 export function detectPlatform(dependencies: WebsiteDependencies, url: URL): Promise<Platform> {
-  return runWithClient(dependencies, 2 * dependencies.timeouts.pageTimeoutMs, async (client) =>
+  const timeoutMs = getHomeTimeoutMs(dependencies.timeouts);
+  return runWithClient({ ...dependencies, timeoutMs }, async (client) =>
     getVisitPlatform(await visitHome(client, url))
   );
 }

@@ -3,7 +3,7 @@ import type { SslResult } from '~/contracts/ssl';
 import type { Certificate } from '../http/certificate';
 import { isSameSite } from '../http/url';
 import type { Resource } from '../website/resource';
-import { hasResponse, visitHome } from '../website/visitHome';
+import { getHomeTimeoutMs, hasResponse, visitHome } from '../website/visitHome';
 import { runWithClient, type WebsiteDependencies } from '../website/websiteClient';
 
 function getProblemRank({ problem }: Certificate): number {
@@ -26,10 +26,9 @@ function findWorstCertificate(chain: Resource[]): Certificate | undefined {
 }
 
 export async function checkSsl(dependencies: WebsiteDependencies, url: URL): Promise<SslResult> {
-  const visit = await runWithClient(
-    { ...dependencies, skipsBodies: true },
-    2 * dependencies.timeouts.pageTimeoutMs,
-    (client) => visitHome(client, url, hasResponse)
+  const timeoutMs = getHomeTimeoutMs(dependencies.timeouts);
+  const visit = await runWithClient({ ...dependencies, timeoutMs, skipsBodies: true }, (client) =>
+    visitHome(client, url, hasResponse)
   );
   const certificate = findWorstCertificate(visit.chain);
   return {

@@ -1,10 +1,16 @@
 import { isIP } from 'node:net';
 
 import { getSocketHost, isSecure } from '../http/url';
+import type { Timeouts } from './limits';
 import type { Visit, WebsiteClient } from './websiteClient';
 
 export function getHomeUrl(domain: string): URL {
   return new URL(`https://${domain}/`);
+}
+
+/** Enough for visitHome to try both schemes. */
+export function getHomeTimeoutMs({ pageTimeoutMs }: Timeouts): number {
+  return 2 * pageTimeoutMs;
 }
 
 /** The same address under the other scheme; null when a custom port leaves it unknown. */

@@ -10,6 +10,13 @@ import { createResourceLoader, type LoaderOptions } from './resourceLoader';
 
 export type WebsiteDependencies = Omit<LoaderOptions, 'skipsBodies'>;
 
+interface ClientOptions extends LoaderOptions {
+  /** The deadline of all the client's requests together. */
+  timeoutMs: number;
+  /** Ends the requests before the deadline. */
+  signal?: AbortSignal;
+}
+
 /** A URL followed through its redirects. */
 export interface Visit {
   url: URL;
@@ -75,18 +82,18 @@ function createWebsiteClient(options: LoaderOptions, signal: AbortSignal): Websi
   return { visitUrl, isPastDeadline: () => signal.aborted };
 }
 
-/** Runs `run` with a client whose connections close when it ends, or after `timeoutMs`. */
+/** Runs `run` with a client whose connections close when it ends. */
 export async function runWithClient<Result>(
-  options: LoaderOptions,
-  timeoutMs: number,
+  { timeoutMs, signal: callerSignal, ...options }: ClientOptions,
   run: (client: WebsiteClient) => Promise<Result>
 ): Promise<Result> {
   const controller = new AbortController();
+  const signal = AbortSignal.any([controller.signal, ...(callerSignal ? [callerSignal] : [])]);
   // Every pending request and retry listens to this signal.
-  setMaxListeners(100, controller.signal);
+  setMaxListeners(100, signal);
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    return await run(createWebsiteClient(options, controller.signal));
+    return await run(createWebsiteClient(options, signal));
   } finally {
     clearTimeout(timer);
     controller.abort();
