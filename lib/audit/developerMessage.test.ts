@@ -33,7 +33,7 @@ const brokenLink = {
 
 it('stands alone, with the site, full URLs, evidence and steps', () => {
   expect(createMessage([brokenLink])).toBe(`SEO audit of shop.example
-Score: 89/100. Pages checked: 1. Date: 10 Jan 2027 09:38.
+Score: 89/100. Pages checked: 1. Date: 10\u00A0Jan\u00A02027 09:38.
 
 Could you take a look at the following?
 
@@ -68,6 +68,6 @@ it('keeps the site’s own text as it is', () => {
 
 it('is written in Turkish', () => {
   expect(createMessage([brokenLink], 'tr')).toContain(
-    '[Hata] Kırık bağlantılar: 1 bağlantı olmayan bir sayfaya gidiyor'
+    '[Hata] Kırık bağlantılar: 1 bağlantının gittiği sayfa bulunamıyor'
   );
 });

@@ -17,7 +17,7 @@ export default {
   },
   locked: {
     headline: 'See where you stand.',
-    message: 'Put your site next to the ones you compete with. You need only their address.',
+    message: 'Put your site next to the ones you compete with. All you need is their address.',
     action: 'Unlock with Pro',
   },
   benefits: {
@@ -65,7 +65,7 @@ export default {
     sortBy: 'Sort by {{column}}',
     bestFirst: 'Best first',
     worstFirst: 'Worst first',
-    note: 'Ranked by the average of mobile speed and audit.',
+    note: 'Ranked by the average of the mobile speed and audit scores.',
   },
   details: {
     speed: 'Mobile speed',
@@ -82,8 +82,8 @@ export default {
   },
   summary: {
     leadsAndTrails: 'You lead on {{leads}}, but trail on {{trails}}.',
-    leads: 'You lead on {{leads}}, and keep up on the rest.',
-    trails: 'You trail on {{trails}}, and keep up on the rest.',
+    leads: 'You lead on {{leads}}, and you’re level on the rest.',
+    trails: 'You trail on {{trails}}, and you’re level on the rest.',
     level: 'You’re level with your competitors.',
     list: '{{others}} and {{last}}',
     otherTopics_one: '{{count, integer}} more check',

@@ -27,14 +27,14 @@ export default {
     tooLong: 'That address is too long to inspect.',
     outsideDomain: 'That page is on another site. Use {{property}} or one of its subdomains.',
     outsideHost:
-      'The linked property covers only {{property}}. With or without www, or on a subdomain, a page belongs to another property.',
+      'The linked property covers only {{property}}. Google treats each subdomain, even www, as a separate property.',
     outsideScheme:
       'The linked property covers only {{property}}. Google treats http and https as separate properties.',
     outsidePath: 'The linked property covers only pages under {{property}}',
   },
   noGoogle: {
     title: 'Only Google can tell',
-    message: 'Link this site to Search Console to see whether a page is indexed, and why not.',
+    message: 'Link this site to Search Console to see whether a page is indexed and, if not, why.',
   },
   dailyQuota:
     'Google allows 2,000 inspections a day for each property, and limits how fast they come. If waiting a minute doesn’t help, try tomorrow.',
@@ -63,8 +63,8 @@ export default {
     crawlers: { mobile: 'as a phone', desktop: 'as a computer' },
   },
   canonical: {
-    google: 'Preferred address Google chose (canonical)',
-    declared: 'Preferred address the page declares',
+    google: 'Google’s preferred address (canonical)',
+    declared: 'The page’s preferred address',
     none: 'None',
     match: 'They match',
     mismatch: 'They differ',
@@ -155,11 +155,11 @@ export default {
       label: 'Access refused',
       title: 'Your site turned Google away',
       explanation: 'The page asked for a sign-in or refused Google’s request.',
-      steps: `Open the page in a private window, and remove any password from it.\nAsk your host whether a firewall blocks **Googlebot**.\n${REQUEST_INDEXING}`,
+      steps: `If the page is meant to be private, there is nothing to fix.\nOtherwise open it in a private window, and remove any password that it asks for.\nAsk your host whether a firewall blocks **Googlebot**.\n${REQUEST_INDEXING}`,
     },
     serverError: {
       label: 'Server error',
-      title: 'Your server failed Google’s visit',
+      title: 'Your server gave Google an error',
       explanation: 'The page answered with a server error (5xx). It may have been temporary.',
       steps: `Open the page to see whether it works now.\nIf it doesn’t, give your host the address and the time of Google’s last visit.\n${REQUEST_INDEXING}`,
     },

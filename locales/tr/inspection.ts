@@ -160,7 +160,7 @@ export default {
       label: 'Erişim reddedildi',
       title: 'Siteniz Google’ı geri çevirdi',
       explanation: 'Sayfa giriş yapılmasını istedi ya da Google’ın isteğini reddetti.',
-      steps: `Sayfayı gizli pencerede açın; şifre soruyorsa şifreyi kaldırın.\nBarındırma firmanıza güvenlik duvarının **Googlebot** erişimini engelleyip engellemediğini sorun.\n${REQUEST_INDEXING}`,
+      steps: `Sayfa özel kalacaksa düzeltilecek bir şey yok.\nHerkese açık olmalıysa gizli pencerede açın; şifre soruyorsa şifreyi kaldırın.\nBarındırma firmanıza güvenlik duvarının **Googlebot** erişimini engelleyip engellemediğini sorun.\n${REQUEST_INDEXING}`,
     },
     serverError: {
       label: 'Sunucu hatası',

@@ -32,7 +32,7 @@ export default {
       label: 'Conflicting addresses',
       headline_one: '1 page names conflicting addresses',
       headline_other: '{{count}} pages name conflicting addresses',
-      why: 'When a page has canonical tags that disagree, Google ignores all of them.',
+      why: 'When a page has canonical tags that disagree, Google may ignore all of them.',
       action:
         'Remove the extra **<link rel="canonical">** tag or **Link** header so that one is left.',
     },
@@ -135,7 +135,7 @@ export default {
       webflow: {
         steps: [
           'In **Site settings › SEO**, set **Global canonical tag URL** to your domain, with **https://** and no final slash.',
-          'If the page has its own canonical in **Page settings**, open that too.',
+          'That covers every page. Only if this one has its own canonical in **Page settings**, open it for the next step.',
           '{{action}}',
           'Save, then **Publish**.',
         ],

@@ -39,7 +39,7 @@ export default {
       action: 'If it’s still listed, check that the page has one **Heading 1**, near its top.',
     },
     altMostMissing: {
-      label: 'Most images undescribed',
+      label: 'Most images have no description',
       headline_one: 'Most images on 1 page have no description',
       headline_other: 'Most images on {{count}} pages have no description',
       why: 'Image search and screen readers rely on a short description (alt text) to know what an image shows.',
@@ -47,9 +47,9 @@ export default {
         'Say what each image shows in a few words, such as “Blue stoneware mug”. Start with the most important ones.',
     },
     altSomeMissing: {
-      label: 'Some images undescribed',
-      headline_one: '1 page has undescribed images',
-      headline_other: '{{count}} pages have undescribed images',
+      label: 'Some images have no description',
+      headline_one: '1 page has images with no description',
+      headline_other: '{{count}} pages have images with no description',
       why: 'Image search and screen readers rely on a short description (alt text) to know what an image shows.',
       action: 'Say what the image shows in a few words, such as “Blue stoneware mug”.',
     },

@@ -4,7 +4,7 @@ export default {
       label: 'No HTTPS',
       headline: 'Your site has no secure connection',
       why: 'It only opens over http://. Browsers mark it “Not secure”, and what visitors type can be read on the way.',
-      action: 'Turn on a certificate for your domain. Most hosts offer **Let’s Encrypt** free.',
+      action: 'Turn on a certificate for your domain. Most hosts offer **Let’s Encrypt** for free.',
     },
     certificateExpired: {
       label: 'Certificate expired',
@@ -23,7 +23,7 @@ export default {
       headline: 'Your certificate is self-signed',
       why: 'No authority that browsers know has issued it, so visitors get a full-page warning.',
       action:
-        'Replace it with one from a public authority. Most hosts offer **Let’s Encrypt** free.',
+        'Replace it with one from a public authority. Most hosts offer **Let’s Encrypt** for free.',
     },
     certificateWrongHost: {
       label: 'Certificate for another domain',
@@ -36,7 +36,7 @@ export default {
       headline: 'Browsers don’t trust your certificate',
       why: 'It couldn’t be verified, so visitors get a full-page warning.',
       action:
-        'Replace it with one from a public authority. Most hosts offer **Let’s Encrypt** free.',
+        'Replace it with one from a public authority. Most hosts offer **Let’s Encrypt** for free.',
     },
     httpsDowngrade: {
       label: 'Sent back to http://',

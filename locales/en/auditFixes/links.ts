@@ -19,7 +19,7 @@ export default {
       headline_one: '1 link leads to a page that refuses access',
       headline_other: '{{count}} links lead to a page that refuses access',
       why: 'Visitors who aren’t signed in, and search engines, are turned away there.',
-      action: 'If the page is meant to be private, remove the public link to it instead.',
+      action: 'If the page is meant to be private, remove the link to it and skip the other steps.',
     },
     linkRedirectLoop: {
       label: 'Link with a broken redirect',
@@ -146,43 +146,43 @@ export default {
     pageAccess: {
       wordpress: {
         steps: [
+          '{{action}}',
           'Edit the linked page and set its visibility to **Public**.',
           'Check that no membership or security plugin restricts this address.',
-          '{{action}}',
         ],
       },
       shopify: {
         steps: [
+          '{{action}}',
           'Open the linked page and set **Visibility** to **Visible**.',
           'In **Settings › Apps**, check whether an app locks this address.',
-          '{{action}}',
         ],
       },
       wix: {
         steps: [
+          '{{action}}',
           'In **Pages & Menu**, tap **⋯** beside the linked page and choose **Settings**.',
           'Under **Permissions**, choose **Everyone**, then **Publish**.',
-          '{{action}}',
         ],
       },
       squarespace: {
         steps: [
+          '{{action}}',
           'Open **Pages** and tap the gear beside the linked page.',
           'Clear its **Password** field and save.',
-          '{{action}}',
         ],
       },
       webflow: {
         steps: [
+          '{{action}}',
           'Open the linked page’s **Page settings**, or those of its folder.',
           'Turn off password protection, then **Publish**.',
-          '{{action}}',
         ],
       },
       other: {
         steps: [
-          'Make the linked page public, or ask your host which rule refuses access to it.',
           '{{action}}',
+          'Make the linked page public, or ask your host which rule refuses access to it.',
         ],
       },
     },

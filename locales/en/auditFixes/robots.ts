@@ -17,7 +17,7 @@ export default {
       headline: 'Your robots.txt file doesn’t load',
       why: 'Search engines read this file before anything else. While it fails, they may stop visiting the whole site.',
       action:
-        'Ask your host why **/robots.txt** returns an error. It should answer with plain text and status 200.',
+        'Ask your host why **/robots.txt** doesn’t load. It should answer with plain text and status 200.',
     },
     robotsMissing: {
       label: 'No robots.txt',
@@ -28,14 +28,14 @@ export default {
     },
     robotsBlocksBing: {
       label: 'Bing is blocked',
-      headline: 'Bing is kept away from your site',
+      headline: 'Your site is closed to Bing',
       why: 'Google can read it, but Bing, and the search engines that use its results, are told to stay away.',
       action:
         'Unless that’s intended, delete the **Disallow** rule or **noindex** tag that applies to **bingbot**.',
     },
     robotsBlocksYandex: {
       label: 'Yandex is blocked',
-      headline: 'Yandex is kept away from your site',
+      headline: 'Your site is closed to Yandex',
       why: 'Google can read it, but Yandex is told to stay away.',
       action:
         'Unless that’s intended, delete the **Disallow** rule or **noindex** tag that applies to **Yandex**.',
@@ -45,7 +45,7 @@ export default {
       headline: 'robots.txt couldn’t be checked',
       why: 'The site’s bot protection turned this audit away. That doesn’t mean search engines are blocked.',
       action:
-        'Open **/robots.txt** on your domain in a browser. If it’s plain text with no **Disallow: /** line, it’s fine.',
+        'Open **/robots.txt** on your domain in a browser. If it’s plain text with no **Disallow: /** line under “User-agent: *”, it’s fine.',
     },
   },
   guides: {
@@ -145,7 +145,7 @@ export default {
       wordpress: {
         note: 'WordPress normally serves this file by itself.',
         steps: [
-          'Go to **Settings › Permalinks**, choose any structure but **Plain**, and tap **Save Changes**.',
+          'In **Settings › Permalinks**, tap **Save Changes**. Only if the structure is **Plain**, choose **Post name** first: changing any other one breaks your links.',
           'Open **/robots.txt** on your domain. If it shows plain text, you’re done.',
           '{{action}}',
         ],

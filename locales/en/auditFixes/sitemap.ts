@@ -100,7 +100,7 @@ export default {
         steps: [
           'Go to **Settings › Permalinks** and tap **Save Changes**.',
           'Keep one sitemap plugin active, and exclude the sitemap from your caching plugin.',
-          'Run the audit again. If that fixed it, stop here.',
+          'Run the audit again. If the problem is gone, you’re done.',
           '{{action}}',
         ],
       },
@@ -134,7 +134,7 @@ export default {
       other: {
         steps: [
           'Generate the sitemap again with the tool that made it, and clear the site’s cache.',
-          'Run the audit again. If that fixed it, stop here.',
+          'Run the audit again. If the problem is gone, you’re done.',
           '{{action}}',
         ],
       },

@@ -6,14 +6,15 @@ export default {
       headline_one: '1 page has no title',
       headline_other: '{{count}} pages have no title',
       why: 'The title is the link people tap in search results. Without one, search engines make one up.',
-      action: 'Write 10–60 characters that say what the page offers, with your name at the end.',
+      action:
+        'Write 10–60 characters that say what the page offers, with your site’s name at the end.',
     },
     titleTooShort: {
       label: 'Title too short',
       headline_one: '1 title is too short',
       headline_other: '{{count}} titles are too short',
       why: 'A title under 10 characters, such as “Home”, doesn’t tell searchers what they’ll find.',
-      action: 'Add what the page offers and your name, in 10–60 characters.',
+      action: 'Add what the page offers and your site’s name, in 10–60 characters.',
     },
     titleTooLong: {
       label: 'Title too long',
@@ -27,7 +28,7 @@ export default {
       label: 'Several titles',
       headline_one: '1 page has several titles',
       headline_other: '{{count}} pages have several titles',
-      why: 'Search engines may show a different one from the one you wrote.',
+      why: 'Search engines may show the wrong one.',
       action: 'Remove the extra **<title>** tag so that one is left.',
     },
     titleNeedsJavaScript: {
@@ -57,7 +58,7 @@ export default {
       label: 'Description too short',
       headline_one: '1 description is too short',
       headline_other: '{{count}} descriptions are too short',
-      why: 'Under 50 characters gives people little reason to choose your link, and search engines often replace it.',
+      why: 'A description under 50 characters gives people little reason to choose your link, and search engines often replace it.',
       action: 'Add what visitors get on this page, until it has 50–160 characters.',
     },
     metaTooLong: {

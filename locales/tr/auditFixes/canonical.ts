@@ -35,7 +35,7 @@ export default {
       label: 'Çelişen standart URL’ler',
       headline_one: '{{count}} sayfada standart URL’ler çelişiyor',
       headline_other: '{{count}} sayfada standart URL’ler çelişiyor',
-      why: 'Bir sayfadaki canonical etiketleri farklı adresler gösteriyorsa Google hepsini yok sayar.',
+      why: 'Bir sayfadaki canonical etiketleri farklı adresler gösteriyorsa Google hepsini yok sayabilir.',
       action:
         'Fazla **<link rel="canonical">** etiketini ya da **Link** üst bilgisini silin, yalnızca biri kalsın.',
     },
@@ -65,7 +65,7 @@ export default {
       label: 'Başka bir siteyi gösteriyor',
       headline_one: '{{count}} sayfa arama motorlarına başka bir siteyi gösteriyor',
       headline_other: '{{count}} sayfa arama motorlarına başka bir siteyi gösteriyor',
-      why: 'Canonical etiketi, sonuçlarda diğer sitenin çıkmasını istiyor. Başka siteden alınan yazılar için doğru olsa da bu, çoğu zaman site taşınırken unutulmuş bir ayardır.',
+      why: 'Canonical etiketi, sonuçlarda diğer sitenin çıkmasını istiyor. Başka bir siteden alınan yazılarda bu doğrudur; ama çoğu zaman site taşınırken unutulmuş bir ayardır.',
       action: 'Bilerek yapılmadıysa yerine sayfanın kendi alan adınızdaki adresini yazın.',
     },
     canonicalPointsToHome: {
@@ -138,7 +138,7 @@ export default {
       webflow: {
         steps: [
           '**Site settings › SEO** bölümünde **Global canonical tag URL** alanına alan adınızı **https://** ile, sonunda eğik çizgi olmadan yazın.',
-          'Sayfanın **Page settings** içinde ayrı bir canonical adresi varsa onu da açın.',
+          'Bu ayar tüm sayfaları kapsar. Sonraki adımı yalnızca sayfanın **Page settings** içinde ayrı bir canonical adresi varsa uygulayın.',
           '{{action}}',
           'Kaydedip **Publish** ile yayınlayın.',
         ],

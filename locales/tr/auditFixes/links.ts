@@ -5,8 +5,8 @@ export default {
   reasons: {
     linkNotFound: {
       label: 'Olmayan sayfaya bağlantı',
-      headline_one: '{{count}} bağlantı olmayan bir sayfaya gidiyor',
-      headline_other: '{{count}} bağlantı olmayan bir sayfaya gidiyor',
+      headline_one: '{{count}} bağlantının gittiği sayfa bulunamıyor',
+      headline_other: '{{count}} bağlantının gittiği sayfa bulunamıyor',
       why: 'Böyle bir bağlantıyı izleyen ziyaretçiler ve arama motorları “sayfa bulunamadı” hatasıyla karşılaşır.',
       action: 'Bağlantıya doğru sayfanın adresini verin ya da bağlantıyı kaldırın.',
     },
@@ -22,7 +22,7 @@ export default {
       headline_one: '{{count}} bağlantı erişime kapalı bir sayfaya gidiyor',
       headline_other: '{{count}} bağlantı erişime kapalı bir sayfaya gidiyor',
       why: 'Giriş yapmamış ziyaretçiler ve arama motorları bu sayfaya giremiyor.',
-      action: 'Sayfa özel kalacaksa bunun yerine ona giden herkese açık bağlantıyı kaldırın.',
+      action: 'Sayfa özel kalacaksa ona giden bağlantıyı kaldırın ve diğer adımları atlayın.',
     },
     linkRedirectLoop: {
       label: 'Yönlendirmesi bozuk bağlantı',
@@ -30,7 +30,7 @@ export default {
       headline_other: '{{count}} bağlantının yönlendirmesi bozuk',
       why: 'Adres döngüye giriyor ya da geçersiz bir yere yönleniyor. Tarayıcı sonunda hata veriyor.',
       action:
-        'Bu adresle ilgili kuralları bulun. Geriye yönlendireni silin ki adres gerçek bir sayfaya ulaşsın.',
+        'Bu adresle ilgili kuralları bulun. Adresin gerçek bir sayfaya ulaşması için geriye yönlendiren kuralı silin.',
     },
     linkNoResponse: {
       label: 'Bağlantı yanıt vermedi',
@@ -149,43 +149,43 @@ export default {
     pageAccess: {
       wordpress: {
         steps: [
+          '{{action}}',
           'Bağlantının gittiği sayfayı düzenleyip görünürlüğünü **Herkese açık** yapın.',
           'Bir üyelik ya da güvenlik eklentisinin bu adresi kısıtlamadığından emin olun.',
-          '{{action}}',
         ],
       },
       shopify: {
         steps: [
+          '{{action}}',
           'Bağlantının gittiği sayfayı açıp **Görünürlük** ayarını **Görünür** yapın.',
           '**Ayarlar › Uygulamalar**’da bu adresi kilitleyen bir uygulama olup olmadığına bakın.',
-          '{{action}}',
         ],
       },
       wix: {
         steps: [
+          '{{action}}',
           '**Sayfalar ve Menü**’de bağlantının gittiği sayfanın yanındaki **⋯** simgesinden **Ayarlar**’ı seçin.',
           '**İzinler** altında **Herkes**’i seçip **Yayınla**’ya dokunun.',
-          '{{action}}',
         ],
       },
       squarespace: {
         steps: [
+          '{{action}}',
           '**Pages** bölümünde bağlantının gittiği sayfanın yanındaki dişliye dokunun.',
           '**Password** alanını boşaltıp kaydedin.',
-          '{{action}}',
         ],
       },
       webflow: {
         steps: [
+          '{{action}}',
           'Bağlantının gittiği sayfanın ya da klasörünün **Page settings** bölümünü açın.',
           'Şifre korumasını kapatıp **Publish** ile yayınlayın.',
-          '{{action}}',
         ],
       },
       other: {
         steps: [
-          'Bağlantının gittiği sayfayı herkese açın ya da barındırma firmanıza erişimi hangi kuralın engellediğini sorun.',
           '{{action}}',
+          'Bağlantının gittiği sayfayı herkese açın ya da barındırma firmanıza erişimi hangi kuralın engellediğini sorun.',
         ],
       },
     },

@@ -21,7 +21,7 @@ export default {
       headline: 'robots.txt dosyanız açılmıyor',
       why: 'Arama motorları her şeyden önce bu dosyayı okur. Dosya hata verdiği sürece sitenin tamamını taramayı durdurabilirler.',
       action:
-        'Barındırma firmanıza **/robots.txt** adresinin neden hata verdiğini sorun. Düz metin ve 200 koduyla yanıt vermelidir.',
+        'Barındırma firmanıza **/robots.txt** adresinin neden açılmadığını sorun. Düz metin ve 200 koduyla yanıt vermelidir.',
     },
     robotsMissing: {
       label: 'robots.txt yok',
@@ -49,7 +49,7 @@ export default {
       headline: 'robots.txt kontrol edilemedi',
       why: 'Sitenin bot koruması bu denetimi geri çevirdi. Bu, arama motorlarının da engellendiği anlamına gelmez.',
       action:
-        'Tarayıcıda alan adınızın sonuna **/robots.txt** ekleyip açın. Düz metin görünüyorsa ve **Disallow: /** satırı yoksa sorun yoktur.',
+        'Tarayıcıda alan adınızın sonuna **/robots.txt** ekleyip açın. Düz metin görünüyorsa ve “User-agent: *” altında **Disallow: /** satırı yoksa sorun yoktur.',
     },
   },
   guides: {
@@ -149,7 +149,7 @@ export default {
       wordpress: {
         note: 'WordPress bu dosyayı normalde kendiliğinden sunar.',
         steps: [
-          '**Ayarlar › Kalıcı bağlantılar**’da **Düz** dışında bir yapı seçip **Değişiklikleri kaydet**’e dokunun.',
+          '**Ayarlar › Kalıcı bağlantılar**’da **Değişiklikleri kaydet**’e dokunun. Yapı **Düz** ise önce **Yazı ismi**’ni seçin. Başka bir yapıyı değiştirmeyin; bağlantılarınız bozulur.',
           'Sitenizde **/robots.txt** adresini açın. Düz metin görünüyorsa işlem tamam.',
           '{{action}}',
         ],

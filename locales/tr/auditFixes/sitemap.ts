@@ -104,7 +104,7 @@ export default {
         steps: [
           '**Ayarlar › Kalıcı bağlantılar**’da **Değişiklikleri kaydet**’e dokunun.',
           'Tek bir site haritası eklentisini açık bırakın ve haritayı önbellek eklentinizin dışında tutun.',
-          'Denetimi tekrarlayın. Sorun düzeldiyse burada bırakabilirsiniz.',
+          'Denetimi tekrarlayın. Sorun düzeldiyse işlem tamam.',
           '{{action}}',
         ],
       },
@@ -138,7 +138,7 @@ export default {
       other: {
         steps: [
           'Site haritasını, onu üreten araçla yeniden oluşturup sitenin önbelleğini temizleyin.',
-          'Denetimi tekrarlayın. Sorun düzeldiyse burada bırakabilirsiniz.',
+          'Denetimi tekrarlayın. Sorun düzeldiyse işlem tamam.',
           '{{action}}',
         ],
       },
