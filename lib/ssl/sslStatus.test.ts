@@ -33,7 +33,8 @@ it.each([
   ['an incomplete chain', { certProblem: 'incompleteChain' }, 'incompleteChain', 'warn'],
   ['no certificate', { certExpiresAtMs: null }, 'noHttps', 'fail'],
   ['status 403', { httpStatus: 403 }, 'valid', 'pass'],
-  ['status 500', { httpStatus: 500 }, 'serverError', 'warn'],
+  ['status 404', { httpStatus: 404 }, 'errorStatus', 'warn'],
+  ['status 500', { httpStatus: 500 }, 'errorStatus', 'warn'],
   ['no response', { fetchError: 'timeout', certExpiresAtMs: null }, 'unreachable', 'fail'],
 ])('rates a check with %s', (_, fields, state, severity) => {
   expect(getSslStatus(createCheck(fields), NOW_MS)).toMatchObject({ state, severity });
@@ -54,6 +55,13 @@ it('counts a stored check down as time passes', () => {
 
 it('does not report an expiry from a check that is months old', () => {
   expect(getSslStatus(createCheck(), NOW_MS + 90 * DAY_MS).state).toBe('valid');
+});
+
+it('names no number of days for an old check of an expiring certificate', () => {
+  const t = createI18n('en').getFixedT('en', 'ssl');
+  const check = createCheck(createExpiry(10 * DAY_MS));
+
+  expect(describeSslCheck(t, check, NOW_MS + 8 * DAY_MS).badge).toBe('Recheck SSL');
 });
 
 it.each([

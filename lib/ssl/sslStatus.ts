@@ -7,6 +7,9 @@ const EXPIRY_WARNING_DAYS = 14;
 /** After this long, as on a read-only site, the certificate may well have been renewed. */
 const MAX_COUNTDOWN_AGE_MS = 7 * DAY_MS;
 
+/** An unpaid or missing site. Any other 4xx is usually bot protection, which visitors pass. */
+const SITE_GONE_STATUSES = [402, 404, 410];
+
 const SEVERITIES = {
   unreachable: 'fail',
   noHttps: 'fail',
@@ -16,7 +19,8 @@ const SEVERITIES = {
   wrongHost: 'fail',
   untrusted: 'fail',
   expiring: 'warn',
-  serverError: 'warn',
+  wasExpiring: 'warn',
+  errorStatus: 'warn',
   incompleteChain: 'warn',
   valid: 'pass',
 } as const satisfies Record<string, Severity>;
@@ -31,12 +35,17 @@ export interface SslStatus {
   daysLeft: number;
 }
 
-/** A recent check counts down to `nowMs` without a new request. An old one reads as it did then. */
+/**
+ * A recent check counts down to `nowMs` without a new request. An old one reads as it did then, but
+ * names no number of days.
+ */
 export function getSslStatus(check: SslCheck, nowMs: number): SslStatus {
-  const timeMs = nowMs - check.checkedAtMs > MAX_COUNTDOWN_AGE_MS ? check.checkedAtMs : nowMs;
+  const isOld = nowMs - check.checkedAtMs > MAX_COUNTDOWN_AGE_MS;
+  const timeMs = isOld ? check.checkedAtMs : nowMs;
   const remainingMs = check.certExpiresAtMs === null ? 0 : check.certExpiresAtMs - timeMs;
   const daysLeft = Math.max(0, Math.ceil(remainingMs / DAY_MS));
-  const state = getSslState(check, daysLeft);
+  const checkedState = getSslState(check, daysLeft);
+  const state = isOld && checkedState === 'expiring' ? 'wasExpiring' : checkedState;
   return { state, severity: SEVERITIES[state], daysLeft };
 }
 
@@ -48,6 +57,10 @@ function getSslState(check: SslCheck, daysLeft: number): SslState {
     return check.certProblem;
   }
   if (daysLeft <= EXPIRY_WARNING_DAYS) return 'expiring';
-  if (check.httpStatus !== null && check.httpStatus >= 500) return 'serverError';
+  if (check.httpStatus !== null && isErrorStatus(check.httpStatus)) return 'errorStatus';
   return check.certProblem ?? 'valid';
+}
+
+function isErrorStatus(httpStatus: number): boolean {
+  return httpStatus >= 500 || SITE_GONE_STATUSES.includes(httpStatus);
 }

@@ -10,6 +10,7 @@ export const FIX_REASON_BY_SSL_STATE: Partial<Record<SslState, AuditReason>> = {
   ...REASON_BY_CERTIFICATE_PROBLEM,
   noHttps: 'httpsUnavailable',
   expiring: 'certificateExpired',
+  wasExpiring: 'certificateExpired',
 };
 
 /** The badge's label, a one-line verdict, and what it means for visitors. */

@@ -11,6 +11,7 @@ export default {
     valid: 'SSL',
     expiring_one: 'SSL {{count}} day',
     expiring_other: 'SSL {{count}} days',
+    wasExpiring: 'Recheck SSL',
     expired: 'SSL expired',
     notYetValid: 'SSL invalid',
     selfSigned: 'SSL invalid',
@@ -18,13 +19,14 @@ export default {
     untrusted: 'SSL invalid',
     incompleteChain: 'SSL incomplete',
     noHttps: 'No SSL',
-    serverError: 'Site error',
+    errorStatus: 'Site error',
     unreachable: 'Unreachable',
   },
   titles: {
     valid: 'The site is up and secure',
     expiring_one: 'The certificate expires within a day',
     expiring_other: 'The certificate expires in {{count}} days',
+    wasExpiring: 'The certificate was about to expire',
     expired: 'The certificate has expired',
     notYetValid: 'The certificate isn’t valid yet',
     selfSigned: 'The certificate is self-signed',
@@ -32,14 +34,16 @@ export default {
     untrusted: 'Browsers don’t trust the certificate',
     incompleteChain: 'The certificate is only partly installed',
     noHttps: 'The site has no certificate',
-    serverError: 'The site answers with an error',
+    errorStatus: 'The site answers with an error',
     unreachable: 'The site didn’t respond',
   },
   messages: {
     valid:
       'Its SSL certificate encrypts what visitors send and lets browsers open it without a warning.',
     expiring:
-      'Once it expires, browsers show visitors a full-page warning. Automatic renewal has usually happened by now.',
+      'Once it expires, browsers show visitors a full-page warning. Automatic renewal normally runs earlier than this, so it may have failed.',
+    wasExpiring:
+      'The last check is over a week old. The certificate may have been renewed since, or have expired.',
     expired: 'Browsers show visitors a full-page warning instead of your site.',
     notYetValid:
       'Its start date is in the future. Until then, browsers show visitors a full-page warning.',
@@ -50,8 +54,8 @@ export default {
     incompleteChain:
       'The server leaves out an intermediate certificate. Most browsers cope, but some apps and older phones refuse to connect.',
     noHttps: 'It only opens over http://, so browsers mark it “Not secure”.',
-    serverError:
-      'The certificate is fine, but the home page returned a server error. Maintenance mode and bot protection can look the same.',
+    errorStatus:
+      'The certificate is fine, but the home page returned an error. Maintenance mode and bot protection can look the same.',
   },
   unreachableMessages: {
     hostNotFound:
@@ -72,7 +76,7 @@ export default {
       'In its **DNS** settings, check that the **A** or **CNAME** record matches what your host or site builder asks for.',
     ],
     server: [
-      'Open the site in your browser. If it loads, the problem was brief or a firewall stopped our check.',
+      'Open the site in your browser. If the home page shows, the problem was brief or a firewall stopped our check.',
       'If it doesn’t, look at your host’s status page and check that your plan is paid.',
       'Still down? Contact your host’s support and tell them the time of this check.',
     ],

@@ -14,6 +14,7 @@ export default {
     valid: 'SSL',
     expiring_one: 'SSL {{count}} gün',
     expiring_other: 'SSL {{count}} gün',
+    wasExpiring: 'SSL belirsiz',
     expired: 'SSL süresi doldu',
     notYetValid: 'SSL geçersiz',
     selfSigned: 'SSL geçersiz',
@@ -21,13 +22,14 @@ export default {
     untrusted: 'SSL geçersiz',
     incompleteChain: 'SSL eksik',
     noHttps: 'SSL yok',
-    serverError: 'Site hatası',
+    errorStatus: 'Site hatası',
     unreachable: 'Ulaşılamıyor',
   },
   titles: {
     valid: 'Site açık ve güvenli',
     expiring_one: 'Sertifikanın süresi bir gün içinde doluyor',
     expiring_other: 'Sertifikanın süresi {{count}} gün sonra doluyor',
+    wasExpiring: 'Sertifikanın süresi dolmak üzereydi',
     expired: 'Sertifikanın süresi dolmuş',
     notYetValid: 'Sertifika henüz geçerli değil',
     selfSigned: 'Sertifika kendinden imzalı',
@@ -35,14 +37,16 @@ export default {
     untrusted: 'Tarayıcılar sertifikaya güvenmiyor',
     incompleteChain: 'Sertifika eksik kurulmuş',
     noHttps: 'Sitenin sertifikası yok',
-    serverError: 'Site hata veriyor',
+    errorStatus: 'Site hata veriyor',
     unreachable: 'Site yanıt vermedi',
   },
   messages: {
     valid:
       'SSL sertifikası ziyaretçilerin gönderdiği bilgileri şifreler ve sitenin uyarısız açılmasını sağlar.',
     expiring:
-      'Süre dolunca tarayıcılar ziyaretçilere tam sayfa uyarı gösterir. Otomatik yenileme genellikle bu tarihe kadar yapılmış olur.',
+      'Süre dolunca tarayıcılar ziyaretçilere tam sayfa uyarı gösterir. Otomatik yenileme normalde daha erken yapılır; çalışmamış olabilir.',
+    wasExpiring:
+      'Son kontrolün üzerinden bir haftadan fazla geçti. Sertifika bu arada yenilenmiş ya da süresi dolmuş olabilir.',
     expired: 'Tarayıcılar ziyaretçilere siteniz yerine tam sayfa uyarı gösteriyor.',
     notYetValid:
       'Başlangıç tarihi henüz gelmemiş. O güne kadar ziyaretçiler tam sayfa uyarı görür.',
@@ -54,8 +58,8 @@ export default {
       'Sunucu ara sertifikayı göndermiyor. Çoğu tarayıcı bunu telafi eder ama bazı uygulamalar ve eski telefonlar bağlanamaz.',
     noHttps:
       'Site yalnızca http:// ile açılıyor. Tarayıcılar bu yüzden “Güvenli değil” uyarısı gösteriyor.',
-    serverError:
-      'Sertifikada sorun yok ama ana sayfa sunucu hatası döndürdü. Bakım modu ve bot koruması da böyle görünebilir.',
+    errorStatus:
+      'Sertifikada sorun yok ama ana sayfa hata verdi. Bakım modu ve bot koruması da böyle görünebilir.',
   },
   unreachableMessages: {
     hostNotFound:
@@ -75,8 +79,8 @@ export default {
       '**DNS** ayarlarında **A** ya da **CNAME** kaydının, barındırma firmanızın ya da site altyapınızın istediği değerle aynı olduğundan emin olun.',
     ],
     server: [
-      'Siteyi tarayıcınızda açın. Açılıyorsa sorun kısa sürmüş ya da bir güvenlik duvarı kontrolümüzü durdurmuştur.',
-      'Açılmıyorsa barındırma firmanızın durum sayfasına bakın ve paketinizin ödendiğinden emin olun.',
+      'Siteyi tarayıcınızda açın. Ana sayfa görünüyorsa sorun kısa sürmüş ya da bir güvenlik duvarı kontrolümüzü durdurmuştur.',
+      'Görünmüyorsa barındırma firmanızın durum sayfasına bakın ve paket ücretinin ödendiğinden emin olun.',
       'Hâlâ kapalıysa firmanın destek ekibine yazın ve bu kontrolün saatini iletin.',
     ],
   },
