@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { ScoreHistory } from '~/components/runs/ScoreHistory';
 import { useSite } from '~/contexts/SiteContext';
 import type { AuditHistory, AuditRun } from '~/lib/audit/auditRunStore';
 
 import { AuditNotes } from './AuditNotes';
 import { AuditSummaryCard } from './AuditSummaryCard';
 import { AuditTools } from './AuditTools';
-import { AuditTrend } from './AuditTrend';
 import { FindingGroups } from './FindingGroups';
 import { FindingSheet } from './FindingSheet';
 
@@ -27,14 +27,14 @@ export function AuditResults({ run, previousRun, scores }: AuditResultsProps) {
 
   return (
     <>
-      <AuditSummaryCard run={run} previousRun={previousRun} />
+      <AuditSummaryCard run={run} scores={scores} />
       <FindingGroups
         findings={run.findings}
         previousFindings={previousRun?.findings}
         onSelect={(selectedCheck) => router.setParams({ check: selectedCheck })}
       />
       <AuditNotes notes={run.notes} />
-      <AuditTrend scores={scores} />
+      <ScoreHistory points={scores} />
       <AuditTools run={run} />
       <FindingSheet
         run={run}

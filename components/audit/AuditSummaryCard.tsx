@@ -1,18 +1,16 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ScoreChange } from '~/components/runs/ScoreChange';
 import { Card } from '~/components/ui/Card';
-import { ChangeChip } from '~/components/ui/ChangeChip';
-import { Chip } from '~/components/ui/Chip';
 import { ScoreRing } from '~/components/ui/ScoreRing';
 import { Text } from '~/components/ui/Text';
 import type { AuditFinding, Severity } from '~/contracts/audit';
 import type { AuditRun } from '~/lib/audit/auditRunStore';
 import { sortFindings } from '~/lib/audit/findings';
 import { summarizeFindings } from '~/lib/audit/findingText';
-import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
+import type { ScorePoint } from '~/lib/runs/scorePoint';
 import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { AuditRunControl } from './AuditRunControl';
@@ -25,10 +23,10 @@ const SEGMENT_CLASSES = {
 
 interface AuditSummaryCardProps {
   run: AuditRun;
-  previousRun: AuditRun | null;
+  scores: readonly ScorePoint[];
 }
 
-export function AuditSummaryCard({ run, previousRun }: AuditSummaryCardProps) {
+export function AuditSummaryCard({ run, scores }: AuditSummaryCardProps) {
   const { t } = useTranslation('audit');
   const isCompact = useIsCompactLayout();
   const lastUpdatedText = useLastUpdatedText(run.ranAtMs);
@@ -43,33 +41,12 @@ export function AuditSummaryCard({ run, previousRun }: AuditSummaryCardProps) {
           <Text variant="caption" color="muted">
             {`${t('summary.pageCount', { count: run.pagesChecked })}\n${lastUpdatedText}`}
           </Text>
-          {previousRun && <ScoreChange run={run} previousRun={previousRun} />}
+          <ScoreChange points={scores} />
         </View>
       </View>
       <SeverityBar findings={run.findings} />
       <AuditRunControl />
     </Card>
-  );
-}
-
-function ScoreChange({ run, previousRun }: { run: AuditRun; previousRun: AuditRun }) {
-  const { t } = useTranslation('audit');
-  const { formatDay, formatSigned } = useFormatter();
-  const change = run.score - previousRun.score;
-  const day = formatDay(previousRun.ranAtMs);
-  const isSameDay = dayjs(run.ranAtMs).isSame(previousRun.ranAtMs, 'day');
-  const key = isSameDay ? 'summary.changeSinceLastRun' : 'summary.changeSinceDay';
-  return (
-    <View className="mt-1 max-w-full flex-row">
-      {change === 0 ? (
-        <Chip label={t('summary.unchanged')} />
-      ) : (
-        <ChangeChip
-          trend={change > 0 ? 'better' : 'worse'}
-          label={t(key, { change: formatSigned(change), day })}
-        />
-      )}
-    </View>
   );
 }
 

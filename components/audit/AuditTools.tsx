@@ -11,7 +11,7 @@ import { SectionHeader } from '~/components/ui/SectionHeader';
 import { useSite } from '~/contexts/SiteContext';
 import type { AuditRun } from '~/lib/audit/auditRunStore';
 import { listOpenFindings } from '~/lib/audit/findings';
-import { useSendToDeveloper } from '~/lib/audit/useAuditActions';
+import { useSendToDeveloper } from '~/lib/audit/useSendToDeveloper';
 
 export function AuditTools({ run }: { run: AuditRun }) {
   const { t } = useTranslation('audit');

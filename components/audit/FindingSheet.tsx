@@ -11,7 +11,7 @@ import type { AuditReason } from '~/contracts/auditReasons';
 import type { AuditRun } from '~/lib/audit/auditRunStore';
 import { calculatePointGain, SEVERITY_TONES } from '~/lib/audit/findings';
 import { describeCheckedCount, summarizeFinding, describeIssue } from '~/lib/audit/findingText';
-import { useSendToDeveloper } from '~/lib/audit/useAuditActions';
+import { useSendToDeveloper } from '~/lib/audit/useSendToDeveloper';
 
 import { IssueDetails } from './IssueDetails';
 import { IssueSelector } from './IssueSelector';

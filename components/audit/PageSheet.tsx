@@ -15,8 +15,9 @@ import { getPageLabel } from '~/lib/audit/evidenceText';
 import { getReasonLabel, summarizePage } from '~/lib/audit/findingText';
 import { listPageIssues } from '~/lib/audit/pages';
 import { truncateSnippet } from '~/lib/audit/snippet';
-import { useOpenWebUrl, useSendToDeveloper } from '~/lib/audit/useAuditActions';
+import { useSendToDeveloper } from '~/lib/audit/useSendToDeveloper';
 import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
+import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 
 import { IssueDetails } from './IssueDetails';
 import { IssueSelector } from './IssueSelector';

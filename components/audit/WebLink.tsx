@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '~/components/ui/Icon';
 import { Text, type TextVariant } from '~/components/ui/Text';
-import { useOpenWebUrl } from '~/lib/audit/useAuditActions';
+import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 
 interface WebLinkProps {
   url: string;

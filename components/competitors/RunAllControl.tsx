@@ -40,17 +40,13 @@ export function RunAllControl({ rows, canRun }: RunAllControlProps) {
     totalCount: rows.length,
   };
   const progressText = t('run.progress', { completedCount, totalCount });
+  // The footer grows upwards. Cancel lies above the button's area, so a double tap cannot hit both.
   return (
-    <Card className="gap-2.5">
+    <Card className="gap-2">
       <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="strong" aria-live="polite">
-            {progressText}
-          </Text>
-          <Text variant="caption" color="muted">
-            {t('run.hint')}
-          </Text>
-        </View>
+        <Text variant="strong" aria-live="polite" className="flex-1">
+          {progressText}
+        </Text>
         <Button
           label={t('common:cancel')}
           variant="secondary"
@@ -59,6 +55,9 @@ export function RunAllControl({ rows, canRun }: RunAllControlProps) {
         />
       </View>
       <ProgressBar ratio={completedCount / totalCount} accessibilityLabel={progressText} />
+      <Text variant="caption" color="muted">
+        {t('run.hint')}
+      </Text>
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { useFormatter } from '~/lib/i18n/useFormatter';
 import { diagnoseUrl, OUTCOME_BY_DIAGNOSIS } from '~/lib/inspection/diagnosis';
 import type { InspectedPage, Inspection } from '~/lib/inspection/inspectionStore';
 import { TONE_COLORS } from '~/lib/theme/tone';
+import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 
 import { InspectionFacts } from './InspectionFacts';
 import { OUTCOME_APPEARANCES } from './outcomeAppearance';
@@ -19,8 +19,7 @@ import { OUTCOME_APPEARANCES } from './outcomeAppearance';
 /** The explanation, the evidence, what to do, and the page's earlier results. */
 export function InspectionDetails({ page: { latest, earlier } }: { page: InspectedPage }) {
   const { t } = useTranslation('inspection');
-  const { openUrl } = useRuntime();
-  const openLink = useMutation({ mutationFn: (url: string) => openUrl(url) });
+  const openWebUrl = useOpenWebUrl();
   const diagnosis = diagnoseUrl(latest.url, latest.status);
   const { searchConsoleUrl } = latest.status;
 
@@ -38,7 +37,7 @@ export function InspectionDetails({ page: { latest, earlier } }: { page: Inspect
           icon={ExternalLink}
           variant="link"
           size="compact"
-          onPress={() => openLink.mutate(searchConsoleUrl)}
+          onPress={() => openWebUrl(searchConsoleUrl)}
         />
       )}
       {earlier.length > 0 && (

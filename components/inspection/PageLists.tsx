@@ -6,6 +6,7 @@ import { ListCard } from '~/components/ui/Card';
 import { IconTile } from '~/components/ui/IconTile';
 import { ListRow } from '~/components/ui/ListRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
+import { truncateSnippet } from '~/lib/audit/snippet';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { diagnoseUrl, OUTCOME_BY_DIAGNOSIS } from '~/lib/inspection/diagnosis';
 import type { InspectionOverview } from '~/lib/inspection/inspectionOverview';
@@ -74,7 +75,5 @@ export function SuggestionList({ overview: { suggestions, homeUrl }, onSelect }:
 }
 
 function shortenText(text: string): string {
-  const characters = [...text];
-  if (characters.length <= MAX_ROW_TEXT_LENGTH) return text;
-  return `${characters.slice(0, MAX_ROW_TEXT_LENGTH).join('')}…`;
+  return truncateSnippet(text, MAX_ROW_TEXT_LENGTH);
 }

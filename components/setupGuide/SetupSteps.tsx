@@ -8,13 +8,13 @@ import { Button } from '~/components/ui/Button';
 import { Card } from '~/components/ui/Card';
 import { Text } from '~/components/ui/Text';
 import { useSite } from '~/contexts/SiteContext';
-import { useOpenWebUrl } from '~/lib/audit/useAuditActions';
 import {
   getPropertyAddress,
   getVerificationSteps,
   SEARCH_CONSOLE_URL,
   type VerificationMethod,
 } from '~/lib/setupGuide/setupSteps';
+import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 
 /** One card for each place that the owner works in: Search Console, the site, and back again. */
 export function SetupSteps({ method }: { method: VerificationMethod }) {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +10,10 @@ import { IconTile } from '~/components/ui/IconTile';
 import { ListRow } from '~/components/ui/ListRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { Text } from '~/components/ui/Text';
-import { useRuntime } from '~/contexts/RuntimeContext';
 import type { Improvement } from '~/contracts/speed';
 import type { SpeedRun } from '~/lib/speed/speedRunStore';
 import { useSpeedText } from '~/lib/speed/useSpeedText';
+import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 
 function getPageSpeedUrl({ url, strategy }: SpeedRun): string {
   return `https://pagespeed.web.dev/analysis?url=${encodeURIComponent(url)}&form_factor=${strategy}`;
@@ -22,8 +21,7 @@ function getPageSpeedUrl({ url, strategy }: SpeedRun): string {
 
 export function ImprovementSection({ run }: { run: SpeedRun }) {
   const { t } = useTranslation('speed');
-  const { openUrl } = useRuntime();
-  const openReport = useMutation({ mutationFn: () => openUrl(getPageSpeedUrl(run)) });
+  const openWebUrl = useOpenWebUrl();
   const hasImprovements = run.improvements.length > 0;
   // Without a score Lighthouse has skipped its estimates, so an empty list would mislead.
   if (!hasImprovements && run.score === null) return null;
@@ -44,7 +42,7 @@ export function ImprovementSection({ run }: { run: SpeedRun }) {
             titleColor="accent"
             trailing={<Icon icon={ExternalLink} size={18} color="accent" />}
             hasChevron={false}
-            onPress={() => openReport.mutate()}
+            onPress={() => openWebUrl(getPageSpeedUrl(run))}
           />
         ) : (
           <ListRow

@@ -2,14 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { ScoreChange } from '~/components/runs/ScoreChange';
 import { Card } from '~/components/ui/Card';
-import { ChangeChip } from '~/components/ui/ChangeChip';
 import { ScoreRing } from '~/components/ui/ScoreRing';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
-import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
-import type { ScoreChange } from '~/lib/speed/scoreHistory';
+import type { ScorePoint } from '~/lib/runs/scorePoint';
 import type { SpeedRun } from '~/lib/speed/speedRunStore';
 import { useSpeedText } from '~/lib/speed/useSpeedText';
 import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
@@ -20,14 +19,13 @@ const SCORE_RANGES = { good: '90–100', needsWork: '50–89', poor: '0–49' };
 
 interface ScoreCardProps {
   run: SpeedRun;
-  change: ScoreChange | null;
+  scores: readonly ScorePoint[];
   /** The Run button or the progress of a run. */
   children: ReactNode;
 }
 
-export function ScoreCard({ run, change, children }: ScoreCardProps) {
+export function ScoreCard({ run, scores, children }: ScoreCardProps) {
   const { t } = useTranslation('speed');
-  const { formatDay, formatSigned } = useFormatter();
   const { verdict, sentence } = useSpeedText().describeScore(run);
   const lastUpdatedText = useLastUpdatedText(run.ranAtMs);
   const isCompact = useIsCompactLayout();
@@ -47,15 +45,7 @@ export function ScoreCard({ run, change, children }: ScoreCardProps) {
           <Text variant="caption" color="muted">
             {lastUpdatedText}
           </Text>
-          {change && change.difference !== 0 && (
-            <ChangeChip
-              trend={change.difference > 0 ? 'better' : 'worse'}
-              label={t('score.change', {
-                change: formatSigned(change.difference),
-                date: formatDay(change.sinceMs),
-              })}
-            />
-          )}
+          {run.score !== null && <ScoreChange points={scores} />}
         </View>
       </Pressable>
       {children}

@@ -3,20 +3,20 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScoreHistory } from '~/components/runs/ScoreHistory';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { getScoreChange } from '~/lib/speed/scoreHistory';
+import { listScorePoints } from '~/lib/speed/scoreHistory';
 import type { SpeedRun } from '~/lib/speed/speedRunStore';
 import type { SpeedTest } from '~/lib/speed/useSpeedTest';
 
 import { FieldSection } from './FieldSection';
-import { HistorySection } from './HistorySection';
 import { ImprovementSection } from './ImprovementSection';
 import { LabSection } from './LabSection';
 import { MeasurementSheet } from './MeasurementSheet';
 import type { Measurement } from './MetricRow';
-import { RunProgress } from './RunProgress';
 import { ScoreCard } from './ScoreCard';
+import { SpeedRunProgress } from './SpeedRunProgress';
 
 interface SpeedResultsProps {
   /** Newest first. */
@@ -32,7 +32,7 @@ export function SpeedResults({ runs, test, isRunDisabled }: SpeedResultsProps) {
 
   const runControl =
     test.state.status === 'running' ? (
-      <RunProgress startedAtMs={test.state.progress?.startedAtMs} onCancel={test.cancel} />
+      <SpeedRunProgress startedAtMs={test.state.progress?.startedAtMs} onCancel={test.cancel} />
     ) : (
       <Button
         label={t('run.start')}
@@ -52,15 +52,17 @@ export function SpeedResults({ runs, test, isRunDisabled }: SpeedResultsProps) {
       </EmptyState>
     );
   }
+
+  const scores = listScorePoints(runs);
   return (
     <>
-      <ScoreCard run={latestRun} change={getScoreChange(runs)}>
+      <ScoreCard run={latestRun} scores={scores}>
         {runControl}
       </ScoreCard>
       <LabSection run={latestRun} onSelect={setSelectedMeasurement} />
       <FieldSection field={latestRun.field} onSelect={setSelectedMeasurement} />
       <ImprovementSection run={latestRun} />
-      <HistorySection runs={runs} />
+      <ScoreHistory points={scores} />
       <MeasurementSheet
         measurement={selectedMeasurement}
         onClose={() => setSelectedMeasurement(null)}

@@ -1,18 +1,14 @@
 import type { AuditCheck, AuditResult, Severity } from '~/contracts/audit';
 import type { AuditReason } from '~/contracts/auditReasons';
 import type { SqlReader, SqlValue, Transaction } from '~/lib/database/database';
+import type { RunOwner } from '~/lib/runs/runTarget';
+import type { ScorePoint } from '~/lib/runs/scorePoint';
 
 export const MAX_RUN_COUNT = 30;
 /** The latest run, and the one that its "New" and "Fixed" marks compare it with. */
 const DETAILED_RUN_COUNT = 2;
 
-/** Whose runs: a site's own, or those of one of its competitors. */
-interface AuditOwner {
-  siteId: string;
-  competitorId: string | null;
-}
-
-export interface AuditSummary extends AuditOwner {
+export interface AuditSummary extends RunOwner {
   score: number;
   severities: Record<AuditCheck, Severity>;
   reasons: AuditReason[];
@@ -27,12 +23,12 @@ export interface AuditHistory {
   latestRun: AuditRun | null;
   previousRun: AuditRun | null;
   /** Oldest first. */
-  scores: { score: number; ranAtMs: number }[];
+  scores: ScorePoint[];
 }
 
 export async function insertAuditRun(
   transaction: Transaction,
-  { siteId, competitorId }: AuditOwner,
+  { siteId, competitorId }: RunOwner,
   result: AuditResult,
   ranAtMs: number
 ): Promise<void> {

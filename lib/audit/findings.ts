@@ -6,7 +6,8 @@ import {
 } from '~/contracts/audit';
 import type { AuditReason } from '~/contracts/auditReasons';
 
-const SEVERITY_ORDER: readonly Severity[] = ['fail', 'warn', 'pass'];
+/** Worst first. */
+export const SEVERITY_ORDER: readonly Severity[] = ['fail', 'warn', 'pass'];
 
 /** What keeps a site out of search or turns visitors away comes before how its pages are worded. */
 const CHECK_RANKS: Record<AuditCheck, number> = {

@@ -1,9 +1,9 @@
 import type { AuditIssue, AuditPage, AuditResult, Severity } from '~/contracts/audit';
 import { AUDIT_REASONS } from '~/contracts/auditReasons';
 
-import { sortFindings } from './findings';
+import { SEVERITY_ORDER, sortFindings } from './findings';
 
-const PAGE_SEVERITY_ORDER = ['fail', 'warn', 'pass', null] as const;
+const PAGE_SEVERITY_ORDER = [...SEVERITY_ORDER, null];
 
 /** Null for an address that works but whose content was not checked, such as a PDF. */
 export function getPageSeverity({ state, reasons }: AuditPage): Severity | null {

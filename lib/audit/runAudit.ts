@@ -1,14 +1,18 @@
 import { auditSiteContract, type AuditProgress } from '~/contracts/audit';
-import { assertTargetAllowed, isTargetCurrent, type RunTarget } from '~/lib/competitors/runTarget';
+import {
+  assertTargetAllowed,
+  getTargetKey,
+  listRunOwners,
+  type RunTarget,
+} from '~/lib/runs/runTarget';
 import type { Runtime } from '~/lib/services/runtime';
 import { setDetectedPlatform } from '~/lib/sites/siteStore';
 import type { TaskState } from '~/lib/tasks/taskStore';
 
 import { insertAuditRun } from './auditRunStore';
 
-export function getAuditTaskKey({ site, competitor }: RunTarget): string {
-  const { id, domain } = competitor ?? site;
-  return `audit:${id}:${domain}`;
+export function getAuditTaskKey(target: RunTarget): string {
+  return `audit:${getTargetKey(target)}`;
 }
 
 /** Audits the target as a task whose progress is `AuditProgress`. A failure stores nothing. */
@@ -25,11 +29,11 @@ export function runAudit(
     const options = { signal, onProgress: reportProgress };
     const result = await backend.call(auditSiteContract, { domain }, options);
 
-    if (!competitor) await setDetectedPlatform(runtime, site, result.platform);
     await database.runTransaction(async (transaction) => {
-      if (!(await isTargetCurrent(transaction, target))) return;
-      const owner = { siteId: site.id, competitorId: competitor?.id ?? null };
-      await insertAuditRun(transaction, owner, result, clock.getTimeMs());
+      for (const owner of await listRunOwners(transaction, target)) {
+        await insertAuditRun(transaction, owner, result, clock.getTimeMs());
+      }
     });
+    if (!competitor) await setDetectedPlatform(runtime, site, result.platform);
   });
 }

@@ -1,4 +1,5 @@
 import { AUDIT_CHECKS, type AuditCheck, type Severity } from '~/contracts/audit';
+import { SEVERITY_ORDER } from '~/lib/audit/findings';
 
 /** Google indexes the mobile page, so that is the speed that sites are compared on. */
 export const COMPARED_STRATEGY = 'mobile';
@@ -27,8 +28,6 @@ export interface SortOrder {
 }
 
 export const DEFAULT_SORT_ORDER: SortOrder = { column: 'rank', isBestFirst: true };
-
-const SEVERITY_ORDER: Severity[] = ['fail', 'warn', 'pass'];
 
 export function getScore(entry: ComparisonEntry, column: ScoreColumn): number | null {
   return entry[column]?.score ?? null;

@@ -1,10 +1,10 @@
 import { listComparisonAuditSummaries } from '~/lib/audit/auditRunStore';
 import type { SqlReader } from '~/lib/database/database';
+import type { RunTarget } from '~/lib/runs/runTarget';
 import { listLatestSpeedRuns } from '~/lib/speed/speedRunStore';
 
 import { COMPARED_STRATEGY, rankEntries, type ComparisonRow } from './comparison';
 import { listCompetitors } from './competitorStore';
-import type { RunTarget } from './runTarget';
 
 /** The site first, then its competitors in the order they were added. */
 export async function readComparison(

@@ -2,12 +2,12 @@ import pLimit from 'p-limit';
 
 import { AppError } from '~/contracts/errors';
 import { getAuditTaskKey, runAudit } from '~/lib/audit/runAudit';
+import { getTargetKey, listRunOwners, type RunTarget } from '~/lib/runs/runTarget';
 import type { Runtime } from '~/lib/services/runtime';
 import { getSpeedTaskKey, runSpeedTest } from '~/lib/speed/runSpeedTest';
 import type { TaskState, TaskStore } from '~/lib/tasks/taskStore';
 
 import { COMPARED_STRATEGY, type ComparisonEntry, type ScoreColumn } from './comparison';
-import { isTargetCurrent, type RunTarget } from './runTarget';
 
 /**
  * A row has one request in flight at a time. Android's HTTP client allows five per host, so four
@@ -46,9 +46,8 @@ export function getRowTarget(
   return competitorId === null ? { site } : { site, competitor: { id: competitorId, domain } };
 }
 
-export function getRowTaskKey({ site, competitor }: RunTarget): string {
-  const { id, domain } = competitor ?? site;
-  return `comparisonRow:${id}:${domain}`;
+export function getRowTaskKey(target: RunTarget): string {
+  return `comparisonRow:${getTargetKey(target)}`;
 }
 
 export function getRunAllTaskKey(siteId: string): string {
@@ -66,7 +65,8 @@ export function runRow(
     async function runSteps() {
       let failure: AppError | undefined;
       for (const step of steps) {
-        if (!(await isTargetCurrent(database, target)) || signal.aborted) return;
+        const owners = await listRunOwners(database, target);
+        if (owners.length === 0 || signal.aborted) return;
         reportProgress(step);
         const { getTaskKey, run } = STEPS[step];
         const state = await forwardCancel(

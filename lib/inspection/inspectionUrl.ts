@@ -1,6 +1,7 @@
 import { MAX_INSPECTION_URL_LENGTH } from '~/contracts/inspection';
 import { DOMAIN_PROPERTY_PREFIX } from '~/contracts/search';
 import { parseDomain } from '~/lib/sites/parseDomain';
+import { trimPastedText } from '~/lib/text/trimPastedText';
 
 type PropertyMismatch = 'outsideDomain' | 'outsideHost' | 'outsideScheme' | 'outsidePath';
 type UrlProblem =
@@ -13,7 +14,6 @@ export interface InspectionScope {
   homeUrl: string;
 }
 
-const ENCLOSING_CHARACTERS = /^[\s\u200B-\u200F"'“‘<]+|[\s\u200B-\u200F"'”’>]+$/g;
 /** Without a scheme, `about.html` is a path although it has the form of a hostname. */
 const FILE_NAME = /\.(?:html?|php|aspx?|jsp|pdf|xml|txt)$/i;
 const ADDRESS = /^(?:(https?):?\/\/?|(\/\/))?([^/\\?#]*)(.*)$/i;
@@ -32,7 +32,7 @@ export function resolveInspectionUrl(
   { propertyId, homeUrl }: InspectionScope
 ): { url: string } | { problem: UrlProblem } {
   if (input.length > MAX_INSPECTION_URL_LENGTH) return { problem: 'tooLong' };
-  const text = input.replace(ENCLOSING_CHARACTERS, '');
+  const text = trimPastedText(input);
   if (text === '') return { problem: 'empty' };
   if (/\s(?:https?:)?\/|[\r\n]/i.test(text)) return { problem: 'severalUrls' };
   if (/^(?!https?:)[a-z][a-z+-]*:(?!\d)/i.test(text)) return { problem: 'unsupportedScheme' };

@@ -6,7 +6,7 @@ import { callWithGoogleCredentials } from '~/lib/connections/callWithCredentials
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import type { Runtime } from '~/lib/services/runtime';
 import type { Site } from '~/lib/sites/site';
-import { isSiteCurrent } from '~/lib/sites/siteStore';
+import { listSiteIdsByDomain } from '~/lib/sites/siteStore';
 import type { TaskState } from '~/lib/tasks/taskStore';
 
 import { insertInspection } from './inspectionStore';
@@ -20,8 +20,8 @@ interface InspectionRequest {
   language: Language;
 }
 
-export function getInspectionTaskKey(siteId: string, url: string): string {
-  return `inspection:${siteId}:${url}`;
+export function getInspectionTaskKey(domain: string, url: string): string {
+  return `inspection:${domain}:${url}`;
 }
 
 /** Asks Google about one URL as a task and stores the answer. A failure stores nothing. */
@@ -32,7 +32,7 @@ export function runInspection(
   const { backend, clock, database, tasks } = runtime;
   const { propertyId } = link;
 
-  return tasks.run(getInspectionTaskKey(site.id, url), async ({ signal }) => {
+  return tasks.run(getInspectionTaskKey(site.domain, url), async ({ signal }) => {
     await assertAllowed(database, { type: 'useSite', siteId: site.id });
     // A URL from the history can predate a link to a narrower property.
     if ('problem' in resolveInspectionUrl(url, { propertyId, homeUrl: url })) {
@@ -42,9 +42,10 @@ export function runInspection(
       backend.call(inspectUrlContract, { credentials, propertyId, url, language }, { signal })
     );
     await database.runTransaction(async (transaction) => {
-      if (!(await isSiteCurrent(transaction, site))) return;
       const inspection = { url, language, status, inspectedAtMs: clock.getTimeMs() };
-      await insertInspection(transaction, site.id, inspection);
+      for (const siteId of await listSiteIdsByDomain(transaction, site.domain)) {
+        await insertInspection(transaction, siteId, inspection);
+      }
     });
   });
 }

@@ -21,14 +21,18 @@ export function useInspections() {
   );
   const [openUrl, setOpenUrl] = useState<string | null>(null);
   const [requestedUrl, setRequestedUrl] = useState('');
-  const requestState = useTaskState(getInspectionTaskKey(site.id, requestedUrl));
-  const openState = useTaskState(getInspectionTaskKey(site.id, openUrl ?? ''));
+  const requestState = useTaskState(getInspectionTaskKey(site.domain, requestedUrl));
+  const openState = useTaskState(getInspectionTaskKey(site.domain, openUrl ?? ''));
 
   const link = overview?.link;
   const canInspect = link?.status === 'active' && runBlocker === null;
 
+  /** While Google cannot be asked, opens the stored result of `url` if there is one. */
   function inspectUrl(url: string) {
-    if (!canInspect) return;
+    if (!canInspect) {
+      if (overview?.pages.some(({ latest }) => latest.url === url)) setOpenUrl(url);
+      return;
+    }
     setRequestedUrl(url);
     setOpenUrl(url);
     void runInspection(runtime, { site, link, url, language });

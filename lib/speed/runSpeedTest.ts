@@ -1,5 +1,10 @@
 import { measureSpeedContract, type Strategy } from '~/contracts/speed';
-import { assertTargetAllowed, isTargetCurrent, type RunTarget } from '~/lib/competitors/runTarget';
+import {
+  assertTargetAllowed,
+  getTargetKey,
+  listRunOwners,
+  type RunTarget,
+} from '~/lib/runs/runTarget';
 import type { Runtime } from '~/lib/services/runtime';
 import type { TaskState } from '~/lib/tasks/taskStore';
 
@@ -10,9 +15,8 @@ export interface SpeedProgress {
   startedAtMs: number;
 }
 
-export function getSpeedTaskKey({ site, competitor }: RunTarget, strategy: Strategy): string {
-  const { id, domain } = competitor ?? site;
-  return `speed:${id}:${domain}:${strategy}`;
+export function getSpeedTaskKey(target: RunTarget, strategy: Strategy): string {
+  return `speed:${getTargetKey(target)}:${strategy}`;
 }
 
 /** Tests the target as a task whose progress is `SpeedProgress`. A failure stores nothing. */
@@ -33,14 +37,10 @@ export function runSpeedTest(
     const result = await backend.call(measureSpeedContract, { domain, strategy }, options);
 
     await database.runTransaction(async (transaction) => {
-      if (!(await isTargetCurrent(transaction, target))) return;
-      await insertSpeedRun(transaction, {
-        ...result,
-        siteId: site.id,
-        competitorId: competitor?.id ?? null,
-        strategy,
-        ranAtMs: clock.getTimeMs(),
-      });
+      const ranAtMs = clock.getTimeMs();
+      for (const owner of await listRunOwners(transaction, target)) {
+        await insertSpeedRun(transaction, { ...result, ...owner, strategy, ranAtMs });
+      }
     });
   });
 }

@@ -1,13 +1,11 @@
 import type { SpeedResult, Strategy } from '~/contracts/speed';
 import type { SqlReader, Transaction } from '~/lib/database/database';
+import type { RunOwner } from '~/lib/runs/runTarget';
 
 /** Per site and strategy. A competitor keeps only its latest run. */
 export const MAX_SITE_RUN_COUNT = 30;
 
-export interface SpeedRun extends SpeedResult {
-  siteId: string;
-  /** Null for a run on the site itself. */
-  competitorId: string | null;
+export interface SpeedRun extends SpeedResult, RunOwner {
   strategy: Strategy;
   ranAtMs: number;
 }

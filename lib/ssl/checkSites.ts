@@ -7,7 +7,7 @@ import { isSiteReadOnly } from '~/lib/billing/limits';
 import { detectSitePlatform } from '~/lib/platform/detectSitePlatform';
 import type { Runtime } from '~/lib/services/runtime';
 import type { Site } from '~/lib/sites/site';
-import { isSiteCurrent } from '~/lib/sites/siteStore';
+import { listSiteIdsByDomain } from '~/lib/sites/siteStore';
 import { isRecent } from '~/lib/time/isRecent';
 
 import { listSslChecks, saveSslCheck } from './sslCheckStore';
@@ -18,8 +18,8 @@ const MAX_CONCURRENT_CHECK_COUNT = 4;
 type CheckedSite = Pick<Site, 'id' | 'domain'>;
 type CheckRuntime = Pick<Runtime, 'backend' | 'clock' | 'database' | 'network' | 'tasks'>;
 
-export function getSslTaskKey({ id, domain }: CheckedSite): string {
-  return `ssl:${id}:${domain}`;
+export function getSslTaskKey({ domain }: CheckedSite): string {
+  return `ssl:${domain}`;
 }
 
 /**
@@ -59,8 +59,9 @@ async function checkSite(runtime: CheckRuntime, site: CheckedSite, limit: LimitF
     const input = { domain: site.domain };
     const result = await limit(() => backend.call(checkSslContract, input, { signal }));
     await database.runTransaction(async (transaction) => {
-      if (!(await isSiteCurrent(transaction, site))) return;
-      await saveSslCheck(transaction, site.id, result, clock.getTimeMs());
+      for (const siteId of await listSiteIdsByDomain(transaction, site.domain)) {
+        await saveSslCheck(transaction, siteId, result, clock.getTimeMs());
+      }
     });
     isReachable = result.reachable;
   });

@@ -74,11 +74,10 @@ export default {
     checks: 'What it checks',
   },
   progress: {
-    title: 'Checking your site',
-    homePage: 'Opening the home page…',
+    starting: 'Opening your site…',
     pages: 'Read {{completed}} of {{total}} pages',
     finishing: 'Finishing the checks…',
-    hint: 'You can leave this tab. The audit keeps going while the app is open.',
+    hint: 'It carries on if you switch tabs.',
   },
   summary: {
     toFix_one: '1 thing to fix',
@@ -88,9 +87,6 @@ export default {
     allPassed: 'All checks passed',
     pageCount_one: '1 page',
     pageCount_other: '{{count}} pages',
-    changeSinceDay: '{{change}} since {{day}}',
-    changeSinceLastRun: '{{change}} since last run',
-    unchanged: 'Same score as before',
     severityCounts: 'Failed: {{fail}}. Warnings: {{warn}}. Passed: {{pass}}.',
   },
   finding: {
@@ -152,12 +148,6 @@ export default {
     deadlineReached_one: 'The site was slow, so time ran out before 1 link was checked.',
     deadlineReached_other:
       'The site was slow, so time ran out before {{count}} links were checked.',
-  },
-  history: {
-    title: 'Score history',
-    runCount: 'Last {{count}} audits',
-    point: '{{day}} · Score {{score}}',
-    summary: 'The score went from {{first}} to {{last}} over the last {{count}} audits.',
   },
   more: 'More',
   pages: {

@@ -13,6 +13,7 @@ import keywords from './keywords';
 import legal from './legal';
 import onboarding from './onboarding';
 import report from './report';
+import runs from './runs';
 import search from './search';
 import settings from './settings';
 import setupGuide from './setupGuide';
@@ -37,6 +38,7 @@ export default {
   legal,
   onboarding,
   report,
+  runs,
   search,
   settings,
   setupGuide,

@@ -9,7 +9,6 @@ export default {
     runningHint: 'This can take a minute. It carries on if you switch tabs.',
     overdueHint: 'Still going. Slow pages can take up to two minutes.',
     elapsed: '{{count, integer}} s',
-    cancel: 'Cancel test',
   },
   empty: {
     title: { mobile: 'How fast is it on a phone?', desktop: 'How fast is it on a computer?' },
@@ -19,7 +18,6 @@ export default {
     label: 'Performance score',
     verdict: { good: 'Fast', needsWork: 'A little slow', poor: 'Slow' },
     none: 'PageSpeed couldn’t measure everything it needs for a score.',
-    change: '{{change}} since {{date}}',
     explanation:
       'Google combines the five lab measurements into one score. Blocked time counts for 30%, main content and layout shifts for 25% each, and the other two for 10% each.',
     variance:
@@ -132,12 +130,12 @@ export default {
     'image-delivery-insight': {
       title: 'Make images lighter',
       advice:
-        'Some images are much larger than they are shown. Resize them before uploading, and save them as WebP or AVIF.',
+        'Some images are far bigger than they need to be. Resize them before uploading, and save them as WebP or AVIF.',
     },
     'render-blocking-insight': {
       title: 'Show the page before loading extras',
       advice:
-        'The browser waits for some style and script files before it shows anything. Load the ones that aren’t needed at first later.',
+        'The browser waits for some style and script files before it shows anything. Delay the ones that the top of the page doesn’t need.',
     },
     'cache-insight': {
       title: 'Let browsers keep your files',
@@ -172,7 +170,7 @@ export default {
     'mainthread-work-breakdown': {
       title: 'Give the browser less work',
       advice:
-        'The page takes long to calculate and draw. Use fewer sections, animations and effects on the home page.',
+        'The page takes a long time to lay out and draw. Use fewer sections, animations and effects on the home page.',
     },
     'unused-css-rules': {
       title: 'Remove unused styles',
@@ -234,12 +232,5 @@ export default {
       bytes: 'Download less',
     },
     advice: 'PageSpeed found another way to speed up this page. Its full report has the details.',
-  },
-  history: {
-    title: 'Score history',
-    runCount_one: '{{count, integer}} run',
-    runCount_other: '{{count, integer}} runs',
-    point: 'Score {{score}}',
-    summary: 'The performance score went from {{first}} to {{last}} over {{count, integer}} runs.',
   },
 } as const;

@@ -47,7 +47,7 @@ export default {
       question: 'robots.txt arama motorlarına izin veriyor mu?',
       passed: 'Site arama motorlarına açık',
       about:
-        'robots.txt dosyanız açılıyor ve Google, Bing ya da Yandex’in ana sayfayı taramasını ya da dizine eklemesini engelleyen bir kural yok.',
+        'robots.txt dosyanız açılıyor ve ana sayfayı Google’a, Bing’e ya da Yandex’e kapatan bir kural yok.',
     },
     sitemap: {
       name: 'Site haritası',
@@ -77,11 +77,10 @@ export default {
     checks: 'Neler kontrol edilir?',
   },
   progress: {
-    title: 'Siteniz denetleniyor',
-    homePage: 'Ana sayfa açılıyor…',
+    starting: 'Siteniz açılıyor…',
     pages: '{{completed}}/{{total}} sayfa okundu',
     finishing: 'Son kontroller yapılıyor…',
-    hint: 'Bu sekmeden ayrılabilirsiniz. Uygulama açıkken denetim sürer.',
+    hint: 'Sekme değiştirseniz de devam eder.',
   },
   summary: {
     toFix_one: '{{count}} sorun bulundu',
@@ -91,9 +90,6 @@ export default {
     allPassed: 'Her şey yolunda',
     pageCount_one: '{{count}} sayfa',
     pageCount_other: '{{count}} sayfa',
-    changeSinceDay: '{{change}} ({{day}})',
-    changeSinceLastRun: '{{change}} puan',
-    unchanged: 'Puan değişmedi',
     severityCounts: 'Hata: {{fail}}. Uyarı: {{warn}}. Geçen: {{pass}}.',
   },
   finding: {
@@ -105,7 +101,7 @@ export default {
     showAll: 'Tümünü göster ({{count}})',
     notListed: 'Burada listelenmeyen {{count}} tane daha var.',
     howToFix: 'Nasıl düzeltilir?',
-    howToFixIn: '{{platform}} ile nasıl düzeltilir?',
+    howToFixIn: '{{platform}} panelinde nasıl düzeltilir?',
     checkedPages_one: '{{count}} sayfa kontrol edildi.',
     checkedPages_other: '{{count}} sayfa kontrol edildi.',
     checkedLinks_one: '{{count, integer}} bağlantı kontrol edildi.',
@@ -155,12 +151,6 @@ export default {
     deadlineReached_one: 'Site yavaş olduğu için {{count}} bağlantıyı kontrol etmeye süre yetmedi.',
     deadlineReached_other:
       'Site yavaş olduğu için {{count}} bağlantıyı kontrol etmeye süre yetmedi.',
-  },
-  history: {
-    title: 'Puan geçmişi',
-    runCount: 'Son {{count}} denetim',
-    point: '{{day}} · {{score}} puan',
-    summary: 'Son {{count}} denetimde ilk puan {{first}}, son puan {{last}}.',
   },
   more: 'Diğer',
   pages: {

@@ -12,7 +12,6 @@ export default {
     runningHint: 'Bir dakika kadar sürebilir. Sekme değiştirseniz de devam eder.',
     overdueHint: 'Test sürüyor. Yavaş sayfalarda iki dakikayı bulabilir.',
     elapsed: '{{count, integer}} sn.',
-    cancel: 'Testi iptal et',
   },
   empty: {
     title: {
@@ -25,9 +24,8 @@ export default {
     label: 'Performans puanı',
     verdict: { good: 'Hızlı', needsWork: 'Biraz yavaş', poor: 'Yavaş' },
     none: 'PageSpeed, puan için gereken ölçümlerin hepsini yapamadı.',
-    change: '{{change}} ({{date}})',
     explanation:
-      'Google, beş laboratuvar ölçümünü tek bir puanda birleştirir. Engelleme süresinin payı %30, ana içerik ve düzen kaymasının payı %25’er, diğer ikisinin payı %10’ardır.',
+      'Google, beş laboratuvar ölçümünü tek bir puanda birleştirir. Payları şöyledir: engelleme süresi %30, ana içerik %25, düzen kayması %25, ilk içerik %10, görsel ilerleme %10.',
     variance:
       'Testler arasında birkaç puanlık fark normaldir. Yüksek puan, daha iyi bir sıralamayı garanti etmez.',
   },
@@ -241,12 +239,5 @@ export default {
       bytes: 'İndirilen veriyi azaltın',
     },
     advice: 'PageSpeed bu sayfayı hızlandırmanın bir yolunu daha buldu. Ayrıntılar tam raporda.',
-  },
-  history: {
-    title: 'Puan geçmişi',
-    runCount_one: '{{count, integer}} test',
-    runCount_other: '{{count, integer}} test',
-    point: '{{score}} puan',
-    summary: '{{count, integer}} testte performans puanı: ilk {{first}}, son {{last}}.',
   },
 } satisfies Translation<typeof english>;

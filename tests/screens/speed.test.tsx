@@ -2,25 +2,12 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { seedComparison } from '~/dev/speed/sampleComparison';
+import { createSampleSpeedResult, seedComparison } from '~/dev/speed/sampleComparison';
 import { verifyEntitlement } from '~/lib/billing/subscription';
 import { listCompetitors } from '~/lib/competitors/competitorStore';
-import { createSite } from '~/lib/sites/siteStore';
 import { runSpeedTest } from '~/lib/speed/runSpeedTest';
 import { findButton, pressButton, pressRadio } from '~/tests/support/interactions';
-import { renderApp } from '~/tests/support/renderApp';
-
-function openSiteScreen(path, { domain = 'lunaceramics.example', tier, seed } = {}) {
-  return renderApp({
-    tier,
-    async seed(runtime) {
-      const site = await createSite(runtime, { domain, displayName: null });
-      await seed?.(runtime, site);
-      return site;
-    },
-    url: (site) => `/sites/${site.id}/${path}`,
-  });
-}
+import { openSiteScreen } from '~/tests/support/openSiteScreen';
 
 describe('the Speed tab', () => {
   const seed = (runtime, site) => runSpeedTest(runtime, { site }, 'mobile');
@@ -53,6 +40,18 @@ describe('the Speed tab', () => {
     expect(await screen.findByLabelText('94 out of 100')).toBeOnTheScreen();
   });
 
+  it('compares a run with the previous one of the same day', async () => {
+    await openSiteScreen('speed', {
+      async seed(runtime, site) {
+        const call = async () => ({ ...createSampleSpeedResult(site.domain), score: 70 });
+        await seed({ ...runtime, backend: { call } }, site);
+        await seed(runtime, site);
+      },
+    });
+
+    expect(await screen.findByText('+12 since last run')).toBeOnTheScreen();
+  });
+
   it('shows a null score as no score', async () => {
     await openSiteScreen('speed', { domain: 'noscore.example', seed });
 
@@ -77,7 +76,7 @@ describe('the Speed tab', () => {
     await pressButton('Run speed test');
     act(() => router.navigate(`/sites/${site.id}/audit`));
     act(() => router.navigate(`/sites/${site.id}/speed`));
-    await pressButton('Cancel test');
+    await pressButton('Cancel');
 
     expect(await findButton('Run speed test')).toBeEnabled();
   });

@@ -29,8 +29,8 @@ export default function CompetitorsScreen() {
       </Screen>
     );
   }
-  if (rows.some(({ competitorId }) => competitorId !== null))
-    return <ComparisonScreen rows={rows} />;
+  const hasCompetitors = rows.some(({ competitorId }) => competitorId !== null);
+  if (hasCompetitors) return <ComparisonScreen rows={rows} />;
   if (!isPro) return <LockedCompetitors />;
   return (
     <Screen

@@ -10,9 +10,9 @@ import { Hero } from '~/components/ui/Hero';
 import { Screen } from '~/components/ui/Screen';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { useSite } from '~/contexts/SiteContext';
-import { useShareText } from '~/lib/audit/useAuditActions';
 import { createSetupMessage, type VerificationMethod } from '~/lib/setupGuide/setupSteps';
 import { getSiteName } from '~/lib/sites/siteName';
+import { useShareText } from '~/lib/text/useShareText';
 
 export default function SetupGuideScreen() {
   const { t } = useTranslation('setupGuide');

@@ -6,11 +6,11 @@ import { InspectionError } from '~/components/inspection/InspectionError';
 import { InspectionForm } from '~/components/inspection/InspectionForm';
 import { InspectionHero } from '~/components/inspection/InspectionHero';
 import { InspectionSheet } from '~/components/inspection/InspectionSheet';
+import { InspectionSkeleton } from '~/components/inspection/InspectionSkeleton';
 import { NoGoogleCard } from '~/components/inspection/NoGoogleCard';
 import { HistoryList, SuggestionList } from '~/components/inspection/PageLists';
 import { RunNotice } from '~/components/sites/RunNotice';
 import { ScrollBody } from '~/components/ui/ScrollBody';
-import { ListSkeleton } from '~/components/ui/Skeleton';
 import { useSite } from '~/contexts/SiteContext';
 import { isReconnectError } from '~/lib/connections/callWithCredentials';
 import { useInspections } from '~/lib/inspection/useInspections';
@@ -18,6 +18,11 @@ import { useInspections } from '~/lib/inspection/useInspections';
 const paramsSchema = z.object({ url: z.string() });
 
 export default function InspectScreen() {
+  // A change of domain drops the result that an open sheet is waiting for, so the tab starts over.
+  return <InspectTab key={useSite().domain} />;
+}
+
+function InspectTab() {
   const site = useSite();
   const isFocused = useIsFocused();
   const navigation = useNavigation<{ setParams(params: { url: undefined }): void }>();
@@ -29,7 +34,7 @@ export default function InspectScreen() {
   if (!overview) {
     return (
       <ScrollBody>
-        <ListSkeleton />
+        <InspectionSkeleton />
       </ScrollBody>
     );
   }

@@ -4,32 +4,30 @@ import { Card } from '~/components/ui/Card';
 import { SectionHeader } from '~/components/ui/SectionHeader';
 import { TrendChart } from '~/components/ui/TrendChart';
 import { useFormatter } from '~/lib/i18n/useFormatter';
-import { listScorePoints } from '~/lib/speed/scoreHistory';
-import type { SpeedRun } from '~/lib/speed/speedRunStore';
+import type { ScorePoint } from '~/lib/runs/scorePoint';
 
-/** Renders nothing until two runs have a score. `runs` is newest first. */
-export function HistorySection({ runs }: { runs: SpeedRun[] }) {
-  const { t } = useTranslation('speed');
+/** `points` is oldest first. Renders nothing until there are two. */
+export function ScoreHistory({ points }: { points: readonly ScorePoint[] }) {
+  const { t } = useTranslation('runs', { keyPrefix: 'history' });
   const { formatDay, formatInteger } = useFormatter();
-  const points = listScorePoints(runs);
   const first = points[0];
-  const last = points[points.length - 1];
+  const last = points.at(-1);
   if (!first || !last || first === last) return null;
 
   const count = points.length;
   return (
     <>
-      <SectionHeader title={t('history.title')} description={t('history.runCount', { count })} />
+      <SectionHeader title={t('title')} description={t('runCount', { count })} />
       <Card>
         <TrendChart
           points={points.map(({ score, ranAtMs }) => ({
             label: formatDay(ranAtMs),
             value: score,
-            description: `${formatDay(ranAtMs)} · ${t('history.point', { score })}`,
+            description: t('point', { day: formatDay(ranAtMs), score }),
           }))}
           maxValue={100}
           formatAxisValue={formatInteger}
-          summary={t('history.summary', { first: first.score, last: last.score, count })}
+          summary={t('summary', { first: first.score, last: last.score, count })}
         />
       </Card>
     </>
