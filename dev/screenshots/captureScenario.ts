@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 import type { Browser, Page } from 'playwright-core';
 
@@ -81,8 +82,10 @@ export async function captureScenario(
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       // A simultaneous resize can leave the old colour scheme, or a sheet at the old top inset.
       await waitUntilIdle(RESIZE_QUIET_MS);
-      await page.setViewportSize({ width, height });
-      await waitUntilIdle(RESIZE_QUIET_MS);
+      if (!isDeepStrictEqual(page.viewportSize(), { width, height })) {
+        await page.setViewportSize({ width, height });
+        await waitUntilIdle(RESIZE_QUIET_MS);
+      }
 
       if (mode === 'full') {
         const hiddenHeight = await page.evaluate<number>('pageScripts.getHiddenHeight()');
@@ -104,8 +107,12 @@ export async function captureScenario(
 
   await fs.rm(outputDirectory, { recursive: true, force: true });
   for (const language of new Set(variants.map((variant) => variant.language))) {
-    const contextOptions = { deviceScaleFactor: 2 };
-    const page = await createDevice(browser, { ...device, language, contextOptions });
+    const page = await createDevice(browser, {
+      ...device,
+      language,
+      launchOptions: { ...device.launchOptions, pendingRead: scenario.pendingRead },
+      contextOptions: { deviceScaleFactor: 2 },
+    });
     try {
       await captureLanguage(page, language);
     } catch (error) {

@@ -21,6 +21,11 @@ export interface Scenario<Seeded = unknown> extends SeedOptions<Seeded> {
   name: string;
   /** Cloud Functions, by name, that never answer or that fail with the given code. */
   functionFaults?: Record<string, ErrorCode | 'pending'>;
+  /**
+   * Holds the first read whose SQL contains this text, to show a screen's loading state. The
+   * database runs one statement at a time, so every later statement waits too.
+   */
+  pendingRead?: string;
   steps?(context: StepContext<Seeded>): Promise<unknown>;
 }
 

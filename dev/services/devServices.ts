@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { OAUTH_RETURN_URI } from '~/contracts/oauth';
 import { createFakeBilling, FAKE_TIERS } from '~/dev/billing/fakeBilling';
 import { getServiceUrl } from '~/dev/ports';
+import type { SqlConnection } from '~/lib/database/database';
 import { deviceServices } from '~/lib/services/phone/deviceServices';
 import type { OAuthBrowser, SecretStore, Services } from '~/lib/services/services';
 
@@ -20,7 +21,7 @@ export type DevServices = Awaited<ReturnType<typeof createDevServices>>;
 export async function createDevServices(options: LaunchOptions) {
   const { authPersistence, oauthReturnUri, ...host } =
     Platform.OS === 'web' ? createBrowserServices() : createNativeServices();
-  const { databaseScript, pickedImage, clockOffsetMs = 0 } = options;
+  const { databaseScript, pendingRead, pickedImage, clockOffsetMs = 0 } = options;
 
   const network = createSwitchableNetwork(host.network);
   network.setOnline(!options.isOffline);
@@ -35,7 +36,7 @@ export async function createDevServices(options: LaunchOptions) {
     clock: { getTimeMs: () => Date.now() + clockOffsetMs },
     imagePicker: pickedImage ? { pickImage: async () => pickedImage } : host.imagePicker,
     openSqlConnection: databaseScript
-      ? () => openMemoryDatabase(databaseScript)
+      ? () => openMemoryDatabase(databaseScript, pendingRead)
       : deviceServices.openSqlConnection,
   } satisfies Services;
 }
@@ -60,8 +61,15 @@ function routeThroughRelay(browser: OAuthBrowser, returnUri: string): OAuthBrows
   };
 }
 
-async function openMemoryDatabase(script: string) {
+async function openMemoryDatabase(script: string, pendingRead?: string): Promise<SqlConnection> {
   const connection = await openDatabaseAsync(':memory:');
   await connection.execAsync(script);
-  return connection;
+  return {
+    execAsync: (sql) => connection.execAsync(sql),
+    runAsync: (sql, parameters) => connection.runAsync(sql, parameters),
+    getAllAsync: (sql, parameters) =>
+      pendingRead && sql.includes(pendingRead)
+        ? new Promise(() => undefined)
+        : connection.getAllAsync(sql, parameters),
+  };
 }

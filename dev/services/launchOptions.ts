@@ -8,6 +8,8 @@ export interface LaunchOptions {
   isPanelHidden?: boolean;
   /** A SQL script that fills an in-memory database, which takes the place of the stored one. */
   databaseScript?: string;
+  /** With `databaseScript`: a read whose SQL contains this text never resolves. */
+  pendingRead?: string;
   isOffline?: boolean;
   clockOffsetMs?: number;
   tier?: FakeTier;
