@@ -18,7 +18,7 @@ export const AUDIT_REASONS = {
   // Not found in a page that could only be read in part.
   titleUnverified: { check: 'title', severity: 'warn', evidence: 'page' },
 
-  // No description tag, or the first one is blank.
+  // No description tag, or only blank ones.
   metaMissing: { check: 'meta', severity: 'fail', evidence: 'page' },
   // Under DESCRIPTION_LENGTH.min characters.
   metaTooShort: { check: 'meta', severity: 'warn', evidence: 'text' },

@@ -69,6 +69,7 @@ describe('canonical', () => {
     ['/?p=7', 'Another article', 'warn canonicalPointsToHome'],
     ['/index.html', 'The home page', 'pass'],
     ['/en/', 'The home page', 'pass'],
+    ['/tr/anasayfa', 'The home page', 'pass'],
     ['/tr/', 'Türkçe ana sayfa', 'warn canonicalPointsToHome'],
     ['/?ref=menu', 'The home page', 'pass'],
   ])('judges %s, titled "%s", that names the home page as %s', async (path, title, verdict) => {

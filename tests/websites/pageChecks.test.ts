@@ -13,6 +13,8 @@ import {
 const auditPage = (parts) => auditRoutes({ '/': createPage(parts) });
 const toTitle = (text) => `<title>${text}</title>`;
 const toDescription = (text) => `<meta name="description" content="${text}">`;
+const STREAMED_HEADING = `<main><!--$?--><template id="B:0"></template><!--$--><!--/$-->
+  <h1>Loading</h1><!--/$--><div hidden id="S:0"><h1>Mugs</h1></div></main>`;
 const SVG_TITLE = '<svg><title>An icon title</title></svg>';
 
 describe('title', () => {
@@ -54,6 +56,11 @@ describe('meta description', () => {
     ['fails with only og:description', { description: openGraph }, 'fail metaMissing'],
     ['warns when streamed into the body', streamed, 'warn metaOutsideHead'],
     ['warns about several tags', { head: toDescription(DESCRIPTION) }, 'warn metaMultiple'],
+    [
+      'warns about a blank tag before a filled one',
+      { head: toDescription('') },
+      'warn metaMultiple',
+    ],
     ['warns at 49 characters', { description: toDescription('a'.repeat(49)) }, 'warn metaTooShort'],
     ['passes at 50 characters', { description: toDescription('a'.repeat(50)) }, 'pass'],
     ['passes at 160 characters', { description: toDescription('ş'.repeat(160)) }, 'pass'],
@@ -74,6 +81,8 @@ describe('headings', () => {
     ['ignores an H1 in noscript', { body: '<noscript><h1>A</h1></noscript>' }, 'pass'],
     ['ignores an H1 in a comment', { body: '<!-- <h1>A</h1> -->' }, 'pass'],
     ['ignores an H1 in a script', { body: '<script>x = "<h1>A</h1>"</script>' }, 'pass'],
+    ["ignores React's streaming fallback", { heading: STREAMED_HEADING }, 'pass'],
+    ['counts an H1 after that fallback', { body: STREAMED_HEADING }, 'fail h1Multiple'],
     ['ignores skipped levels', { body: '<h4>A</h4>' }, 'pass'],
     ['counts a hidden H1', { body: '<h1 style="display:none">A</h1>' }, 'fail h1Multiple'],
     ['counts an H1 in a section', { body: '<section><h1>A</h1></section>' }, 'fail h1Multiple'],
@@ -98,6 +107,8 @@ describe('image alt', () => {
   it.each([
     '<img src="a.png" alt="">',
     '<img src="a.png" alt>',
+    '<img :src="item.url" :alt="item.name">',
+    '<img src="a.png" x-bind:alt="name">',
     '<img src="a.png" role="presentation">',
     '<img src="a.png" role="none">',
     '<img src="a.png" aria-hidden="true">',
@@ -153,13 +164,20 @@ describe('pages that scripts fill in', () => {
     ]);
   });
 
-  it.each(['<div id="shop"></div>', '<main>Loading…</main>', ''])(
-    'recognizes a shell whose body is "%s" and a script',
-    (markup) => {
-      const result = checkPage({ heading: '', body: `${markup}<script src="a.js"></script>` });
-      expect(getVerdict(result, 'headings')).toBe('warn h1NeedsJavaScript');
-    }
-  );
+  it.each([
+    '<div id="shop"></div>',
+    '<main>Loading…</main>',
+    '<div id="app">Uygulama yükleniyor, lütfen bekleyin…</div>',
+    '',
+  ])('recognizes a shell whose body is "%s" and a script', (markup) => {
+    const result = checkPage({ heading: '', body: `${markup}<script src="a.js"></script>` });
+    expect(getVerdict(result, 'headings')).toBe('warn h1NeedsJavaScript');
+  });
+
+  it('recognizes a shell that has nothing but a script in its head', () => {
+    const result = checkPage({ heading: '', head: '<script>location = "/tr/"</script>' });
+    expect(getVerdict(result, 'headings')).toBe('warn h1NeedsJavaScript');
+  });
 
   it('treats a server-rendered framework page as an ordinary one', async () => {
     const body = `<div id="__next">${'Full text. '.repeat(50)}</div><script src="a.js"></script>`;

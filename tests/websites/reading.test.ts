@@ -44,6 +44,13 @@ describe('character encodings', () => {
     expect(await readTitle(createFileReply('text/html; charset=utf8mb4', html))).toBe('Çay');
   });
 
+  it.each([
+    ['UTF-8', Buffer.from('<title>Çay</title>')],
+    ['windows-1252', toLatin1('<title>Çay</title>')],
+  ])('recognizes %s on a page that declares no encoding', async (_name, body) => {
+    expect(await readTitle(createFileReply('text/html', body))).toBe('Çay');
+  });
+
   it('prefers the header to the meta tag', async () => {
     expect(await readTitle('<meta charset="windows-1254"><title>Çay</title>')).toBe('Çay');
   });
@@ -188,12 +195,6 @@ describe('reaching a page', () => {
     const result = await auditWebsites({ [`www.${HOST}`]: {} });
     expect(result).toMatchObject({ score: 100, pages: [{ url: `https://www.${HOST}/` }] });
   });
-
-  it('audits a healthy page that happens to have the title of a challenge', async () => {
-    expect(await readTitle(createPage({ title: '<title>Just a moment</title>' }))).toBe(
-      'Just a moment'
-    );
-  });
 });
 
 describe('a home page that cannot be audited', () => {
@@ -203,6 +204,9 @@ describe('a home page that cannot be audited', () => {
     ['a 202', { status: 202, body: PAGE }, 'siteBlocked'],
     ['an interstitial', '<title>Just a moment...</title><p>Checking…</p>', 'siteBlocked'],
     ['a plain 403', { status: 403 }, 'siteBlocked'],
+    ['a short Retry-After', { status: 503, headers: { 'retry-after': 60 } }, 'siteBlocked'],
+    ['maintenance mode', { status: 503, headers: { 'retry-after': 600 } }, 'siteHttpError'],
+    ['a password prompt', { status: 401 }, 'siteHttpError'],
     ['a 500', { status: 500, body: PAGE }, 'siteHttpError'],
     ['a PDF', createFileReply('application/pdf', '%PDF'), 'siteNotHtml'],
     ['a redirect loop', createRedirect(`${ORIGIN}/`), 'siteRedirectLoop'],

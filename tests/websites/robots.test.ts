@@ -4,6 +4,7 @@ import {
   auditOverHttp,
   auditRoutes,
   createPage,
+  createSequence,
   createTextFile,
   getEvidence,
   getVerdict,
@@ -42,6 +43,9 @@ describe('robots.txt availability', () => {
     ['a catch-all fragment', '<app-root></app-root>', 'fail robotsMissing'],
     ['rules served as text/html', 'User-agent: *\nAllow: /', 'pass'],
     ['a 429', { status: 429 }, 'warn robotsUnverified'],
+    ['a 502 that clears on the retry', createSequence({ status: 502 }, createTextFile('')), 'pass'],
+    ['an empty file labelled as gzip', { headers: { 'content-encoding': 'gzip' } }, 'pass'],
+    ['an empty file labelled as Brotli', { headers: { 'content-encoding': 'br' } }, 'pass'],
   ])('judges %s', async (_name, route, verdict) => {
     expect(await getRobotsVerdict({ '/robots.txt': route })).toBe(verdict);
   });

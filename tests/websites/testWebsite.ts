@@ -120,15 +120,23 @@ export function auditOverHttp(routes, timeouts) {
   return auditWebsites({ [HOST]: website }, { timeouts, url: `http://${HOST}` });
 }
 
-/** Runs the five on-page checks on a home page, without a network. */
-export function checkPage(parts, headers = {}) {
+/** Reads `html` as the home page's response, without a network. */
+export function readHtml(
+  html,
+  { status = 200, headers = {}, parseTimeoutMs = PARSE_TIMEOUT_MS } = {}
+) {
   const response = {
     url: new URL(ORIGIN),
-    status: 200,
+    status,
     headers: { 'content-type': ['text/html; charset=utf-8'], ...headers },
-    body: { bytes: Buffer.from(createPage(parts)), isTruncated: false },
+    body: { bytes: Buffer.from(html), isTruncated: false },
   };
-  const crawl = { home: readResource(response, PARSE_TIMEOUT_MS), links: [] };
+  return readResource(response, parseTimeoutMs);
+}
+
+/** Runs the five on-page checks on a home page, without a network. */
+export function checkPage(parts, headers) {
+  const crawl = { home: readHtml(createPage(parts), { headers }), links: [] };
   return { findings: createFindings(runPageChecks(crawl.home, crawl), crawl) };
 }
 

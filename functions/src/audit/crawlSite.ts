@@ -1,12 +1,11 @@
 import type { AuditProgress } from '~/contracts/audit';
-import { AppError, type ErrorCode } from '~/contracts/errors';
-import type { FetchError } from '~/contracts/ssl';
 
 import { isSecure } from '../http/url';
-import { isPageResource, isSuccessStatus, type PageResource } from '../website/resource';
+import { isPageResource, type PageResource } from '../website/resource';
 import { getOtherSchemeUrl, visitHome } from '../website/visitHome';
-import { getVisitOutcome, type Visit, type WebsiteClient } from '../website/websiteClient';
+import type { Visit, WebsiteClient } from '../website/websiteClient';
 import { crawlLinks, type CrawledLink } from './crawlLinks';
+import { createHomeError } from './homeError';
 import { createLinkPolicy } from './linkPolicy';
 import { listUsualSitemapUrls, loadSitemaps, type Sitemap } from './loadSitemaps';
 import { getRobotsUrl, loadRobotsFile, type RobotsFile } from './robotsFile';
@@ -25,27 +24,6 @@ export interface Crawl {
   robots: RobotsFile;
   sitemaps: Sitemap[];
   schemeVisits: SchemeVisits;
-}
-
-const ERROR_CODE_BY_FETCH_ERROR: Record<FetchError, ErrorCode> = {
-  hostNotFound: 'siteNotFound',
-  addressNotPublic: 'siteAddressNotPublic',
-  connectionRefused: 'siteUnreachable',
-  connectionFailed: 'siteUnreachable',
-  invalidBody: 'siteUnreachable',
-  timeout: 'siteTimeout',
-  redirectLoop: 'siteRedirectLoop',
-  invalidRedirect: 'siteRedirectLoop',
-};
-
-function createHomeError(visit: Visit): AppError {
-  const { httpStatus, error } = getVisitOutcome(visit);
-  const message = `The home page was not read (status ${httpStatus}, error ${error}).`;
-  if (visit.resource?.isBlocked || httpStatus === 401 || httpStatus === 403) {
-    return new AppError('siteBlocked', message);
-  }
-  if (error) return new AppError(ERROR_CODE_BY_FETCH_ERROR[error], message);
-  return new AppError(isSuccessStatus(httpStatus ?? 0) ? 'siteNotHtml' : 'siteHttpError', message);
 }
 
 async function visitSchemes(client: WebsiteClient, url: URL): Promise<SchemeVisits> {

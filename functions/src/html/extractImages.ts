@@ -11,6 +11,8 @@ const LAZY_SOURCE_ATTRIBUTES = [
   'data-srcset',
 ] as const;
 const SOURCE_ATTRIBUTES = [...LAZY_SOURCE_ATTRIBUTES, 'src', 'srcset'] as const;
+/** Vue and Alpine set the alt from these. */
+const BOUND_ALT_ATTRIBUTES = [':alt', 'v-bind:alt', 'x-bind:alt'] as const;
 const DIMENSIONS = ['width', 'height'] as const;
 
 export interface ImageSummary {
@@ -39,7 +41,8 @@ function isTrackingPixel(image: IndexedElement): boolean {
 /** An empty alt marks decoration; one of only spaces does not. */
 function hasAltText(image: IndexedElement): boolean {
   const alt = getAttribute(image, 'alt');
-  return alt !== null && (alt === '' || alt.trim() !== '');
+  if (alt === null) return BOUND_ALT_ATTRIBUTES.some((name) => getAttribute(image, name));
+  return alt === '' || alt.trim() !== '';
 }
 
 function needsAltText(image: IndexedElement): boolean {

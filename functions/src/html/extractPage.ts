@@ -17,6 +17,7 @@ const MAX_EMPTY_MOUNT_TEXT_LENGTH = 30;
 /** A script fills in such an href before a visitor sees it. */
 const TEMPLATE_PLACEHOLDER = /\{\{|\$\{|<%/;
 const LOADING_TEXT = /^\s*(?:(?:loading|yükleniyor)[\s.…]*)?$/i;
+const SPLASH_PHRASE = /\bloading\b|please wait|enable javascript|yükleniyor|bekleyin/i;
 const ROBOTS_META_NAMES = ['robots', 'googlebot', 'bingbot', 'yandex'];
 
 export interface PageLink {
@@ -71,7 +72,8 @@ function hasEmptyMount(index: DocumentIndex, bodyText: string): boolean {
   const hasScript = index
     .getElements('script')
     .some((script) => !getLowercaseAttribute(script, 'type').includes('json'));
-  const isEmpty = (mount: IndexedElement) => mount.text.length <= MAX_EMPTY_MOUNT_TEXT_LENGTH;
+  const isEmpty = ({ text }: IndexedElement) =>
+    text.length <= MAX_EMPTY_MOUNT_TEXT_LENGTH || SPLASH_PHRASE.test(text);
   if (index.mounts.length > 0) return hasScript && index.mounts.every(isEmpty);
   // On a page with no text at all, any element can be the mount, the body included.
   return hasScript && LOADING_TEXT.test(bodyText);
@@ -94,7 +96,6 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
     .map((link) => ({ href: getAttribute(link, 'href') ?? '', isInHead: link.isInHead }));
   const [body] = index.getElements('body');
   const bodyText = body?.text ?? '';
-  const hasBodyContent = Boolean(body?.node.childNodes.length);
   const hasSparseText = bodyText.length <= MAX_SPARSE_TEXT_LENGTH;
 
   return {
@@ -112,8 +113,8 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
     refresh: refreshMeta ? getContent(refreshMeta) : null,
     baseUrl,
     links: extractLinks(index.links),
-    hasBodyContent,
+    hasBodyContent: Boolean(body?.node.childNodes.length),
     hasSparseText,
-    needsJavaScript: hasBodyContent && hasSparseText && hasEmptyMount(index, bodyText),
+    needsJavaScript: hasSparseText && hasEmptyMount(index, bodyText),
   };
 }

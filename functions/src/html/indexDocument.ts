@@ -87,6 +87,23 @@ function isTemplate(node: Tree.Element): node is Tree.Template {
   return 'content' in node;
 }
 
+/** Browsers render only a template that declares a shadow root. */
+function isInertTemplate(node: Tree.Element): boolean {
+  return (
+    isTemplate(node) && !/^(?:open|closed)$/.test(getLowercaseAttribute({ node }, 'shadowrootmode'))
+  );
+}
+
+/**
+ * React streams a fallback between the comments `$?` and `/$`, and a script replaces it with the
+ * content that follows. Each nested boundary opens with `$`.
+ */
+function getFallbackDepth(depth: number, comment: string): number {
+  if (depth === 0) return comment === '$?' ? 1 : 0;
+  if (comment === '/$') return depth - 1;
+  return comment.startsWith('$') ? depth + 1 : depth;
+}
+
 /** Walks the tree once. The parser's depth limit bounds the recursion. */
 export function indexDocument(document: Tree.Document): DocumentIndex {
   const elementsByTagName = new Map<string, IndexedElement[]>();
@@ -121,19 +138,16 @@ export function indexDocument(document: Tree.Document): DocumentIndex {
   }
 
   function visitChildren(parent: Tree.ParentNode, scope: Scope) {
+    let fallbackDepth = 0;
     for (const node of parent.childNodes) {
+      if (defaultTreeAdapter.isCommentNode(node)) {
+        comments.push(node.data);
+        fallbackDepth = getFallbackDepth(fallbackDepth, node.data);
+      }
+      if (fallbackDepth > 0) continue;
       if (defaultTreeAdapter.isTextNode(node)) {
         if (!RAW_TEXT_TAGS.has(parent.nodeName)) collectText(scope, node.value);
-      } else if (defaultTreeAdapter.isCommentNode(node)) {
-        comments.push(node.data);
-      } else if (defaultTreeAdapter.isElementNode(node)) {
-        // A template is inert, unless it declares a shadow root, which browsers render.
-        if (
-          isTemplate(node) &&
-          !/^(open|closed)$/.test(getLowercaseAttribute({ node }, 'shadowrootmode'))
-        ) {
-          continue;
-        }
+      } else if (defaultTreeAdapter.isElementNode(node) && !isInertTemplate(node)) {
         visitChildren(isTemplate(node) ? node.content : node, addElement(node, scope));
       }
     }

@@ -5,7 +5,7 @@ const ATTRIBUTE_NAMES = [
   ...(['id', 'role', 'hidden', 'aria-hidden', 'aria-label', 'style', 'shadowrootmode'] as const),
   ...(['name', 'content', 'http-equiv', 'rel', 'type', 'encoding', 'data-wf-site'] as const),
   ...(['href', 'xlink:href', 'data-method', 'data-turbo-method'] as const),
-  ...(['alt', 'width', 'height', 'src', 'srcset'] as const),
+  ...(['alt', ':alt', 'v-bind:alt', 'x-bind:alt', 'width', 'height', 'src', 'srcset'] as const),
   ...(['data-src', 'data-lazy-src', 'data-original', 'data-srcset'] as const),
 ];
 export type AttributeName = (typeof ATTRIBUTE_NAMES)[number];

@@ -2,7 +2,7 @@ import { constants } from 'node:crypto';
 import { once } from 'node:events';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
-import { isIP } from 'node:net';
+import { isIP, type TcpSocketConnectOpts } from 'node:net';
 import { TLSSocket } from 'node:tls';
 
 import { CookieJar } from 'tough-cookie';
@@ -26,6 +26,8 @@ const REQUEST_HEADERS = {
 const MAX_HEADER_BYTES = 256 * 1024;
 const MAX_COOKIE_LENGTH = 4096;
 const MAX_COOKIES_PER_RESPONSE = 50;
+/** Node abandons an address after this long. Its default of 250 ms fails a distant server. */
+const CONNECT_ATTEMPT_TIMEOUT_MS = 2500;
 
 export interface HttpResponse {
   url: URL;
@@ -93,7 +95,7 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
     const { addresses, port, rootCertificate } = await resolveEndpoint(url, signal);
     const hostname = getSocketHost(url);
     const cookieHeader = getCookieHeader(url);
-    const options: https.RequestOptions & { autoSelectFamily: boolean } = {
+    const options: https.RequestOptions & Partial<TcpSocketConnectOpts> = {
       agent: isSecure(url) ? httpsAgent : httpAgent,
       host: hostname,
       port,
@@ -107,6 +109,7 @@ export function createHttpSession(network: Network, sessionSignal: AbortSignal) 
       ca: rootCertificate,
       lookup: (_hostname, _options, callback) => process.nextTick(callback, null, addresses),
       autoSelectFamily: true,
+      autoSelectFamilyAttemptTimeout: CONNECT_ATTEMPT_TIMEOUT_MS,
       insecureHTTPParser: true,
       maxHeaderSize: MAX_HEADER_BYTES,
       signal,

@@ -86,6 +86,7 @@ describe.each([400, 500])('a page failure under HTTP %i', (status) => {
     ['FAILED_DOCUMENT_REQUEST. (Details: net::ERR_TOO_MANY_REDIRECTS)', 'siteRedirectLoop'],
     ['DNS_FAILURE.', 'siteNotFound'],
     ['ERRORED_DOCUMENT_REQUEST. (Status code: 404)', 'siteHttpError'],
+    ['ERRORED_DOCUMENT_REQUEST. (Status code: 401)', 'siteHttpError'],
     ['ERRORED_DOCUMENT_REQUEST. (Status code: 403)', 'siteBlocked'],
     ['INSECURE_DOCUMENT_REQUEST.', 'siteCertificateInvalid'],
     ['CHROME_INTERSTITIAL_ERROR.', 'siteCertificateInvalid'],

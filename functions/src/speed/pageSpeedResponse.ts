@@ -101,7 +101,7 @@ function classifyErrorBody({ status, body }: ProviderResponse): ErrorCode | unde
 }
 
 function classifyPageFailure(lighthouseCode: string, message: string): ErrorCode | undefined {
-  if (/\(Status code: (?:401|403|429)\)/.test(message)) return 'siteBlocked';
+  if (/\(Status code: (?:403|429)\)/.test(message)) return 'siteBlocked';
   if (message.includes('net::ERR_TOO_MANY_REDIRECTS')) return 'siteRedirectLoop';
   if (message.includes('net::ERR_TIMED_OUT')) return 'siteTimeout';
   return ERROR_CODE_BY_LIGHTHOUSE_CODE[lighthouseCode];

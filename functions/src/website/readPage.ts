@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import { decodeBuffer } from 'encoding-sniffer';
 
 import type { Platform } from '~/contracts/platform';
@@ -45,16 +47,21 @@ export function readPage(
   const isXhtml = mediaType === XHTML_MEDIA_TYPE;
   const text = decodeBuffer(body.bytes, {
     transportLayerEncodingLabel: charset,
-    defaultEncoding: isXhtml ? 'utf-8' : 'windows-1252',
+    // Search engines recognize undeclared UTF-8, which as windows-1252 would inflate every length.
+    defaultEncoding: isXhtml || isUtf8(body.bytes) ? 'utf-8' : 'windows-1252',
     // Browsers honour a meta charset far past the library's default of 1,024 bytes.
     maxBytes: body.bytes.toString('latin1').search(META_CHARSET) + MAX_META_BYTES,
   });
   const source = isXhtml ? expandSelfClosingTags(text) : text;
-  const { document, isTruncated } = parseHtml(source, parseTimeoutMs);
-  const index = indexDocument(document);
+  const tree = parseHtml(source, parseTimeoutMs);
+  const index = indexDocument(tree.document);
+  const content = extractPage(index, source, url);
+  const isTruncated = tree.isTruncated || body.isTruncated;
   return {
-    ...extractPage(index, source, url),
+    ...content,
+    // A body that was never reached is not an empty one.
+    needsJavaScript: content.needsJavaScript && (content.hasBodyContent || !isTruncated),
     markupPlatform: matchPlatformMarkup(index, url),
-    isTruncated: isTruncated || body.isTruncated,
+    isTruncated,
   };
 }

@@ -4,11 +4,14 @@ import { getLocation, type Resource } from './resource';
 
 /** A page that waits longer is meant to be read, as with a session timeout. */
 const MAX_REFRESH_DELAY_SECONDS = 5;
+/** A browser hands these to another app. Any other scheme is more likely a typo. */
+const APP_SCHEME = /^(?:mailto|tel|sms|whatsapp|tg|viber|skype|webcal|itms-apps|market|intent):/i;
 
 /** Where an HTTP redirect leads; null when the response is not one. */
-export function getRedirectUrl({ url, status, headers }: Resource): URL | 'invalid' | null {
+export function getRedirectUrl({ url, status, headers }: Resource): URL | 'app' | 'invalid' | null {
   const location = getLocation(status, headers);
   if (!location) return null;
+  if (APP_SCHEME.test(location)) return 'app';
   return parseHttpUrl(escapeNonAsciiBytes(location), url) ?? 'invalid';
 }
 

@@ -30,6 +30,11 @@ interface Load {
   durationMs: number;
 }
 
+/** From 502 up, a status can mean that the visitor's own concurrent requests overloaded the site. */
+function needsRetry({ status, isBlocked }: Resource): boolean {
+  return isBlocked || status >= 502;
+}
+
 /** Loads single URLs for one visitor: each URL once, a few at a time, slower when throttled. */
 export function createResourceLoader(options: LoaderOptions, signal: AbortSignal) {
   const { network, timeouts, skipsBodies } = options;
@@ -67,7 +72,7 @@ export function createResourceLoader(options: LoaderOptions, signal: AbortSignal
 
   async function loadWithRetry(url: URL, timeoutMs: number): Promise<Load> {
     const load = await loadOnce(url, timeoutMs);
-    if (typeof load.outcome === 'string' || !load.outcome.isBlocked || skipsBodies) return load;
+    if (typeof load.outcome === 'string' || !needsRetry(load.outcome) || skipsBodies) return load;
     limitRequests.concurrency = THROTTLED_CONCURRENCY;
     const delayMs = parseRetryAfterMs(load.outcome.headers) ?? timeouts.retryDelayMs;
     const spentMs = load.durationMs + delayMs;

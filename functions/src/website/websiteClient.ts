@@ -33,6 +33,7 @@ interface VisitOptions {
   ignoresRefresh?: boolean;
   /** The URL may have been requested before the home page set its cookies. */
   wasPrefetched?: boolean;
+  /** Makes a redirect that it declines, or one to another app, end the visit without an error. */
   canFollow?: (url: URL) => boolean;
 }
 
@@ -73,6 +74,7 @@ function createWebsiteClient(options: LoaderOptions, signal: AbortSignal): Websi
       const nextUrl = getRedirectUrl(outcome) ?? (ignoresRefresh ? null : getRefreshUrl(outcome));
       if (nextUrl === null) return { url, chain, resource: outcome, error: null };
       if (nextUrl === 'invalid') return endVisit('invalidRedirect');
+      if (nextUrl === 'app') return endVisit(canFollow ? null : 'invalidRedirect');
       if (canFollow && !canFollow(nextUrl)) return endVisit(null);
       currentUrl = nextUrl;
     }

@@ -13,10 +13,10 @@ import {
 type Site = Pick<Crawl, 'home' | 'links'>;
 
 const HOME_ALIAS_SEGMENT = /\/(?:index|default|home(?:page)?|ana-?sayfa)(?:\.\w+)?\/?$/i;
-const LANGUAGE_ROOT_PATH = /^\/[a-z]{2}(?:[-_][a-z]{2})?\/?$/i;
+const LANGUAGE_ROOT_PATH = /^\/[a-z]{2}(?:[-_][a-z]{2})?$/i;
 
 /** The canonical hrefs that search engines honour, as written. */
-function listValidPlacementHrefs({ headers, page }: PageResource): string[] {
+function listHonouredHrefs({ headers, page }: PageResource): string[] {
   return [
     ...page.canonicals.filter((link) => link.isInHead),
     ...parseLinkHeader(headers).filter((link) => link.relations.includes('canonical')),
@@ -24,7 +24,7 @@ function listValidPlacementHrefs({ headers, page }: PageResource): string[] {
 }
 
 export function getCanonicalHref(resource: PageResource): string | null {
-  return resource.page.canonicals[0]?.href ?? listValidPlacementHrefs(resource)[0] ?? null;
+  return resource.page.canonicals[0]?.href ?? listHonouredHrefs(resource)[0] ?? null;
 }
 
 function checkPlacement(resource: PageResource): Problem {
@@ -49,17 +49,20 @@ function describeBadHref(url: URL, href: string): Problem {
   return { reason, evidence: createValueEvidence(url, href) };
 }
 
+/** The path without a final `/index.html` or the like, and without a trailing slash. */
+function getDirectoryPath({ pathname }: URL): string {
+  return pathname.replace(HOME_ALIAS_SEGMENT, '/').replace(/\/$/, '');
+}
+
 function isHomePath(url: URL, home: PageResource): boolean {
-  const toDirectory = ({ pathname }: URL) =>
-    pathname.replace(HOME_ALIAS_SEGMENT, '/').replace(/\/$/, '');
-  return ['', toDirectory(home.url)].includes(toDirectory(url));
+  return ['', getDirectoryPath(home.url)].includes(getDirectoryPath(url));
 }
 
 /** `/?ref=menu` and `/en/` can be the home page again, and `/?p=7` is not; the title tells. */
 function isHomeAlias({ url, page }: PageResource, home: PageResource): boolean {
   const hasHomeTitle = page.titles[0] === home.page.titles[0];
   if (isHomePath(url, home)) return url.search === '' || hasHomeTitle;
-  return hasHomeTitle && LANGUAGE_ROOT_PATH.test(url.pathname);
+  return hasHomeTitle && LANGUAGE_ROOT_PATH.test(getDirectoryPath(url));
 }
 
 function findTargetReason(resource: PageResource, target: URL, { home, links }: Site) {
@@ -78,7 +81,7 @@ function findTargetReason(resource: PageResource, target: URL, { home, links }: 
 export function checkCanonical(resource: PageResource, site: Site): Problem[] {
   const { url } = resource;
   const targetsByKey = new Map<string, URL>();
-  for (const href of listValidPlacementHrefs(resource).map((rawHref) => rawHref.trim())) {
+  for (const href of listHonouredHrefs(resource).map((rawHref) => rawHref.trim())) {
     const target = parseAbsoluteUrl(href);
     if (!target) return [describeBadHref(url, href)];
     targetsByKey.set(getUrlKey(target), target);

@@ -11,8 +11,9 @@ import {
 
 export function checkMeta(resource: PageResource): Problem[] {
   const { url, page } = resource;
-  const [description] = page.descriptions;
-  if (!description?.text) return [createAbsenceProblem(resource, 'meta')];
+  // Some platforms write a blank tag before the one that the owner adds, and Google reads both.
+  const description = page.descriptions.find(({ text }) => text);
+  if (!description) return [createAbsenceProblem(resource, 'meta')];
 
   const problems: Problem[] = [];
   const evidence = createTextEvidence(url, description.text);
