@@ -1,8 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
 import { FirebaseError } from 'firebase/app';
-import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { checkSslContract } from '~/contracts/ssl';
 import { readAuditHistory } from '~/lib/audit/auditRunStore';
@@ -10,25 +6,13 @@ import { runAudit } from '~/lib/audit/runAudit';
 import { createSite } from '~/lib/sites/siteStore';
 import { sleep } from '~/lib/time/sleep';
 import { addCleanup } from '~/tests/support/cleanups';
+import { replaceFunctions } from '~/tests/support/replaceFunctions';
 import { createTestRuntime } from '~/tests/support/testRuntime';
 
 import { createBackend } from './backend';
 
 const DOMAIN = 'shop.example';
 const EVENT_STREAM_HEADERS = { 'content-type': 'text/event-stream' };
-
-/** Sends the device's calls to `handleResponse`, and resolves to the function that undoes it. */
-async function replaceFunctions({ firebase: { functions } }, handleResponse) {
-  const server = createServer((_request, response) => handleResponse(response));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  addCleanup(() => {
-    server.closeAllConnections();
-    server.close();
-  });
-  const { hostname, port } = new URL(functions.emulatorOrigin);
-  connectFunctionsEmulator(functions, '127.0.0.1', server.address().port);
-  return () => connectFunctionsEmulator(functions, hostname, Number(port));
-}
 
 const FAILURES = [
   ['drops the connection', (response) => response.destroy()],
