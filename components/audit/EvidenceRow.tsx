@@ -29,7 +29,7 @@ export function EvidenceRow({ reason, evidence, onInspect }: EvidenceRowProps) {
   const label = isPage || evidence.kind === 'link' ? getPageLabel(t, url) : getDisplayUrl(url);
 
   return (
-    <View className="py-1.5">
+    <View className="py-2">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <WebLink url={url} label={label} caption={detail} />
@@ -38,7 +38,7 @@ export function EvidenceRow({ reason, evidence, onInspect }: EvidenceRowProps) {
       </View>
       {excerpts.length > 0 && (
         <View
-          className={`mt-1 rounded-tile bg-background px-3 py-1 ${sourceUrl ? 'mb-0' : 'mb-2'}`}>
+          className={`mt-2 rounded-tile bg-background px-3 py-1 ${sourceUrl ? 'mb-0' : 'mb-1.5'}`}>
           {excerpts.map((excerpt, index) =>
             evidence.kind === 'images' ? (
               <WebLink key={index} url={excerpt} label={getFileName(excerpt)} variant="caption" />

@@ -25,8 +25,7 @@ import { getRowTarget, getRowTaskKey } from '~/lib/competitors/runComparison';
 import { useComparisonRow } from '~/lib/competitors/useComparisonRow';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
 import { getDisplayDomain } from '~/lib/sites/parseDomain';
-
-import { getWrappableDomain } from './wrappableDomain';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 interface RowSheetProps {
   row: ComparisonRow | undefined;
@@ -58,7 +57,7 @@ export function RowSheet({ row, canRun, onClose }: RowSheetProps) {
       <Sheet
         isOpen={row !== undefined}
         onClose={onClose}
-        title={getWrappableDomain(row?.domain ?? '')}>
+        title={addBreakPoints(getDisplayDomain(row?.domain ?? ''), 0)}>
         {row && <RowDetails row={row} canRun={canRun} onClose={onClose} onRemove={askToRemove} />}
       </Sheet>
       <ConfirmSheet

@@ -9,10 +9,10 @@ import { ScoreRing } from '~/components/ui/ScoreRing';
 import { Text } from '~/components/ui/Text';
 import { getScore, SCORE_COLUMNS, type ComparisonRow } from '~/lib/competitors/comparison';
 import { useComparisonRow } from '~/lib/competitors/useComparisonRow';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 import { useColors } from '~/lib/theme/useColors';
 
 import { SCORE_COLUMN_CLASSES } from './TableHeader';
-import { getWrappableDomain } from './wrappableDomain';
 
 interface TableRowProps {
   row: ComparisonRow;
@@ -49,7 +49,7 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
       <Pressable
         role="button"
         aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => onPress()}
+        onPress={onPress}
         className={`min-h-14 flex-row items-center rounded-2xl py-1.5 pl-1.5 active:opacity-60 ${fillClassName}`}>
         <View className="mr-1.5 min-w-6 items-center">
           {isLeader ? (
@@ -62,7 +62,7 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
         </View>
         <View className="flex-1 gap-0.5">
           <Text variant={isOwnSite ? 'strong' : 'label'} numberOfLines={2}>
-            {getWrappableDomain(row.domain)}
+            {addBreakPoints(domain, 0)}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             {isOwnSite && (

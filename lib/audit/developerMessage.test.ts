@@ -42,7 +42,7 @@ Visitors and search engines who follow such a link hit a dead end.
 
 • https://shop.example/sale
    Error 404
-   “Winter sale”
+   Link text: “Winter sale”
    The link is on: https://shop.example/about
 
 How to fix it in Shopify

@@ -48,7 +48,8 @@ export function describeEvidence(
       return {
         url: evidence.targetUrl,
         detail: describeResponse(t, evidence),
-        excerpts: evidence.linkText === '' ? [] : [quote(evidence.linkText)],
+        excerpts:
+          evidence.linkText === '' ? [] : [`${t('evidence.linkText')} ${quote(evidence.linkText)}`],
         sourceUrl: evidence.url,
       };
     case 'response':

@@ -118,6 +118,7 @@ export default {
     noText: '(no text)',
     endsHead: 'The head ends at this element:',
     images: '{{missing, integer}} of {{total, integer}} without a description',
+    linkText: 'Link text:',
     linkSource: 'The link is on: {{page}}',
     expiresAt: 'Certificate end date: {{date}}',
     status: 'HTTP {{status}}',

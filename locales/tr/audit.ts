@@ -121,6 +121,7 @@ export default {
     noText: '(metin yok)',
     endsHead: 'Head bölümü bu öğeyle kapanıyor:',
     images: '{{total, integer}} görselden {{missing, integer}} tanesinde yok',
+    linkText: 'Bağlantı metni:',
     linkSource: 'Bağlantının yeri: {{page}}',
     expiresAt: 'Sertifika bitiş tarihi: {{date}}',
     status: 'HTTP {{status}}',

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createProviderAccount } from '~/dev/providers/client';
@@ -7,7 +7,7 @@ import { connectStandInAccount } from '~/dev/samples/connectStandIn';
 import { getAuditTaskKey } from '~/lib/audit/runAudit';
 import { listInspectedPages } from '~/lib/inspection/inspectionStore';
 import { findSite, updateSite } from '~/lib/sites/siteStore';
-import { findButton } from '~/tests/support/interactions';
+import { findButton, pressButtonTwice } from '~/tests/support/interactions';
 import { openSiteScreen } from '~/tests/support/openSiteScreen';
 
 const MUG_URL = 'https://shop.example/products/mug';
@@ -227,9 +227,7 @@ describe('the Setup Guide', () => {
 
   it('sends the steps to a developer, once for a double tap', async () => {
     const { runtime } = await openAuditedSite('setup-guide');
-    const button = await findButton('Send to developer');
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await pressButtonTwice('Send to developer');
 
     await waitFor(() =>
       expect(runtime.documents.sharedTexts).toEqual([expect.stringContaining('theme.liquid')])

@@ -11,6 +11,7 @@ const LONG_DOMAIN = 'anadolu-el-yapimi-seramik-ve-porselen-atolyeleri-birligi.ex
 const LONG_URL = `https://${LONG_DOMAIN}/koleksiyonlar/el-yap%C4%B1m%C4%B1-seramik-kupalar-ve-fincan-tak%C4%B1mlar%C4%B1/mavi-s%C4%B1rl%C4%B1-kupa?renk=lacivert`;
 const LONG_TITLE =
   'El Yapımı Mavi Sırlı Seramik Kupa, 350 ml, Bulaşık Makinesinde Yıkanabilir | Anadolu Seramik';
+const AUDIT_HISTORY_SQL = 'result_json AS resultJson';
 
 const url = (site: Site) => `/sites/${site.id}/audit`;
 const pagesUrl = (site: Site) => `/sites/${site.id}/audit-pages`;
@@ -92,7 +93,15 @@ const startRun = ({ page, t }: StepContext<Site>) =>
   page.getByRole('button', { name: t('audit:run') }).click();
 
 export const scenarios = [
+  defineScenario({ name: 'loading', seed: seedLuna, url, pendingRead: AUDIT_HISTORY_SQL }),
   defineScenario({ name: 'first-run', seed: createLuna, url }),
+  defineScenario({
+    name: 'first-running',
+    seed: createLuna,
+    url,
+    functionFaults: { auditSite: 'pending' },
+    steps: startRun,
+  }),
   defineScenario({ name: 'result', seed: seedLuna, url }),
   defineScenario({ name: 'all-passed', seed: seedAudited('trailnotes.example'), url }),
   defineScenario({ name: 'long-names', seed: seedWorstCase, url }),
@@ -121,6 +130,12 @@ export const scenarios = [
   defineFindingScenario('several-issues', 'title', seedWorstCase),
   defineFindingScenario('platform-limit', 'robots', seedWorstCase),
   defineScenario({ name: 'pages', seed: seedLuna, url: pagesUrl }),
+  defineScenario({
+    name: 'pages-loading',
+    seed: seedLuna,
+    url: pagesUrl,
+    pendingRead: AUDIT_HISTORY_SQL,
+  }),
   defineScenario({ name: 'pages-empty', seed: createLuna, url: pagesUrl }),
   defineScenario({ name: 'pages-long-names', seed: seedWorstCase, url: pagesUrl }),
   defineScenario({

@@ -36,6 +36,7 @@ const openRow = ({ page }: StepContext<Site>) =>
   page.getByRole('button', { name: /^kilnhouse\.example, / }).click();
 
 export const scenarios = [
+  defineCompetitorScenario({ name: 'loading', seed: createLuna, pendingRead: 'FROM competitors' }),
   defineCompetitorScenario({ name: 'locked', tier: 'free', seed: createLuna }),
   defineCompetitorScenario({ name: 'empty', seed: createLuna }),
   defineCompetitorScenario({ name: 'table', seed: seedFew }),

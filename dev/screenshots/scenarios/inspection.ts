@@ -5,6 +5,7 @@ import { createLuna, createOfflineSeed, createReadOnlySeed } from '~/dev/screens
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
 import { runAudit } from '~/lib/audit/runAudit';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
+import { disconnectAccount } from '~/lib/connections/manageConnections';
 import { runInspection } from '~/lib/inspection/runInspection';
 import type { Site } from '~/lib/sites/site';
 import { createSite } from '~/lib/sites/siteStore';
@@ -56,6 +57,7 @@ function defineResultScenario(name: string, address: string, options?: SeedOptio
 }
 
 export const scenarios = [
+  defineScenario({ name: 'loading', seed: createLuna, url, pendingRead: 'FROM url_inspections' }),
   defineScenario({ name: 'no-google', seed: createLuna, url }),
   defineScenario({ name: 'first-use', seed: createSeed(), url }),
   defineScenario({ name: 'history', seed: seedHistory, url }),
@@ -85,6 +87,17 @@ export const scenarios = [
     url,
     steps: ({ page, t }) =>
       page.getByText(t('connections:reconnect.action'), { exact: true }).waitFor(),
+  }),
+  defineScenario({
+    name: 'disconnected',
+    url,
+    async seed(runtime) {
+      const site = await seedHistory(runtime);
+      for (const { connectionId } of await listPropertyLinks(runtime.database, site.id)) {
+        await disconnectAccount(runtime, connectionId);
+      }
+      return site;
+    },
   }),
   defineScenario({ name: 'offline', url, seed: createOfflineSeed(seedHistory) }),
   defineScenario({ name: 'read-only', tier: 'pro', url, seed: createReadOnlySeed(seedHistory) }),

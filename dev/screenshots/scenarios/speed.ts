@@ -1,3 +1,4 @@
+import { DAY_MS } from '~/contracts/duration';
 import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
 import { createLuna, createOfflineSeed, createReadOnlySeed } from '~/dev/screenshots/seeds';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
@@ -7,7 +8,7 @@ import { createSite } from '~/lib/sites/siteStore';
 import { runSpeedTest } from '~/lib/speed/runSpeedTest';
 import { insertSpeedRun } from '~/lib/speed/speedRunStore';
 
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 const EARLIER_SCORES = [61, 64, 63, 72, 70, 76];
 
 const url = (site: Site) => `/sites/${site.id}/speed`;
@@ -47,6 +48,7 @@ const startRun = ({ page, t }: StepContext<Site>) =>
   page.getByRole('button', { name: t('speed:run.start') }).click();
 
 export const scenarios = [
+  defineScenario({ name: 'loading', seed: createLuna, url, pendingRead: 'lab_json AS labJson' }),
   defineScenario({ name: 'empty', seed: createLuna, url }),
   defineScenario({ name: 'result', seed: seedLuna, url }),
   defineResultScenario('no-real-user-data', 'northside.example'),
