@@ -10,16 +10,16 @@ import { Hero } from '~/components/ui/Hero';
 import { Screen } from '~/components/ui/Screen';
 import { TextField } from '~/components/ui/TextField';
 import { useRuntime } from '~/contexts/RuntimeContext';
-import { connectBing } from '~/lib/connections/manageConnections';
+import { connectBing, type ConnectOptions } from '~/lib/connections/manageConnections';
 import { parseApiKey } from '~/lib/connections/parseApiKey';
-import { getRouteAfterConnect, type ConnectPurpose } from '~/lib/connections/useConnectFlow';
+import { getRouteAfterConnect } from '~/lib/connections/useConnectFlow';
 import { goBack } from '~/lib/navigation/goBack';
 import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 export default function BingKeyScreen() {
   const { t } = useTranslation('connections');
   const runtime = useRuntime();
-  const params = useLocalSearchParams<ConnectPurpose & { connectionId?: string }>();
+  const params = useLocalSearchParams<ConnectOptions>();
   const connect = useExclusiveMutation({
     mutationFn: (apiKey: string) => connectBing(runtime, apiKey, params),
     meta: { handlesError: true },

@@ -9,10 +9,12 @@ import { ListRow } from '~/components/ui/ListRow';
 import { Text } from '~/components/ui/Text';
 import { ENGINES, type Engine } from '~/contracts/engine';
 import type { Connection } from '~/lib/connections/connectionStore';
+import type { ConnectPurpose } from '~/lib/connections/manageConnections';
 import { getPropertyName } from '~/lib/connections/matchProperties';
-import { useConnectFlow, type ConnectPurpose } from '~/lib/connections/useConnectFlow';
+import { useConnectFlow } from '~/lib/connections/useConnectFlow';
 import { useConnections, usePropertyLinks } from '~/lib/connections/useConnections';
 import { useIsOnline } from '~/lib/network/useIsOnline';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 import { EngineTile } from './EngineTile';
 
@@ -37,7 +39,9 @@ export function EngineChooser({ purpose, engines = ENGINES }: EngineChooserProps
         <Separator />
         <ListRow
           title={accountLabel}
-          subtitle={link ? getPropertyName(link.propertyId) : t('chooser.useAccount')}
+          subtitle={
+            link ? addBreakPoints(getPropertyName(link.propertyId)) : t('chooser.useAccount')
+          }
           trailing={link ? <Chip label={t('chooser.linked')} tone="success" /> : null}
           onPress={() => openAccount(id)}
         />

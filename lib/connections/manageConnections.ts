@@ -20,12 +20,17 @@ export const MAX_ACCOUNT_LABEL_LENGTH = 60;
 
 type ConnectionRuntime = Pick<Runtime, 'clock' | 'createId' | 'database' | 'secrets'>;
 
-export interface ConnectOptions {
-  /** The connection to renew. Without it, a new connection is added. */
-  connectionId?: string;
+/** Why the user connects, which decides the screen after it. It travels as route parameters. */
+export type ConnectPurpose = {
   /** The site whose property the user picks next, which is therefore not linked automatically. */
   siteId?: string;
-}
+  next?: 'import';
+};
+
+export type ConnectOptions = ConnectPurpose & {
+  /** The connection to renew. Without it, a new connection is added. */
+  connectionId?: string;
+};
 
 /** Stores a secret that the engine accepted, and resolves to the connection's id. */
 export async function saveConnection(

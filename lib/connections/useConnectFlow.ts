@@ -8,9 +8,7 @@ import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import type { Connection } from './connectionStore';
 import { connectWithOAuth } from './connectWithOAuth';
-
-/** Why the user connects, which decides the screen after it. It travels as route parameters. */
-export type ConnectPurpose = { siteId?: string; next?: 'import' };
+import type { ConnectPurpose } from './manageConnections';
 
 export function getRouteAfterConnect(connectionId: string, { siteId, next }: ConnectPurpose): Href {
   if (siteId) return { pathname: '/sites/[siteId]/link', params: { siteId, connectionId } };

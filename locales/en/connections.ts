@@ -4,6 +4,7 @@ export default {
   headline_other: '{{count, integer}} accounts connected',
   caption: 'Sign-ins and keys are kept only on this phone.',
   add: 'Connect an account',
+  finishingSignIn: 'Finishing your sign-in…',
   empty: {
     title: 'No account connected',
     message: 'Connect Google, Bing or Yandex to see how people find your sites.',

@@ -7,6 +7,7 @@ export default {
   headline_other: '{{count, integer}} hesap bağlı',
   caption: 'Giriş bilgileri ve anahtarlar yalnızca bu telefonda saklanır.',
   add: 'Hesap bağla',
+  finishingSignIn: 'Girişiniz tamamlanıyor…',
   empty: {
     title: 'Bağlı hesap yok',
     message:
