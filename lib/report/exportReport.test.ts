@@ -1,5 +1,12 @@
+import { DAY_MS } from '~/contracts/duration';
+import { AppError } from '~/contracts/errors';
 import { createReportSite, SAMPLE_LOGO } from '~/dev/samples/reportSite';
+import { createMemorySecretStore } from '~/dev/services/memorySecretStore';
 import { createRecordingDocuments } from '~/dev/services/scriptedServices';
+import { writeSecret } from '~/lib/connections/connectionSecrets';
+import { listConnections } from '~/lib/connections/connectionStore';
+import { deleteSite } from '~/lib/sites/siteStore';
+import { createTaskStore } from '~/lib/tasks/taskStore';
 import { createLocalRuntime } from '~/tests/support/localRuntime';
 
 import { exportReport } from './exportReport';
@@ -20,7 +27,7 @@ async function setUpOfflineSite(siteOptions = {}) {
     await exportReport(runtime, site, { ...defaults, ...options });
     return runtime.documents.printedPdfs.at(-1);
   }
-  return { runtime, printReport };
+  return { runtime, site, printReport };
 }
 
 it('names the file after the site and the day', async () => {
@@ -64,4 +71,69 @@ it('escapes the site name, the keywords and the note', async () => {
 it('refers to nothing remote', async () => {
   const { printReport } = await setUpOfflineSite({ keywords: ['mug'], competitorCount: 2 });
   expect((await printReport()).html).not.toMatch(/src=|href=|url\(|@import/);
+});
+
+describe('with a fault', () => {
+  afterEach(() => jest.useRealTimers());
+
+  /** The cached figures are old, so the export first refreshes them through `call`. */
+  async function setUpOnlineSite(call) {
+    const { runtime, printReport } = await setUpOfflineSite();
+    Object.assign(runtime, {
+      network: { isOnline: () => true },
+      secrets: createMemorySecretStore(),
+      tasks: createTaskStore(),
+      backend: { call },
+    });
+    const [{ id }] = await listConnections(runtime.database);
+    await writeSecret(runtime.secrets, id, {
+      engine: 'google',
+      accessToken: 'token',
+      refreshAtMs: Number.MAX_SAFE_INTEGER,
+    });
+    runtime.clock.advanceTime(DAY_MS);
+    return printReport;
+  }
+
+  it.each([
+    ['is unreachable', () => Promise.reject(new AppError('serverUnreachable', 'Test failure.'))],
+    ['never answers', () => new Promise(() => undefined)],
+  ])('prints the cached figures when the server %s', async (_description, respond) => {
+    const call = jest.fn(respond);
+    const printReport = await setUpOnlineSite(call);
+    jest.useFakeTimers();
+
+    const report = printReport();
+    await jest.runAllTimersAsync();
+
+    expect((await report).html).toContain('Google sent 280 visits');
+    expect(call).toHaveBeenCalled();
+  });
+
+  it('ends with a timeout when printing never finishes', async () => {
+    const { runtime, printReport } = await setUpOfflineSite();
+    runtime.documents.printPdf = () => new Promise(() => undefined);
+    jest.useFakeTimers();
+
+    const failure = printReport().catch((error) => error);
+    await jest.runAllTimersAsync();
+
+    expect(await failure).toMatchObject({ code: 'timeout' });
+  });
+
+  it('shares no empty report of a site that was deleted meanwhile', async () => {
+    const { runtime, site, printReport } = await setUpOfflineSite();
+    await deleteSite(runtime, site.id);
+
+    await expect(printReport()).rejects.toMatchObject({ code: 'recordNotFound' });
+  });
+
+  it('prints the figures of a site that sync re-keyed meanwhile', async () => {
+    const { runtime, printReport } = await setUpOfflineSite();
+    await runtime.database.runTransaction((transaction) =>
+      transaction.run("UPDATE sites SET id = 'merged'")
+    );
+
+    expect((await printReport()).html).toContain('Google sent 280 visits');
+  });
 });

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { AppError } from '~/contracts/errors';
 import { runWithDeadline } from '~/lib/backend/runWithDeadline';
 import { findLimitReason } from '~/lib/billing/assertAllowed';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
@@ -11,6 +12,7 @@ import { listEngineSeries } from '~/lib/search/seriesStore';
 import type { Runtime } from '~/lib/services/runtime';
 import { getDisplayDomain } from '~/lib/sites/parseDomain';
 import type { Site } from '~/lib/sites/site';
+import { findCurrentSite } from '~/lib/sites/siteStore';
 
 import { buildReportHtml } from './document/buildReportHtml';
 import { createReportContext } from './document/reportContext';
@@ -20,6 +22,8 @@ import { readReportSettings } from './reportSettingsStore';
 
 /** After this long, the report is made from what is cached. */
 const REFRESH_TIMEOUT_MS = 15_000;
+/** expo-print never settles if the system ends its web view's process. */
+const PRINT_TIMEOUT_MS = 60_000;
 const MAX_FILE_DOMAIN_LENGTH = 60;
 
 /** Fetches the figures that are missing or old. A failure leaves the cached ones, and never rejects. */
@@ -45,12 +49,14 @@ async function refreshMonthInsights(runtime: Runtime, siteId: string) {
 }
 
 /** Prints the report to a PDF and opens the share sheet. */
-export async function exportReport(runtime: Runtime, site: Site, options: ReportOptions) {
+export async function exportReport(runtime: Runtime, chosenSite: Site, options: ReportOptions) {
   const { clock, database, documents } = runtime;
-  await runWithDeadline(() => refreshReportData(runtime, site.id, options.period), {
+  await runWithDeadline(() => refreshReportData(runtime, chosenSite.id, options.period), {
     timeoutMs: REFRESH_TIMEOUT_MS,
   }).catch(() => undefined);
 
+  const site = await findCurrentSite(database, chosenSite);
+  if (!site) throw new AppError('recordNotFound', `Site ${chosenSite.id} was deleted.`);
   const data = await readReportData(database, site, options.period, clock.getTimeMs());
   const isLogoAllowed = (await findLimitReason(database, { type: 'useLogo' })) === null;
   const logo = isLogoAllowed ? (await readReportSettings(database)).logo : null;
@@ -58,6 +64,9 @@ export async function exportReport(runtime: Runtime, site: Site, options: Report
 
   const domain = [...getDisplayDomain(site.domain)].slice(0, MAX_FILE_DOMAIN_LENGTH).join('');
   const fileName = context.t('fileName', { domain, date: dayjs(data.nowMs).format('YYYY-MM-DD') });
-  const uri = await documents.printPdf(buildReportHtml(context, options, logo), fileName);
+  const html = buildReportHtml(context, options, logo);
+  const uri = await runWithDeadline(() => documents.printPdf(html, fileName), {
+    timeoutMs: PRINT_TIMEOUT_MS,
+  });
   await documents.sharePdf(uri);
 }

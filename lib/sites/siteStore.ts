@@ -33,8 +33,14 @@ export function findSite(reader: SqlReader, siteId: string): Promise<Site | null
   return reader.getFirst(`${SELECT_SITES} WHERE id = ?`, [siteId]);
 }
 
-export function findSiteByDomain(reader: SqlReader, domain: string): Promise<Site | null> {
-  return reader.getFirst(`${SELECT_SITES} WHERE domain = ?`, [domain]);
+/** The stored version of a site that was read earlier. Sync can give it a new id meanwhile. */
+export async function findCurrentSite(
+  reader: SqlReader,
+  { id, domain }: Site
+): Promise<Site | null> {
+  return (
+    (await findSite(reader, id)) ?? reader.getFirst(`${SELECT_SITES} WHERE domain = ?`, [domain])
+  );
 }
 
 /**
@@ -53,14 +59,6 @@ export async function requireSite(reader: SqlReader, siteId: string): Promise<Si
   const site = await findSite(reader, siteId);
   if (!site) throw new AppError('recordNotFound', `Site ${siteId} does not exist.`);
   return site;
-}
-
-/** False once the site was deleted or its domain changed: a result for it must then be dropped. */
-export async function isSiteCurrent(
-  reader: SqlReader,
-  site: Pick<Site, 'id' | 'domain'>
-): Promise<boolean> {
-  return (await findSite(reader, site.id))?.domain === site.domain;
 }
 
 /** Throws `LimitError` or `DuplicateSiteError`. */

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
 
 import type { Site } from './site';
-import { findSite, findSiteByDomain } from './siteStore';
+import { findCurrentSite, findSite } from './siteStore';
 
 /**
  * The site that a route names: undefined while loading, and null if there is none. Sync gives a site
@@ -12,10 +12,9 @@ import { findSite, findSiteByDomain } from './siteStore';
 export function useRouteSite(siteId: string): Site | null | undefined {
   const shownRef = useRef<{ siteId: string; site: Site } | null>(null);
 
-  const site = useDatabaseQuery(['site', siteId], async (database) => {
+  const site = useDatabaseQuery(['site', siteId], (database) => {
     const shownSite = shownRef.current?.siteId === siteId ? shownRef.current.site : null;
-    if (!shownSite) return findSite(database, siteId);
-    return (await findSite(database, shownSite.id)) ?? findSiteByDomain(database, shownSite.domain);
+    return shownSite ? findCurrentSite(database, shownSite) : findSite(database, siteId);
   });
 
   useEffect(() => {

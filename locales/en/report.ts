@@ -60,7 +60,7 @@ export default {
       rise_other: '{{source}} sent {{count, integer}} visits, {{percent}} more than before.',
       drop_one: '{{source}} sent {{count, integer}} visit, {{percent}} fewer than before.',
       drop_other: '{{source}} sent {{count, integer}} visits, {{percent}} fewer than before.',
-      lengths: 'This month has {{current}} days and the one before has {{previous}}.',
+      lengths: 'The month had {{current}} days, and the one before had {{previous}}.',
     },
     search: {
       chart: 'Daily clicks',

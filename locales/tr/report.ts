@@ -65,7 +65,7 @@ export default {
         '{{source}} {{count, integer}} ziyaret getirdi; önceki dönemden {{percent}} fazla.',
       drop_one: '{{source}} {{count, integer}} ziyaret getirdi; önceki dönemden {{percent}} az.',
       drop_other: '{{source}} {{count, integer}} ziyaret getirdi; önceki dönemden {{percent}} az.',
-      lengths: 'Bu ay {{current}}, önceki ay {{previous}} gün.',
+      lengths: 'Raporlanan ay {{current}}, önceki ay {{previous}} gün sürdü.',
     },
     search: {
       chart: 'Günlük tıklama sayısı',

@@ -5,6 +5,7 @@ import {
   type ReportSection,
 } from '~/lib/report/reportOptions';
 import { getSiteName, getSiteSubtitle } from '~/lib/sites/siteName';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 import { renderAudit, renderSsl } from './auditSection';
 import { renderCompetitors } from './competitorsSection';
@@ -68,7 +69,7 @@ function renderCover({ data, t, formatter }: ReportContext, logo: string | null)
     <div class="row">
       <div class="grow">
         <h3>${title.filter(Boolean).join(' · ')}</h3>
-        <h1>${getSiteName(site)}</h1>
+        <h1>${addBreakPoints(getSiteName(site))}</h1>
         <p>${details.filter(Boolean).join(' · ')}</p>
       </div>
       ${logo && html`<div class="logo"><img src="${logo}" alt="" /></div>`}
