@@ -25,6 +25,7 @@ export default function ReorderSitesScreen() {
         data={sites}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: 24 }}
         ListHeaderComponent={<Hero />}
         renderItem={({ item: site, index }) => (
           <ListCardItem index={index} itemCount={sites.length}>

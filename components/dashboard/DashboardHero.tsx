@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReconnectBanner } from '~/components/connections/ReconnectBanner';
+import { ServerErrorBanner } from '~/components/search/ServerErrorBanner';
 import { Hero } from '~/components/ui/Hero';
 import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { Text } from '~/components/ui/Text';
+import { useRuntime } from '~/contexts/RuntimeContext';
 import type { SiteSummary } from '~/lib/dashboard/siteSummary';
 import {
   countSitesNeedingAttention,
@@ -13,6 +15,8 @@ import {
 } from '~/lib/dashboard/totals';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
+import { refreshSearchFigures } from '~/lib/search/refreshSearchFigures';
+import { useIsAwaitingFigures } from '~/lib/search/useRefreshStatus';
 
 interface DashboardHeroProps {
   summaries: readonly SiteSummary[];
@@ -21,8 +25,11 @@ interface DashboardHeroProps {
 }
 
 export function DashboardHero({ summaries, children }: DashboardHeroProps) {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'search']);
   const { formatCount, formatDayRange } = useFormatter();
+  const runtime = useRuntime();
+  const links = useMemo(() => summaries.flatMap((summary) => summary.links), [summaries]);
+  const isAwaitingFigures = useIsAwaitingFigures(links);
   const totals = getSearchTotals(summaries);
   const lastUpdatedText = useLastUpdatedText(getLastUpdatedAtMs(summaries));
   const attentionCount = countSitesNeedingAttention(summaries);
@@ -30,7 +37,7 @@ export function DashboardHero({ summaries, children }: DashboardHeroProps) {
   const siteCountText = t('totals.sites', { count: summaries.length });
   const captionParts = totals
     ? [siteCountText, totals.range ? formatDayRange(totals.range) : t('totals.latestWeek')]
-    : [t('totals.noFigures')];
+    : [t(isAwaitingFigures ? 'search:loading.title' : 'totals.noFigures')];
   if (attentionCount > 0) captionParts.push(t('totals.attention', { count: attentionCount }));
 
   return (
@@ -50,6 +57,7 @@ export function DashboardHero({ summaries, children }: DashboardHeroProps) {
       ) : null}
       <OfflineBanner />
       <ReconnectBanner />
+      <ServerErrorBanner links={links} onRetry={() => void refreshSearchFigures(runtime)} />
       {children}
     </Hero>
   );

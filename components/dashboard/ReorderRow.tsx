@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '~/components/ui/IconButton';
-import { Text } from '~/components/ui/Text';
 import type { MoveDirection } from '~/lib/dashboard/moveSite';
 import type { Site } from '~/lib/sites/site';
 import { getSiteName } from '~/lib/sites/siteName';
+
+import { SiteName } from './SiteName';
 
 const MOVE_BUTTONS = [
   { direction: 'first', icon: ArrowUpToLine },
@@ -28,16 +29,16 @@ export function ReorderRow({ site, isFirst, isLast, onMove }: ReorderRowProps) {
   const { t } = useTranslation('dashboard');
   const name = getSiteName(site);
 
-  function move(direction: MoveDirection) {
+  function moveRow(direction: MoveDirection) {
     void selectionAsync();
     onMove(direction);
   }
 
   return (
     <View className="-mr-2 flex-row items-center py-1.5">
-      <Text variant="label" numberOfLines={2} className="min-w-0 flex-1 pr-2">
-        {name}
-      </Text>
+      <View className="min-w-0 flex-1 pr-2">
+        <SiteName site={site} variant="label" />
+      </View>
       {MOVE_BUTTONS.map(({ direction, icon }) => (
         <IconButton
           key={direction}
@@ -45,7 +46,7 @@ export function ReorderRow({ site, isFirst, isLast, onMove }: ReorderRowProps) {
           variant="plain"
           accessibilityLabel={t(`reorder.move.${direction}`, { name })}
           isDisabled={direction === 'down' ? isLast : isFirst}
-          onPress={() => move(direction)}
+          onPress={() => moveRow(direction)}
         />
       ))}
     </View>

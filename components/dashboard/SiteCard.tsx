@@ -6,11 +6,12 @@ import { SiteAvatar } from '~/components/sites/SiteAvatar';
 import { SslBadge } from '~/components/ssl/SslBadge';
 import { Text } from '~/components/ui/Text';
 import type { SiteSummary } from '~/lib/dashboard/siteSummary';
-import { getSiteName, getSiteSubtitle } from '~/lib/sites/siteName';
+import { getSiteSubtitle } from '~/lib/sites/siteName';
 import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { SiteCardFigures } from './SiteCardFigures';
 import { SiteCardNotices } from './SiteCardNotices';
+import { SiteName } from './SiteName';
 
 /** Two buttons open the site, because a screen reader cannot reach the badge inside a button. */
 export function SiteCard({ summary }: { summary: SiteSummary }) {
@@ -34,9 +35,7 @@ export function SiteCard({ summary }: { summary: SiteSummary }) {
             className="flex-1 flex-row items-center gap-2.5 pb-2 pl-4 pr-2 pt-4">
             {!isCompact && <SiteAvatar domain={site.domain} displayName={site.displayName} />}
             <View className="flex-1">
-              <Text variant="title" numberOfLines={2}>
-                {getSiteName(site)}
-              </Text>
+              <SiteName site={site} variant="title" />
               {subtitle ? (
                 <Text variant="caption" color="muted" numberOfLines={1}>
                   {subtitle}

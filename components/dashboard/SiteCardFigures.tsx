@@ -10,7 +10,7 @@ import { Text } from '~/components/ui/Text';
 import { countDays } from '~/contracts/calendarDay';
 import type { CardFigures, SiteSummary } from '~/lib/dashboard/siteSummary';
 import { getMetricChange } from '~/lib/search/metrics';
-import { useIsAwaitingFigures } from '~/lib/search/useSearchRefresh';
+import { useIsAwaitingFigures } from '~/lib/search/useRefreshStatus';
 import { useSearchText } from '~/lib/search/useSearchText';
 
 const SPARKLINE_WIDTH_RATIO = 0.32;
@@ -30,7 +30,9 @@ export function SiteCardFigures({ summary }: { summary: SiteSummary }) {
         />
       )}
       {isLoading && <ClicksRowSkeleton />}
-      <Separator />
+      <View className={figures || isLoading ? 'mt-0' : 'mt-1.5'}>
+        <Separator />
+      </View>
       <View className="flex-row items-center gap-2">
         {figures && <SecondaryFigures figures={figures} />}
         {isLoading && <Skeleton className="mr-auto h-3.5 w-2/5 rounded-full" />}

@@ -11,7 +11,7 @@ import { useIsSiteReadOnly } from '~/contexts/EntitlementContext';
 import type { PropertyLinkWithStatus } from '~/lib/connections/connectionStore';
 import type { SiteSummary } from '~/lib/dashboard/siteSummary';
 import { useFormatter } from '~/lib/i18n/useFormatter';
-import { useRefreshErrorCode } from '~/lib/search/useSearchRefresh';
+import { useLinkErrorCode } from '~/lib/search/useRefreshStatus';
 
 /** What the card's figures cannot show: a blocked home page, and why they are not current. */
 export function SiteCardNotices({
@@ -31,7 +31,9 @@ export function SiteCardNotices({
         <Notice icon={Ban} color="danger" text={t('card.blocked')} />
       )}
       {isReadOnly && <Notice icon={Lock} color="muted" text={addRange(t('card.readOnly'))} />}
-      {figures?.isStale && <Notice icon={Unplug} color="muted" text={addRange(t('card.stale'))} />}
+      {!isReadOnly && figures?.isStale && (
+        <Notice icon={Unplug} color="muted" text={addRange(t('card.stale'))} />
+      )}
       {!isReadOnly && links.map((link) => <LinkNotice key={link.engine} link={link} />)}
     </>
   );
@@ -39,7 +41,7 @@ export function SiteCardNotices({
 
 function LinkNotice({ link }: { link: PropertyLinkWithStatus }) {
   const { t } = useTranslation(['dashboard', 'search', 'errors', 'common']);
-  const errorCode = useRefreshErrorCode(link);
+  const errorCode = useLinkErrorCode(link);
   const engine = t(`common:engines.${link.engine}`);
   if (link.status !== 'active') {
     return <Notice icon={Unplug} color="warning" text={t('card.needsReconnect', { engine })} />;

@@ -9,19 +9,18 @@ import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { PullToRefresh } from '~/components/ui/ScrollBody';
 import { useRuntime } from '~/contexts/RuntimeContext';
+import { filterSummaries } from '~/lib/dashboard/filterSummaries';
 import { refreshSites } from '~/lib/dashboard/refreshSites';
 import type { SiteSummary } from '~/lib/dashboard/siteSummary';
-import {
-  filterSummaries,
-  MIN_TRIAGE_SITE_COUNT,
-  sortSummaries,
-  type SiteSort,
-} from '~/lib/dashboard/triage';
+import { sortSummaries, type SiteSort } from '~/lib/dashboard/sortSummaries';
 import { useCurrentLanguage } from '~/lib/i18n/useFormatter';
 
 import { DashboardHero } from './DashboardHero';
 import { SiteCard } from './SiteCard';
-import { TriageBar } from './TriageBar';
+import { SiteListControls } from './SiteListControls';
+
+/** Fewer sites fit on one screen, and need no search or sorting. */
+const MIN_SEARCHABLE_SITE_COUNT = 4;
 
 interface SiteListProps {
   summaries: readonly SiteSummary[];
@@ -39,7 +38,7 @@ export function SiteList({ summaries, sort, onChangeSort }: SiteListProps) {
     () => sortSummaries(summaries, sort, language),
     [summaries, sort, language]
   );
-  const hasTriage = summaries.length >= MIN_TRIAGE_SITE_COUNT || searchText !== '';
+  const hasControls = summaries.length >= MIN_SEARCHABLE_SITE_COUNT || searchText !== '';
 
   return (
     <FlashList
@@ -54,8 +53,8 @@ export function SiteList({ summaries, sort, onChangeSort }: SiteListProps) {
       refreshControl={<PullToRefresh onRefresh={() => refreshSites(runtime)} />}
       ListHeaderComponent={
         <DashboardHero summaries={summaries}>
-          {hasTriage && (
-            <TriageBar
+          {hasControls && (
+            <SiteListControls
               searchText={searchText}
               onChangeSearchText={setSearchText}
               sort={sort}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +7,6 @@ import { ListCardItem } from '~/components/ui/Card';
 import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { Hero } from '~/components/ui/Hero';
 import { ListRow } from '~/components/ui/ListRow';
-import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { SearchField } from '~/components/ui/SearchField';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { ListSkeleton } from '~/components/ui/Skeleton';
@@ -15,7 +14,6 @@ import { Text } from '~/components/ui/Text';
 import {
   breakdownDimensionSchema,
   type BreakdownDimension,
-  type BreakdownRow,
   type BreakdownView,
   type Insights,
 } from '~/contracts/insights';
@@ -24,28 +22,38 @@ import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useBreakdownList } from '~/lib/insights/useBreakdownList';
 
 import { BreakdownListRow } from './BreakdownListRow';
-import { BreakdownRowSheet } from './BreakdownRowSheet';
 import { BreakdownViewBar } from './BreakdownViewBar';
+import { useBreakdownRowSheet } from './useBreakdownRowSheet';
 
 interface BreakdownListProps {
   insights: Insights;
   activeLink: PropertyLink | null;
+  banner: ReactNode;
   initialDimension?: BreakdownDimension;
   initialView?: BreakdownView;
 }
 
-export function BreakdownList({ insights, activeLink, ...props }: BreakdownListProps) {
+export function BreakdownList({
+  insights,
+  activeLink,
+  banner,
+  initialDimension = 'query',
+  initialView = 'all',
+}: BreakdownListProps) {
   const { t } = useTranslation('insights');
   const { formatDayRange } = useFormatter();
-  const [dimension, setDimension] = useState(props.initialDimension ?? 'query');
-  const [view, setView] = useState(props.initialView ?? 'all');
-  const [typedText, setTypedText] = useState('');
-  const [openRow, setOpenRow] = useState<BreakdownRow | null>(null);
-  const isSearchable = dimension === 'query' || dimension === 'page';
-  const searchText = isSearchable ? typedText : '';
+  const [dimension, setDimension] = useState(initialDimension);
+  const [view, setView] = useState(initialView);
+  const [searchText, setSearchText] = useState('');
+  const { openSheet, sheet } = useBreakdownRowSheet(dimension, insights.ranges);
   const list = useBreakdownList(insights, activeLink, { dimension, view, searchText });
 
-  const isEmpty = list.rows.length === 0 && !list.isLoading;
+  function changeDimension(newDimension: BreakdownDimension) {
+    setDimension(newDimension);
+    setSearchText('');
+  }
+
+  const isEmpty = list.rows.length === 0 && !list.isLoading && !list.errorCode;
   // The view bar and the empty message are items of the card that the rows continue.
   const itemCount = 1 + list.rows.length + Number(isEmpty);
   const header = (
@@ -57,7 +65,7 @@ export function BreakdownList({ insights, activeLink, ...props }: BreakdownListP
           previous: formatDayRange(insights.ranges.previous),
         })}
         overlap={24}>
-        <OfflineBanner />
+        {banner}
         <SegmentedControl
           accessibilityLabel={t('dimensionLabel')}
           options={breakdownDimensionSchema.options.map((value) => ({
@@ -65,13 +73,13 @@ export function BreakdownList({ insights, activeLink, ...props }: BreakdownListP
             label: t(`dimensions.${value}`),
           }))}
           value={dimension}
-          onChange={setDimension}
+          onChange={changeDimension}
         />
-        {isSearchable && (
+        {dimension !== 'device' && (
           <SearchField
             label={t(`search.${dimension}`)}
-            value={typedText}
-            onChangeText={setTypedText}
+            value={searchText}
+            onChangeText={setSearchText}
           />
         )}
       </Hero>
@@ -100,7 +108,7 @@ export function BreakdownList({ insights, activeLink, ...props }: BreakdownListP
       {list.errorCode && <ErrorBanner errorCode={list.errorCode} onRetry={list.retry} />}
       <Text variant="caption" color="muted" className="px-1">
         {[
-          list.isLimitedToStoredRows && t('notes.storedOnly'),
+          list.hasUnreachableRows && t('notes.storedOnly'),
           list.isTruncated && t('notes.truncated'),
           dimension === 'query' && t('notes.hiddenQueries'),
         ]
@@ -123,16 +131,11 @@ export function BreakdownList({ insights, activeLink, ...props }: BreakdownListP
         ListFooterComponent={footer}
         renderItem={({ item, index }) => (
           <ListCardItem index={index + 1} itemCount={itemCount}>
-            <BreakdownListRow dimension={dimension} row={item} onPress={() => setOpenRow(item)} />
+            <BreakdownListRow dimension={dimension} row={item} onPress={() => openSheet(item)} />
           </ListCardItem>
         )}
       />
-      <BreakdownRowSheet
-        dimension={dimension}
-        ranges={insights.ranges}
-        row={openRow}
-        onClose={() => setOpenRow(null)}
-      />
+      {sheet}
     </>
   );
 }

@@ -3,9 +3,9 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MetricChangeChip } from '~/components/search/MetricChangeChip';
 import { Button } from '~/components/ui/Button';
 import { SeparatedRows } from '~/components/ui/Card';
-import { ChangeChip } from '~/components/ui/ChangeChip';
 import { ListRow } from '~/components/ui/ListRow';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
@@ -15,12 +15,7 @@ import { isKeywordTooLong } from '~/contracts/keyword';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useRowLabel } from '~/lib/insights/useRowLabel';
 import { useTrackQuery } from '~/lib/insights/useTrackQuery';
-import {
-  getMetricChange,
-  getMetricValue,
-  SEARCH_METRICS,
-  type SearchMetric,
-} from '~/lib/search/metrics';
+import { getMetricValue, SEARCH_METRICS, type SearchMetric } from '~/lib/search/metrics';
 import { useSearchText } from '~/lib/search/useSearchText';
 
 interface BreakdownRowSheetProps {
@@ -39,12 +34,12 @@ export function BreakdownRowSheet({ dimension, ranges, row, onClose }: Breakdown
   const trackQuery = useTrackQuery();
   const key = row?.key ?? '';
 
-  function track() {
+  function trackKeyword() {
     onClose();
     trackQuery(key);
   }
 
-  function inspect() {
+  function inspectPage() {
     onClose();
     router.dismissTo({ pathname: '/sites/[siteId]/inspect', params: { siteId, url: key } });
   }
@@ -64,10 +59,10 @@ export function BreakdownRowSheet({ dimension, ranges, row, onClose }: Breakdown
         </SeparatedRows>
       </View>
       {dimension === 'query' && !isKeywordTooLong(key) && (
-        <Button label={t('trackThis')} onPress={track} />
+        <Button label={t('trackThis')} onPress={trackKeyword} />
       )}
       {dimension === 'page' && (
-        <Button label={t('inspectThis')} icon={ScanSearch} onPress={inspect} />
+        <Button label={t('inspectThis')} icon={ScanSearch} onPress={inspectPage} />
       )}
     </Sheet>
   );
@@ -75,8 +70,7 @@ export function BreakdownRowSheet({ dimension, ranges, row, onClose }: Breakdown
 
 function MetricRow({ metric, row }: { metric: SearchMetric; row: BreakdownRow }) {
   const { t } = useTranslation(['insights', 'common']);
-  const { formatMetric, formatChange } = useSearchText();
-  const change = getMetricChange(metric, row.current, row.previous);
+  const { formatMetric } = useSearchText();
   const previous = row.previous && getMetricValue(row.previous, metric);
   return (
     <ListRow
@@ -85,7 +79,7 @@ function MetricRow({ metric, row }: { metric: SearchMetric; row: BreakdownRow })
       trailing={
         <View className="items-end gap-0.5">
           <Text variant="title">{formatMetric(metric, getMetricValue(row.current, metric))}</Text>
-          {change && <ChangeChip trend={change.trend} label={formatChange(metric, change)} />}
+          <MetricChangeChip metric={metric} comparison={row} />
         </View>
       }
     />

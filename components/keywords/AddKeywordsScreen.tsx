@@ -21,7 +21,7 @@ import { useDiscardGuard } from '~/lib/navigation/useDiscardGuard';
 import type { Site } from '~/lib/sites/site';
 import { getSiteName } from '~/lib/sites/siteName';
 
-import { KeywordAllowance } from './KeywordAllowance';
+import { KeywordLimitCaption } from './KeywordLimitCaption';
 import { ParsedListPreview } from './ParsedListPreview';
 import { TopQueryPicker } from './TopQueryPicker';
 
@@ -44,7 +44,7 @@ export function AddKeywordsScreen({
 }: AddKeywordsScreenProps) {
   const { t } = useTranslation('keywords');
   const [mode, setMode] = useState(initialMode);
-  const add = useAddKeywords(site.id);
+  const addMutation = useAddKeywords(site.id);
   const { form, text, selectedQueries, parsedList, wasSubmitted } = useKeywordForm(
     trackedKeywords,
     submitList
@@ -56,10 +56,10 @@ export function AddKeywordsScreen({
   function submitList({ keywords }: ParsedKeywordList) {
     // The field shows why there is nothing to add.
     if (keywords.length === 0) setMode('typing');
-    else add.mutate(keywords, { onSuccess: finish });
+    else addMutation.mutate(keywords, { onSuccess: confirmAndClose });
   }
 
-  function finish({ added }: { added: Keyword[] }) {
+  function confirmAndClose({ added }: { added: Keyword[] }) {
     toast.success(t('add.added', { count: added.length }), {
       description: skippedCount > 0 ? t('add.skippedCount', { count: skippedCount }) : undefined,
     });
@@ -88,12 +88,12 @@ export function AddKeywordsScreen({
       subtitle={getSiteName(site)}
       footer={
         <>
-          <KeywordAllowance trackedCount={trackedKeywords.length} addedCount={keywordCount} />
+          <KeywordLimitCaption trackedCount={trackedKeywords.length} addedCount={keywordCount} />
           <Button
             label={
               keywordCount > 0 ? t('add.submit', { count: keywordCount }) : t('add.submitEmpty')
             }
-            isLoading={add.isPending || add.isSuccess}
+            isLoading={addMutation.isPending || addMutation.isSuccess}
             onPress={form.handleSubmit}
           />
         </>
@@ -113,7 +113,9 @@ export function AddKeywordsScreen({
               label={t('add.label')}
               placeholder={t('add.placeholder')}
               hint={t('add.hint')}
-              error={wasSubmitted && keywordCount === 0 && !add.isSuccess ? emptyListError : null}
+              error={
+                wasSubmitted && keywordCount === 0 && !addMutation.isSuccess ? emptyListError : null
+              }
               value={text}
               onChangeText={(value) => form.setFieldValue('text', value)}
               multiline

@@ -6,7 +6,6 @@ import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { ListRow } from '~/components/ui/ListRow';
 import { ListSkeleton } from '~/components/ui/Skeleton';
 import { Text } from '~/components/ui/Text';
-import { getErrorCode } from '~/contracts/errors';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import { useKeywordPages } from '~/lib/keywords/useKeywordLookups';
 import { useKeywordText } from '~/lib/keywords/useKeywordText';
@@ -17,7 +16,7 @@ export function KeywordPages({ link, keyword }: { link: PropertyLink; keyword: s
   const { t } = useTranslation('keywords');
   const { formatMetric } = useSearchText();
   const { describeTraffic, describePosition } = useKeywordText();
-  const { data: pages, error, refetch } = useKeywordPages(link, keyword);
+  const { data: pages, errorCode, retry } = useKeywordPages(link, keyword);
 
   /** A page on another host or scheme than the top page keeps its whole URL. */
   function getPageName(url: string): string {
@@ -33,8 +32,8 @@ export function KeywordPages({ link, keyword }: { link: PropertyLink; keyword: s
       </Text>
       {!pages && (
         <View className="-mx-4">
-          {error ? (
-            <ErrorBanner errorCode={getErrorCode(error)} onRetry={() => void refetch()} />
+          {errorCode ? (
+            <ErrorBanner errorCode={errorCode} onRetry={retry} />
           ) : (
             <ListSkeleton rowCount={2} />
           )}

@@ -22,15 +22,15 @@ import type { TrackedKeyword } from '~/lib/keywords/trackedKeyword';
 import { useKeywordList } from '~/lib/keywords/useKeywordList';
 
 import type { KeywordInputMode } from './AddKeywordsScreen';
+import { KeywordBanner } from './KeywordBanner';
 import { KeywordHero } from './KeywordHero';
 import { KeywordListFooter } from './KeywordListFooter';
 import { KeywordListPlaceholder } from './KeywordListPlaceholder';
-import { KeywordNotices } from './KeywordNotices';
 import { KeywordRow } from './KeywordRow';
 import { KeywordSheet } from './KeywordSheet';
 import { useDeleteKeyword } from './useDeleteKeyword';
 
-const MIN_FILTERED_KEYWORD_COUNT = 10;
+const MIN_SEARCHABLE_KEYWORD_COUNT = 10;
 
 export function KeywordsTab({ siteId }: { siteId: string }) {
   const { t } = useTranslation('keywords');
@@ -81,8 +81,8 @@ export function KeywordsTab({ siteId }: { siteId: string }) {
                 value={state.engine}
                 onChange={state.selectEngine}
               />
-              <KeywordNotices siteId={siteId} state={state} />
-              {(keywordCount >= MIN_FILTERED_KEYWORD_COUNT || filterText !== '') && (
+              <KeywordBanner state={state} />
+              {(keywordCount >= MIN_SEARCHABLE_KEYWORD_COUNT || filterText !== '') && (
                 <SearchField
                   label={t('list.filter')}
                   value={filterText}

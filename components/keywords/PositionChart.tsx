@@ -40,6 +40,7 @@ export function PositionChart({ snapshot, keywordWindow }: PositionChartProps) {
       </View>
       <TrendChart
         isInverted
+        minValue={1}
         points={points.map(({ day, position }) => ({
           label: formatDay(day),
           value: position,

@@ -11,8 +11,7 @@ import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { Hero } from '~/components/ui/Hero';
 import { SearchField } from '~/components/ui/SearchField';
 import { ListSkeleton } from '~/components/ui/Skeleton';
-import { getErrorCode } from '~/contracts/errors';
-import { cleanKeyword, isKeywordTooLong, MAX_KEYWORD_LENGTH } from '~/contracts/keyword';
+import { cleanKeyword, MAX_KEYWORD_LENGTH } from '~/contracts/keyword';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
 import { indexKeywords, type Keyword } from '~/lib/keywords/keywordStore';
 import { useTopQueries } from '~/lib/keywords/useKeywordLookups';
@@ -38,9 +37,9 @@ export function TopQueryPicker({
   const { describeRanking } = useKeywordText();
   const [inputText, setInputText] = useState('');
   const searchText = [...cleanKeyword(inputText)].slice(0, MAX_KEYWORD_LENGTH).join('');
-  const { data, error, refetch } = useTopQueries(link, searchText);
+  const { data, errorCode, retry } = useTopQueries(link, searchText);
   const trackedIndex = useMemo(() => indexKeywords(trackedKeywords), [trackedKeywords]);
-  const rows = data?.queries.filter(({ query }) => !isKeywordTooLong(query)) ?? [];
+  const rows = data?.queries ?? [];
 
   function toggleQuery(query: string) {
     const otherQueries = selectedQueries.filter((selectedQuery) => selectedQuery !== query);
@@ -48,9 +47,7 @@ export function TopQueryPicker({
   }
 
   function renderPlaceholder() {
-    if (error) {
-      return <ErrorBanner errorCode={getErrorCode(error)} onRetry={() => void refetch()} />;
-    }
+    if (errorCode) return <ErrorBanner errorCode={errorCode} onRetry={retry} />;
     if (!data) return <ListSkeleton rowCount={6} />;
     const kind = searchText === '' ? 'empty' : 'noMatch';
     return (
@@ -69,6 +66,7 @@ export function TopQueryPicker({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: 24 }}
       ListHeaderComponent={
         <Hero>
           {controls}

@@ -20,17 +20,17 @@ interface Deletion {
 export function useDeleteKeyword(): (deletion: Deletion) => Promise<boolean> {
   const { t } = useTranslation(['keywords', 'common']);
   const runtime = useRuntime();
-  const restore = useMutation({
+  const restoreMutation = useMutation({
     mutationFn: ({ keyword, previousCount }: Deletion) =>
       restoreKeyword(runtime, keyword, previousCount),
   });
 
   function undoDeletion(deletion: Deletion) {
     toast.dismiss(UNDO_TOAST_ID);
-    restore.mutate(deletion);
+    restoreMutation.mutate(deletion);
   }
 
-  const remove = useMutation({
+  const deleteMutation = useMutation({
     mutationFn: ({ keyword }: Deletion) => deleteKeyword(runtime, keyword.id),
     onSuccess(_, deletion) {
       toast(t('deleted'), {
@@ -51,7 +51,7 @@ export function useDeleteKeyword(): (deletion: Deletion) => Promise<boolean> {
   });
 
   return (deletion) =>
-    remove.mutateAsync(deletion).then(
+    deleteMutation.mutateAsync(deletion).then(
       () => true,
       () => false
     );

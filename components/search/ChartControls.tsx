@@ -40,7 +40,7 @@ export function ChartControls({
         role="button"
         aria-label={t('chart.control', { label: t('chart.chooseMetric'), value: title })}
         onPress={() => setOpenSheet('metric')}
-        className="-my-2.5 min-h-11 shrink flex-row items-center gap-1 active:opacity-60">
+        className="-my-2.5 min-h-11 shrink flex-row items-center gap-1 py-2.5 active:opacity-60">
         <Text variant="title" className="shrink">
           {title}
         </Text>

@@ -1,11 +1,11 @@
 import { ChangeChip } from '~/components/ui/ChangeChip';
+import type { SearchFigures } from '~/contracts/searchFigures';
 import { getMetricChange, type SearchMetric } from '~/lib/search/metrics';
-import type { Comparison } from '~/lib/search/series';
 import { useSearchText } from '~/lib/search/useSearchText';
 
 interface MetricChangeChipProps {
   metric: SearchMetric;
-  comparison: Comparison;
+  comparison: { current: SearchFigures; previous: SearchFigures | null };
 }
 
 /** Renders nothing when the two periods cannot be compared. */

@@ -7,25 +7,33 @@ import { Hero } from '~/components/ui/Hero';
 import { Icon } from '~/components/ui/Icon';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
+import { useRuntime } from '~/contexts/RuntimeContext';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
 import { getHeadline } from '~/lib/insights/headline';
-import type { SearchView } from '~/lib/search/searchView';
-import { useIsAwaitingFigures } from '~/lib/search/useSearchRefresh';
+import { isOutdated, type SearchView } from '~/lib/search/searchView';
+import { useIsAwaitingFigures } from '~/lib/search/useRefreshStatus';
 import { useSearchText } from '~/lib/search/useSearchText';
 import type { SiteSearch } from '~/lib/search/useSiteSearch';
+import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { EngineSwitch } from './EngineSwitch';
 import { OverviewBanners } from './OverviewBanners';
 
 export function OverviewHero({ search }: { search: SiteSearch }) {
   const { t } = useTranslation('search');
+  const { clock } = useRuntime();
   const { describeHeadline } = useSearchText();
   const { view, viewLinks, options, option, selectOption } = search;
   const isAwaitingFigures = useIsAwaitingFigures(viewLinks);
 
-  const headlineText =
-    view && describeHeadline(getHeadline(view.week.current, view.week.previous), view.engines);
+  function describeView(searchView: SearchView) {
+    const { current, previous } = searchView.week;
+    const pastWeek = isOutdated(searchView, clock.getTimeMs()) ? current.range : undefined;
+    return describeHeadline(getHeadline(current, previous), searchView.engines, pastWeek);
+  }
+
+  const headlineText = view && describeView(view);
   const waitingState = isAwaitingFigures ? 'loading' : 'unavailable';
   const emptyState = option === null ? 'notConnected' : waitingState;
   const hasCardBelow = view !== null || emptyState !== 'unavailable';
@@ -49,6 +57,7 @@ function HeadlineDetail({ view, detail }: { view: SearchView; detail: string }) 
   const { t } = useTranslation('search');
   const { formatDayRange } = useFormatter();
   const lastUpdatedText = useLastUpdatedText(view.fetchedAtMs);
+  const isCompact = useIsCompactLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const { current, previous } = view.week;
@@ -70,8 +79,13 @@ function HeadlineDetail({ view, detail }: { view: SearchView; detail: string }) 
           </Text>
           <Icon icon={Info} size={16} />
         </View>
-        <View className="flex-row flex-wrap gap-x-2.5">
+        <View className={isCompact ? 'flex-col' : 'flex-row flex-wrap gap-x-1'}>
           <Text variant="caption">{rangeText}</Text>
+          {!isCompact && (
+            <Text variant="caption" aria-hidden>
+              ·
+            </Text>
+          )}
           <Text variant="caption">{lastUpdatedText}</Text>
         </View>
       </Pressable>

@@ -30,8 +30,8 @@ export function SearchChartCard({ series, metrics: allMetrics }: SearchChartCard
   const [period, setPeriod] = useState<ChartPeriod>('month');
   const buckets = useMemo(() => listChartBuckets(series, period), [series, period]);
 
-  const metrics = allMetrics.filter((each) =>
-    series.days.some((day) => getMetricValue(day, each) !== null)
+  const metrics = allMetrics.filter((candidate) =>
+    series.days.some((day) => getMetricValue(day, candidate) !== null)
   );
   const metric = metrics.includes(chosenMetric) ? chosenMetric : 'clicks';
   const { dayCount, interval } = CHART_PERIODS[period];

@@ -1,6 +1,6 @@
 import { ConnectCard } from '~/components/connections/ConnectCard';
 import { COUNT_METRICS, SEARCH_METRICS } from '~/lib/search/metrics';
-import { useIsAwaitingFigures } from '~/lib/search/useSearchRefresh';
+import { useIsAwaitingFigures } from '~/lib/search/useRefreshStatus';
 import type { SiteSearch } from '~/lib/search/useSiteSearch';
 
 import { EngineShares } from './EngineShares';

@@ -83,7 +83,7 @@ function WeekTableRow({ metric, week, isCompact, onPress }: WeekTableRowProps) {
   const previousLabel = `${t('table.before')} ${previousText}`;
   const hasLittleData =
     metric === 'position' &&
-    [week.current, week.previous].some((each) => each && hasLittlePositionData(each));
+    [week.current, week.previous].some((figures) => figures && hasLittlePositionData(figures));
   const notes = [
     isCompact && previous !== null && previousLabel,
     current === null && t('table.unavailable'),

@@ -25,6 +25,8 @@ interface TrendChartProps {
   summary: string;
   /** Puts the lowest value at the top, as positions need. */
   isInverted?: boolean;
+  /** Extends an inverted axis up to this value. Without it, that axis fits the data. */
+  minValue?: number;
   /** Extends the axis to at least this value, such as 100 for a score. */
   maxValue?: number;
   /** The smallest step of the axis. */
@@ -38,6 +40,7 @@ export function TrendChart({
   formatAxisValue,
   summary,
   isInverted = false,
+  minValue,
   maxValue = 0,
   precision = 1,
   height = 128,
@@ -53,7 +56,7 @@ export function TrendChart({
     [value ?? [], previousValue ?? []].flat()
   );
   const ticks = isInverted
-    ? getInvertedAxisTicks(values)
+    ? getInvertedAxisTicks(values.concat(minValue ?? []))
     : getAxisTicks([...values, maxValue], precision);
   const labelIndexes = new Set([
     0,

@@ -18,8 +18,12 @@ describe('getAxisTicks', () => {
 });
 
 describe('getInvertedAxisTicks', () => {
-  it('puts position 1 at the top', () => {
-    expect(getInvertedAxisTicks([7.4, 12.9])).toEqual([13, 7, 1]);
+  it('fits the positions, with the best at the top', () => {
+    expect(getInvertedAxisTicks([7.4, 12.9])).toEqual([13, 10, 7]);
+  });
+
+  it('starts at position 1 without a value', () => {
+    expect(getInvertedAxisTicks([])).toEqual([3, 2, 1]);
   });
 
   it('keeps a height for a constant position', () => {

@@ -12,8 +12,9 @@ export function getAxisTicks(values: readonly number[], precision: number): Axis
   return [0, step, 2 * step];
 }
 
-/** Whole positions from 1, at the top, down to the worst of `values`. */
+/** Whole positions that cover `values`, with the best at the top. */
 export function getInvertedAxisTicks(values: readonly number[]): AxisTicks {
-  const step = Math.max(1, Math.ceil((Math.max(1, ...values) - 1) / 2));
-  return [1 + 2 * step, 1 + step, 1];
+  const top = values.length > 0 ? Math.floor(Math.min(...values)) : 1;
+  const step = Math.max(1, Math.ceil((Math.max(top, ...values) - top) / 2));
+  return [top + 2 * step, top + step, top];
 }

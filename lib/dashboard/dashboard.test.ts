@@ -1,12 +1,15 @@
+import { DAY_MS } from '~/contracts/duration';
 import { createFlatSeries, insertLink } from '~/dev/samples/searchSeries';
+import { needsAttention } from '~/lib/insights/nextActions';
 import { saveSeries } from '~/lib/search/seriesStore';
 import { listSites, upsertSites } from '~/lib/sites/siteStore';
 import { createTestDatabase } from '~/tests/support/testDatabase';
 
+import { filterSummaries } from './filterSummaries';
 import { moveSite } from './moveSite';
 import { listSiteSummaries } from './siteSummary';
+import { sortSummaries } from './sortSummaries';
 import { getSearchTotals } from './totals';
-import { filterSummaries, sortSummaries } from './triage';
 
 const END_DAY = '2027-01-07';
 
@@ -76,6 +79,20 @@ describe('listSiteSummaries', () => {
     });
   });
 
+  it.each([
+    [7, true],
+    [8, false],
+  ])(
+    'counts a drop that was fetched %i days ago as needing attention: %s',
+    async (dayCount, expected) => {
+      const database = await createDatabaseWithSites([
+        { name: 'Shop', google: createWeeks(10, 50) },
+      ]);
+      const [{ actions }] = await listSiteSummaries(database, dayCount * DAY_MS);
+      expect(needsAttention(actions)).toBe(expected);
+    }
+  );
+
   it('has no position for a site with Bing alone', async () => {
     const [{ figures }] = await createSummaries([
       { name: 'Shop', bing: createFlatSeries(END_DAY, 14, { position: null }) },
@@ -114,7 +131,7 @@ describe('getSearchTotals', () => {
   });
 });
 
-describe('triage', () => {
+describe('sorting and filtering', () => {
   let summaries;
   beforeAll(async () => {
     summaries = await createSummaries([

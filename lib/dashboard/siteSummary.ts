@@ -5,7 +5,7 @@ import type { SqlReader } from '~/lib/database/database';
 import { hasLittlePositionData } from '~/lib/insights/headline';
 import { listNextActions, type NextAction } from '~/lib/insights/nextActions';
 import { CHART_PERIODS } from '~/lib/search/chartPeriods';
-import { createSearchView, type SearchView } from '~/lib/search/searchView';
+import { createSearchView, isOutdated, type SearchView } from '~/lib/search/searchView';
 import { sumRange } from '~/lib/search/series';
 import { listEngineSeries, type EngineSeries } from '~/lib/search/seriesStore';
 import type { Site } from '~/lib/sites/site';
@@ -49,7 +49,10 @@ export async function listSiteSummaries(reader: SqlReader, nowMs: number): Promi
       figures,
       sslCheck: checks.sslCheck,
       speedScore: checks.speed?.score ?? null,
-      actions: listNextActions({ ...checks, search: figures }),
+      actions: listNextActions({
+        ...checks,
+        search: figures && !isOutdated(figures, nowMs) ? figures : null,
+      }),
     };
   });
 }

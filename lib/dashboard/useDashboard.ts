@@ -7,7 +7,7 @@ import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
 import { moveSite, type MoveDirection } from './moveSite';
 import { readSiteChecks } from './siteChecks';
 import { listSiteSummaries } from './siteSummary';
-import { SITE_SORT_SETTING, type SiteSort } from './triage';
+import { SITE_SORT_SETTING, type SiteSort } from './sortSummaries';
 
 export function useSiteSummaries() {
   const { clock } = useRuntime();

@@ -1,6 +1,3 @@
-import { getName, registerLocale } from 'i18n-iso-countries';
-import englishCountries from 'i18n-iso-countries/langs/en.json';
-import turkishCountries from 'i18n-iso-countries/langs/tr.json';
 import type { TFunction } from 'i18next';
 
 import type { BreakdownDimension } from '~/contracts/insights';
@@ -8,9 +5,7 @@ import type { Language } from '~/contracts/language';
 import { getBareDomain } from '~/lib/sites/parseDomain';
 import { getDisplayPath, getDisplayUrl, parseWebUrl } from '~/lib/urls/displayUrl';
 
-// Hermes has no Intl.DisplayNames.
-registerLocale(englishCountries);
-registerLocale(turkishCountries);
+import { getCountryName } from './countryNames';
 
 const DEVICES = ['MOBILE', 'DESKTOP', 'TABLET'] as const;
 
@@ -30,7 +25,7 @@ export function getRowLabel(
     case 'query':
       return key;
     case 'country':
-      return getName(key, language, { select: 'alias' }) ?? t('unknownCountry');
+      return getCountryName(key, language) ?? t('unknownCountry');
     case 'device': {
       const device = DEVICES.find((candidate) => candidate === key);
       return device ? t(`devices.${device}`) : key;

@@ -1,4 +1,5 @@
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { getErrorCode } from '~/contracts/errors';
@@ -7,6 +8,7 @@ import {
   getBreakdownContract,
   MAX_SEARCH_TEXT_LENGTH,
   type BreakdownQuery,
+  type BreakdownRow,
   type Insights,
 } from '~/contracts/insights';
 import { callWithGoogleCredentials } from '~/lib/connections/callWithCredentials';
@@ -15,6 +17,7 @@ import { createSearchKey } from '~/lib/i18n/createSearchKey';
 import { useIsOnline } from '~/lib/network/useIsOnline';
 import { debounceQuery } from '~/lib/tasks/debounceQuery';
 
+import { listCountryNames } from './countryNames';
 import { useRowLabel } from './useRowLabel';
 
 /** One list: its stored first rows at once, then Google's pages where there are more. */
@@ -25,37 +28,53 @@ export function useBreakdownList(
 ) {
   const { dimension, view } = selection;
   const searchText = selection.searchText.trim().slice(0, MAX_SEARCH_TEXT_LENGTH);
-  const isOnline = useIsOnline();
   const getLabel = useRowLabel(dimension);
-
   const stored = breakdowns[dimension][view];
   const isStoredWhole = stored.rows.length === stored.totalCount && !stored.isTruncated;
-  const link = isOnline && !isStoredWhole ? activeLink : null;
-  const query = useBreakdownPages(link, { ranges, dimension, view, searchText });
+  const canFetch = useIsOnline() && activeLink !== null && !isStoredWhole;
 
-  const pages = query.data?.pages;
-  const searchKey = createSearchKey(searchText);
-  const rows =
-    pages?.flatMap((page) => page.rows) ??
-    stored.rows.filter(({ key }) => createSearchKey(getLabel(key)).includes(searchKey));
-  const storedCount = searchText === '' ? stored.totalCount : isStoredWhole ? rows.length : null;
+  // Google knows a country only by its code, so countries are searched on the phone.
+  const googleSearchText = dimension === 'country' ? '' : searchText;
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useBreakdownPages(
+    activeLink,
+    { ranges, dimension, view, searchText: googleSearchText },
+    canFetch
+  );
+  const [firstPage] = data?.pages ?? [];
+  const isFilteredLocally = searchText !== (firstPage ? googleSearchText : '');
+  const canLoadMore = canFetch && hasNextPage && !isFetching && !error;
+
+  useEffect(() => {
+    if (isFilteredLocally && canLoadMore) void fetchNextPage();
+  }, [isFilteredLocally, canLoadMore, fetchNextPage]);
+
+  function matchesSearch({ key }: BreakdownRow): boolean {
+    const names = [getLabel(key), ...(dimension === 'country' ? listCountryNames(key) : [])];
+    return names.some((name) => createSearchKey(name).includes(createSearchKey(searchText)));
+  }
+
+  const loadedRows = data?.pages.flatMap((page) => page.rows) ?? stored.rows;
+  const rows = isFilteredLocally ? loadedRows.filter(matchesSearch) : loadedRows;
+  const isLoadedWhole = firstPage ? !hasNextPage : isStoredWhole;
+  const matchCount = isLoadedWhole ? rows.length : null;
 
   return {
     rows,
-    /** Null until a search has reached Google. */
-    totalCount: pages?.[0]?.totalCount ?? storedCount,
-    isTruncated: (pages?.[0] ?? stored).isTruncated,
-    isLimitedToStoredRows: !isStoredWhole && !link && !pages,
-    isLoading: query.isFetching,
-    errorCode: link && query.error && !query.isFetching ? getErrorCode(query.error) : null,
-    retry: () => void (pages ? query.fetchNextPage() : query.refetch()),
+    /** Null while a search has not covered the whole list. */
+    totalCount: isFilteredLocally ? matchCount : (firstPage ?? stored).totalCount,
+    isTruncated: (firstPage ?? stored).isTruncated,
+    hasUnreachableRows: !isLoadedWhole && !canFetch,
+    isLoading: isFetching,
+    errorCode: canFetch && error && !isFetching ? getErrorCode(error) : null,
+    retry: () => void (firstPage ? fetchNextPage() : refetch()),
     loadMore() {
-      if (link && query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+      if (canLoadMore) void fetchNextPage();
     },
   };
 }
 
-function useBreakdownPages(link: PropertyLink | null, query: BreakdownQuery) {
+/** The pages that were fetched stay available while `isEnabled` is false. */
+function useBreakdownPages(link: PropertyLink | null, query: BreakdownQuery, isEnabled: boolean) {
   const runtime = useRuntime();
 
   async function fetchPage(activeLink: PropertyLink, offset: number, signal: AbortSignal) {
@@ -69,6 +88,7 @@ function useBreakdownPages(link: PropertyLink | null, query: BreakdownQuery) {
   return useInfiniteQuery({
     queryKey: ['breakdown', link?.propertyId, query],
     queryFn: link ? ({ pageParam, signal }) => fetchPage(link, pageParam, signal) : skipToken,
+    enabled: isEnabled,
     initialPageParam: 0,
     getNextPageParam({ totalCount }, _pages, offset) {
       const nextOffset = offset + BREAKDOWN_PAGE_SIZE;

@@ -1,8 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
+import { useEntitlement } from '~/contexts/EntitlementContext';
 import { useRuntime } from '~/contexts/RuntimeContext';
-import { findActiveLink } from '~/lib/connections/activeLink';
+import { isLinkActive } from '~/lib/connections/activeLink';
+import { listPropertyLinks } from '~/lib/connections/connectionStore';
 import type { SqlReader } from '~/lib/database/database';
 import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
 import { listKeywords } from '~/lib/keywords/keywordStore';
@@ -16,9 +18,10 @@ import { selectUntrackedOpportunities } from './untrackedOpportunities';
 
 async function readSiteInsights(reader: SqlReader, siteId: string) {
   const insights = await findInsights(reader, siteId, 'recent');
+  const links = await listPropertyLinks(reader, siteId);
   return {
     insights,
-    activeLink: await findActiveLink(reader, { siteId, engine: 'google' }),
+    link: links.find(({ engine }) => engine === 'google') ?? null,
     opportunities:
       insights && selectUntrackedOpportunities(insights, await listKeywords(reader, siteId)),
   };
@@ -31,10 +34,12 @@ export function useInsights(siteId: string) {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
+  const tierState = useEntitlement();
   const stored = useDatabaseQuery(['insights', siteId], (database) =>
     readSiteInsights(database, siteId)
   );
-  const activeLink = stored?.activeLink ?? null;
+  const link = stored?.link ?? null;
+  const activeLink = link && isLinkActive(link, tierState) ? link : null;
   const insights = stored?.insights ?? null;
   const refreshState = useTaskState(getInsightsTaskKey(siteId, 'recent'));
   const errorCode = activeLink && refreshState.status === 'failed' ? refreshState.errorCode : null;
@@ -47,11 +52,13 @@ export function useInsights(siteId: string) {
 
   return {
     insights,
+    link,
     activeLink,
     opportunities: stored?.opportunities ?? null,
+    refreshState,
     errorCode,
-    isRead: stored !== undefined,
-    isFetchingFirst: !insights && activeLink !== null && isOnline && errorCode === null,
+    isLoaded: stored !== undefined,
+    isAwaitingInsights: !insights && activeLink !== null && isOnline && errorCode === null,
     refresh: () => refreshInsights(runtime, siteId, { force: true }),
   };
 }

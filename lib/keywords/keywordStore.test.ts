@@ -1,4 +1,4 @@
-import { createSite } from '~/lib/sites/siteStore';
+import { createSite, deleteSite } from '~/lib/sites/siteStore';
 import { createLocalRuntime } from '~/tests/support/localRuntime';
 
 import { addKeywords, deleteKeyword, listKeywords, restoreKeyword } from './keywordStore';
@@ -35,6 +35,31 @@ it('adds nothing when one text is too long', async () => {
   });
 
   expect(await listTexts()).toEqual([]);
+});
+
+it('adds a list once when it is submitted twice at the same time', async () => {
+  await Promise.all([1, 2].map(() => addKeywords(runtime, site.id, ['mug', 'vase'])));
+
+  expect(await listTexts()).toEqual(['mug', 'vase']);
+});
+
+it('adds nothing when the write is interrupted before its sync changes are recorded', async () => {
+  await runtime.database.runTransaction((transaction) =>
+    transaction.run(`CREATE TRIGGER interrupt BEFORE INSERT ON pending_changes
+                     BEGIN SELECT RAISE(ABORT, 'interrupted'); END`)
+  );
+
+  await expect(addKeywords(runtime, site.id, ['mug', 'vase'])).rejects.toThrow('interrupted');
+
+  expect(await listTexts()).toEqual([]);
+});
+
+it('refuses a list for a site that was deleted meanwhile', async () => {
+  await deleteSite(runtime, site.id);
+
+  await expect(addKeywords(runtime, site.id, ['mug'])).rejects.toMatchObject({
+    code: 'recordNotFound',
+  });
 });
 
 it('adds 2,000 keywords with as many statements as one', async () => {

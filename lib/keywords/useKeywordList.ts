@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useIsSiteReadOnly } from '~/contexts/EntitlementContext';
+import { useEntitlement } from '~/contexts/EntitlementContext';
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { ENGINES, type Engine } from '~/contracts/engine';
+import { isLinkActive } from '~/lib/connections/activeLink';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
 import type { SqlReader } from '~/lib/database/database';
 import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
@@ -41,8 +42,8 @@ export function useKeywordList(siteId: string) {
   const list = sources && storedList;
 
   const isFocused = useIsFocused();
-  const isReadOnly = useIsSiteReadOnly(siteId);
-  const activeLink = link?.status === 'active' && !isReadOnly ? link : null;
+  const tierState = useEntitlement();
+  const activeLink = link && isLinkActive(link, tierState) ? link : null;
   // A new count runs the effect again, so a keyword added here or by sync gets its figures.
   const keywordCount = list?.keywords.length;
   useForegroundEffect(

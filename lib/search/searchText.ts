@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { DayRange } from '~/contracts/calendarDay';
 import type { Engine } from '~/contracts/engine';
 import type { Formatter } from '~/lib/i18n/formatter';
 import type { Headline } from '~/lib/insights/headline';
@@ -41,13 +42,22 @@ export function createSearchText(t: TFunction<['search', 'common']>, formatter: 
   const listEngines = (engines: readonly Engine[]) =>
     engines.map((engine) => t(`common:engines.${engine}`)).join(' + ');
 
-  /** The headline of one week of `engines`. */
-  function describeHeadline(headline: Headline, engines: readonly Engine[]): HeadlineText {
-    const source = engines.length === 1 ? listEngines(engines) : t('headline.allEngines');
+  /** The headline of one week of `engines`. It says "this week" unless `pastWeek` is given. */
+  function describeHeadline(
+    headline: Headline,
+    engines: readonly Engine[],
+    pastWeek?: DayRange
+  ): HeadlineText {
+    const subject = {
+      source: engines.length === 1 ? listEngines(engines) : t('headline.allEngines'),
+      week: pastWeek
+        ? t('headline.pastWeek', { range: formatter.formatDayRange(pastWeek) })
+        : t('headline.thisWeek'),
+    };
     switch (headline.kind) {
       case 'noClicks':
         return {
-          title: t('headline.noClicks', { source }),
+          title: t('headline.noClicks', subject),
           detail:
             headline.impressions > 0
               ? t('headline.seenOnly', { count: headline.impressions })
@@ -55,23 +65,23 @@ export function createSearchText(t: TFunction<['search', 'common']>, formatter: 
         };
       case 'noComparison':
         return {
-          title: t('headline.visits', { source, count: headline.clicks }),
+          title: t('headline.visits', { ...subject, count: headline.clicks }),
           detail: t('headline.noComparison'),
         };
       case 'new':
         return {
-          title: t('headline.visits', { source, count: headline.clicks }),
+          title: t('headline.visits', { ...subject, count: headline.clicks }),
           detail: t(headline.isSignificant ? 'headline.new' : 'headline.newWithinVariation'),
         };
       case 'unchanged':
         return {
-          title: t('headline.unchanged', { source }),
+          title: t('headline.unchanged', subject),
           detail: t('headline.unchangedDetail', { percent: formatter.formatPercent(0) }),
         };
       default:
         return {
           title: t(`headline.${headline.kind}`, {
-            source,
+            ...subject,
             percent: formatter.formatPercent(headline.percent),
           }),
           detail: headline.driver

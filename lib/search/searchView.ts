@@ -1,4 +1,5 @@
 import { addDays, type CalendarDay } from '~/contracts/calendarDay';
+import { DAY_MS } from '~/contracts/duration';
 import type { Engine } from '~/contracts/engine';
 import type { DailySeries } from '~/contracts/search';
 
@@ -35,6 +36,11 @@ export function createSearchView(seriesList: readonly EngineSeries[]): SearchVie
     fetchedAtMs: Math.min(...counted.map(({ fetchedAtMs }) => fetchedAtMs)),
     isStale: counted.some(({ isStale }) => isStale),
   };
+}
+
+/** Last refreshed over a week ago, as on a read-only site, so its week is no longer "this week". */
+export function isOutdated({ fetchedAtMs }: Pick<SearchView, 'fetchedAtMs'>, nowMs: number) {
+  return nowMs - fetchedAtMs > WEEK_DAY_COUNT * DAY_MS;
 }
 
 /** The items that end at most `MAX_LAG_DAY_COUNT` days before the newest one. */

@@ -1,5 +1,5 @@
 export default {
-  movers: {
+  winnersAndLosers: {
     title: 'Winners and losers',
     description: 'Google clicks, {{range}} against the 28 days before',
     none: 'No change in clicks to show yet.',
@@ -36,6 +36,7 @@ export default {
   search: {
     query: 'Search queries',
     page: 'Search pages',
+    country: 'Search countries',
     noMatch: 'Nothing in this list matches.',
   },
   viewLabel: 'Show',

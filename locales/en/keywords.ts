@@ -85,7 +85,7 @@ export default {
     label: 'Keywords',
     placeholder: 'One keyword a line',
     hint: 'Paste a column from a spreadsheet to add many at once.',
-    required: 'Type a keyword, or pick one from your top queries.',
+    required: 'Type a keyword, or paste a list.',
     nothingNew: 'There’s nothing new to add. See why below.',
     submitEmpty: 'Add keyword',
     submit_one: 'Add {{count, integer}} keyword',

@@ -2,7 +2,7 @@ import type english from '../en/insights';
 import type { Translation } from '../translation';
 
 export default {
-  movers: {
+  winnersAndLosers: {
     title: 'Yükselenler ve düşenler',
     description: 'Google tıklamalarında önceki 28 güne göre en büyük değişimler, {{range}}.',
     none: 'Henüz gösterilecek bir tıklama değişimi yok.',
@@ -39,6 +39,7 @@ export default {
   search: {
     query: 'Sorgularda ara',
     page: 'Sayfalarda ara',
+    country: 'Ülkelerde ara',
     noMatch: 'Bu listede eşleşen bir şey yok.',
   },
   viewLabel: 'Göster',

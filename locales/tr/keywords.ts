@@ -88,7 +88,7 @@ export default {
     label: 'Anahtar kelimeler',
     placeholder: 'Her satıra bir tane',
     hint: 'Toplu eklemek için tablodan bir sütun yapıştırın.',
-    required: 'Bir kelime yazın ya da popüler sorgulardan seçin.',
+    required: 'Bir kelime yazın ya da bir liste yapıştırın.',
     nothingNew: 'Eklenecek yeni kelime yok. Nedeni aşağıda.',
     submitEmpty: 'Kelime ekle',
     submit_one: '{{count, integer}} kelime ekle',

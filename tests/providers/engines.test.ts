@@ -222,9 +222,9 @@ it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
       { env: { ...process.env, TZ: timeZone } }
     );
     expect(JSON.parse(stdout)).toEqual({
-      google: '5–11 Mar: 120',
-      bing: '5–11 Mar: 120',
-      yandex: '6–12 Mar: 120',
+      google: '5–11\u00A0Mar: 120',
+      bing: '5–11\u00A0Mar: 120',
+      yandex: '6–12\u00A0Mar: 120',
     });
   }
 );

@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { selectionAsync } from 'expo-haptics';
 import { RefreshControl } from 'react-native';
 
+import { DAY_MS } from '~/contracts/duration';
+import { AppError } from '~/contracts/errors';
 import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { createFlatSeries, insertLink } from '~/dev/samples/searchSeries';
 import { unlinkProperty } from '~/lib/connections/propertyLinks';
@@ -98,6 +100,25 @@ describe('the Dashboard', () => {
     expect(await screen.findByText('clicks in 7 days · Google')).toBeOnTheScreen();
     expect(await screen.findByText('Bing: No access to this property')).toBeOnTheScreen();
   });
+
+  it('reports an unreachable server once for all engines, and recovers on a retry', async () => {
+    const { runtime } = await renderApp({
+      tier: 'pro',
+      async seed(device) {
+        await addLinkedSites(device, [SHOP], { engines: ['google', 'bing'] });
+        device.network.setOnline(false);
+      },
+    });
+    const call = jest
+      .spyOn(runtime.backend, 'call')
+      .mockRejectedValue(new AppError('serverUnreachable', 'The connection was refused.'));
+    act(() => runtime.network.setOnline(true));
+    expect(await screen.findAllByText(/Can’t reach Sitepano/)).toHaveLength(1);
+
+    call.mockRestore();
+    await pressButton('Can’t reach Sitepano');
+    expect(await screen.findByText(/Google \+ Bing/)).toBeOnTheScreen();
+  });
 });
 
 describe('Overview', () => {
@@ -151,6 +172,19 @@ describe('Overview', () => {
 
     expect(screen.getByText('13 Dec · 10 clicks')).toBeOnTheScreen();
     expect(selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('names the week of figures that are too old to be this week’s', async () => {
+    await renderApp({
+      seed: (runtime) =>
+        seedCachedSite(runtime, { google: createFlatSeries(END_DAY, 7) }).finally(() =>
+          runtime.clock.advanceTime(30 * DAY_MS)
+        ),
+      url: getOverviewUrl,
+    });
+
+    const headline = 'Google sent you 70 visits in the week of 1–7 Jan.';
+    expect(await screen.findByText(headline)).toBeOnTheScreen();
   });
 
   it('keeps the figures, marked stale, after a disconnect', async () => {

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { BreakdownList } from '~/components/insights/BreakdownList';
+import { InsightsBanner } from '~/components/insights/InsightsBanner';
 import { InsightsPlaceholder } from '~/components/insights/InsightsPlaceholder';
 import { ScreenFrame } from '~/components/ui/Screen';
 import { ScrollBody } from '~/components/ui/ScrollBody';
@@ -22,6 +23,7 @@ export default function BreakdownScreen() {
         <BreakdownList
           insights={state.insights}
           activeLink={state.activeLink}
+          banner={<InsightsBanner state={state} />}
           initialDimension={breakdownDimensionSchema.safeParse(dimension).data}
           initialView={breakdownViewSchema.safeParse(view).data}
         />

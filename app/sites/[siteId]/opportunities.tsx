@@ -1,12 +1,12 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 
+import { InsightsBanner } from '~/components/insights/InsightsBanner';
 import { InsightsPlaceholder } from '~/components/insights/InsightsPlaceholder';
 import { OpportunityLists } from '~/components/insights/OpportunityLists';
 import { Banner } from '~/components/ui/Banner';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { Hero } from '~/components/ui/Hero';
-import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { Screen } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
 import { useSite } from '~/contexts/SiteContext';
@@ -37,7 +37,7 @@ export default function OpportunitiesScreen() {
       {...screenProps}
       hero={
         <Hero headline={t('headline', { count })} caption={caption} overlap={40}>
-          <OfflineBanner />
+          <InsightsBanner state={state} />
         </Hero>
       }>
       {count === 0 ? (

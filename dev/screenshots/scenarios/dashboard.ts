@@ -6,6 +6,7 @@ import { verifyEntitlement } from '~/lib/billing/subscription';
 import { listConnections } from '~/lib/connections/connectionStore';
 import { disconnectAccount } from '~/lib/connections/manageConnections';
 import { refreshSites } from '~/lib/dashboard/refreshSites';
+import { MAX_CACHE_AGE_MS } from '~/lib/search/refreshSearchFigures';
 import type { Runtime } from '~/lib/services/runtime';
 import { createSite } from '~/lib/sites/siteStore';
 import { runSpeedTest } from '~/lib/speed/runSpeedTest';
@@ -83,6 +84,12 @@ export const scenarios = [
     functionFaults: { getDailyFigures: 'noAccess' },
   }),
   defineScenario({
+    name: 'server-unreachable',
+    tier: 'pro',
+    seed: (runtime) => seedSites(runtime).then(() => runtime.clock.advanceTime(MAX_CACHE_AGE_MS)),
+    functionFaults: { getDailyFigures: 'serverUnreachable' },
+  }),
+  defineScenario({
     name: 'stale-and-read-only',
     tier: 'pro',
     async seed(runtime) {
@@ -93,7 +100,7 @@ export const scenarios = [
       await verifyEntitlement(runtime);
     },
   }),
-  defineScenario({ name: 'triage', tier: 'pro', seed: seedAgency }),
+  defineScenario({ name: 'many-sites', tier: 'pro', seed: seedAgency }),
   defineScenario({ name: 'sort-sheet', tier: 'pro', seed: seedAgency, steps: openSortSheet }),
   defineScenario({
     name: 'no-match',

@@ -1,6 +1,7 @@
 import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { defineScenario } from '~/dev/screenshots/scenario';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
+import { unlinkProperty } from '~/lib/connections/propertyLinks';
 import { refreshInsights } from '~/lib/insights/refreshInsights';
 import type { Site } from '~/lib/sites/site';
 import { createSite } from '~/lib/sites/siteStore';
@@ -34,6 +35,18 @@ export const scenarios = [
     url: getBreakdownUrl('dimension=country'),
   }),
   defineScenario({
+    name: 'country-search',
+    seed: seedInsights,
+    url: getBreakdownUrl('dimension=country'),
+    steps: ({ page }) => page.getByRole('searchbox').fill('UK'),
+  }),
+  defineScenario({
+    name: 'no-match',
+    seed: seedInsights,
+    url: getBreakdownUrl('view=lost'),
+    steps: ({ page }) => page.getByRole('searchbox').fill('tajine'),
+  }),
+  defineScenario({
     name: 'row',
     seed: seedInsights,
     url: getBreakdownUrl('view=winners'),
@@ -65,6 +78,25 @@ export const scenarios = [
     seed: linkSite,
     url: getBreakdownUrl('view=all'),
     functionFaults: { getInsights: 'quotaExceeded' },
+  }),
+  defineScenario({
+    name: 'expired',
+    async seed(runtime) {
+      const { site, account } = await addLinkedSites(runtime, [LUNA]);
+      await account.setFault('revoked');
+      await refreshInsights(runtime, site.id);
+      return site;
+    },
+    url: getBreakdownUrl('view=all'),
+  }),
+  defineScenario({
+    name: 'disconnected',
+    async seed(runtime) {
+      const site = await seedInsights(runtime);
+      await unlinkProperty(runtime, site.id, 'google');
+      return site;
+    },
+    url: getOpportunitiesUrl,
   }),
   defineScenario({ name: 'opportunities', seed: seedInsights, url: getOpportunitiesUrl }),
   defineScenario({

@@ -36,7 +36,10 @@ const PASTED_LIST =
   'Top queries\tClicks\r\n blue  mug \t41\r\n\r\nBlue Mug\t9\r\npottery vase\t8\r\nc++\t2\r\nçay bardağı\t1\r\n';
 const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
 
-interface KeywordScenario extends Pick<Scenario, 'name' | 'tier' | 'functionFaults'> {
+interface KeywordScenario extends Pick<
+  Scenario,
+  'name' | 'tier' | 'functionFaults' | 'pendingRead'
+> {
   options?: KeywordSeedOptions;
   afterSeed?: (runtime: NodeRuntime, seeded: Seeded) => unknown;
   path?: string;
@@ -75,7 +78,14 @@ const allEngines = { engines: ['google', 'bing', 'yandex'] } as const;
 const KEYWORD_SCENARIOS: KeywordScenario[] = [
   { name: 'list' },
   { name: 'many', tier: 'pro', options: manyKeywords },
+  {
+    name: 'no-match',
+    tier: 'pro',
+    options: manyKeywords,
+    steps: ({ page }) => page.getByRole('searchbox').fill('umbrella'),
+  },
   { name: 'empty', options: { texts: [] } },
+  { name: 'first-read', pendingRead: 'keyword_snapshots' },
   { name: 'not-connected', options: { engines: [] } },
   {
     name: 'loading',

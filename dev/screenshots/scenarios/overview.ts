@@ -1,3 +1,4 @@
+import { DAY_MS } from '~/contracts/duration';
 import { ENGINES, type Engine } from '~/contracts/engine';
 import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { defineScenario, type Scenario, type StepContext } from '~/dev/screenshots/scenario';
@@ -125,6 +126,11 @@ export const scenarios = [
     functionFaults: { getDailyFigures: 'quotaExceeded' },
   }),
   defineOverview({
+    name: 'server-unreachable',
+    seed: (runtime) => addLinkedSites(runtime, [LUNA], { engines: ENGINES }),
+    functionFaults: { getDailyFigures: 'serverUnreachable', getInsights: 'serverUnreachable' },
+  }),
+  defineOverview({
     name: 'offline',
     seed: (runtime) => seedSite(runtime).finally(() => runtime.network.setOnline(false)),
   }),
@@ -153,6 +159,7 @@ export const scenarios = [
       const { site } = await seedSite(runtime);
       runtime.billing.setTier('expired');
       await verifyEntitlement(runtime);
+      runtime.clock.advanceTime(30 * DAY_MS);
       return { site };
     },
   }),

@@ -1,5 +1,5 @@
-import { Movers } from '~/components/insights/Movers';
 import { NextActions } from '~/components/insights/NextActions';
+import { WinnersAndLosers } from '~/components/insights/WinnersAndLosers';
 import { OverviewHero } from '~/components/search/OverviewHero';
 import { OverviewSkeleton } from '~/components/search/OverviewSkeleton';
 import { SearchFigures } from '~/components/search/SearchFigures';
@@ -11,6 +11,7 @@ import { refreshSites } from '~/lib/dashboard/refreshSites';
 import { useSiteChecks } from '~/lib/dashboard/useDashboard';
 import { getFirstOpportunity } from '~/lib/insights/untrackedOpportunities';
 import { useInsights } from '~/lib/insights/useInsights';
+import { isOutdated } from '~/lib/search/searchView';
 import { useSiteSearch } from '~/lib/search/useSiteSearch';
 
 export default function OverviewScreen() {
@@ -19,7 +20,7 @@ export default function OverviewScreen() {
   const search = useSiteSearch(site.id);
   const checks = useSiteChecks(site.id);
   const insightsState = useInsights(site.id);
-  if (!search || !checks || !insightsState.isRead) {
+  if (!search || !checks || !insightsState.isLoaded) {
     return (
       <ScrollBody>
         <OverviewSkeleton />
@@ -28,7 +29,9 @@ export default function OverviewScreen() {
   }
 
   const { opportunities } = insightsState;
-  const showsGoogle = search.option === 'all' || search.option === 'google';
+  const { combinedView } = search;
+  const isCurrent = combinedView && !isOutdated(combinedView, runtime.clock.getTimeMs());
+  const isGoogleShown = search.option === 'all' || search.option === 'google';
   return (
     <ScrollBody
       hero={<OverviewHero search={search} />}
@@ -36,10 +39,10 @@ export default function OverviewScreen() {
       <SearchFigures search={search} />
       <NextActions
         checks={checks}
-        search={search.combinedView}
+        search={isCurrent ? combinedView : null}
         opportunity={opportunities && getFirstOpportunity(opportunities)}
       />
-      {showsGoogle && <Movers state={insightsState} />}
+      {isGoogleShown && <WinnersAndLosers state={insightsState} />}
       <SiteStatus sslCheck={checks.sslCheck} links={search.links} />
     </ScrollBody>
   );

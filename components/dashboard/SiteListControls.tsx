@@ -7,16 +7,21 @@ import { View } from 'react-native';
 import { Button } from '~/components/ui/Button';
 import { ChoiceSheet } from '~/components/ui/ChoiceSheet';
 import { SearchField } from '~/components/ui/SearchField';
-import { SITE_SORTS, type SiteSort } from '~/lib/dashboard/triage';
+import { SITE_SORTS, type SiteSort } from '~/lib/dashboard/sortSummaries';
 
-interface TriageBarProps {
+interface SiteListControlsProps {
   searchText: string;
   onChangeSearchText: (text: string) => void;
   sort: SiteSort;
   onChangeSort: (sort: SiteSort) => void;
 }
 
-export function TriageBar({ searchText, onChangeSearchText, sort, onChangeSort }: TriageBarProps) {
+export function SiteListControls({
+  searchText,
+  onChangeSearchText,
+  sort,
+  onChangeSort,
+}: SiteListControlsProps) {
   const { t } = useTranslation('dashboard');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

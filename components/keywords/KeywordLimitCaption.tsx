@@ -4,13 +4,13 @@ import { Text } from '~/components/ui/Text';
 import { useEntitlement } from '~/contexts/EntitlementContext';
 import { FREE_LIMITS, getRemainingKeywordCount } from '~/lib/billing/limits';
 
-interface KeywordAllowanceProps {
+interface KeywordLimitCaptionProps {
   trackedCount: number;
   addedCount: number;
 }
 
 /** Tells a free user about the limit before the Paywall does. */
-export function KeywordAllowance({ trackedCount, addedCount }: KeywordAllowanceProps) {
+export function KeywordLimitCaption({ trackedCount, addedCount }: KeywordLimitCaptionProps) {
   const { t } = useTranslation('keywords');
   if (useEntitlement().isPro) return null;
 

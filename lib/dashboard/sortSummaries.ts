@@ -1,15 +1,10 @@
 import type { Language } from '~/contracts/language';
 import type { Setting } from '~/lib/database/settingsStore';
-import { createSearchKey } from '~/lib/i18n/createSearchKey';
 import { compareByAttention } from '~/lib/insights/nextActions';
 import { getMetricChange } from '~/lib/search/metrics';
-import { getBareDomain, getDisplayDomain, parseDomain } from '~/lib/sites/parseDomain';
 import { getSiteName } from '~/lib/sites/siteName';
 
 import type { SiteSummary } from './siteSummary';
-
-/** Fewer sites fit on one screen, and need no search or sorting. */
-export const MIN_TRIAGE_SITE_COUNT = 4;
 
 export const SITE_SORTS = ['attention', 'clicks', 'change', 'name', 'custom'] as const;
 export type SiteSort = (typeof SITE_SORTS)[number];
@@ -53,20 +48,4 @@ function getChangeRank({ figures }: SiteSummary): number {
   const change = figures && getMetricChange('clicks', figures.week.current, figures.week.previous);
   if (!change) return Number.MAX_SAFE_INTEGER;
   return change.amount ?? Number.MAX_SAFE_INTEGER - 1;
-}
-
-/** Matches the name or the domain, ignoring case and accents. A pasted URL finds its site. */
-export function filterSummaries(
-  summaries: readonly SiteSummary[],
-  searchText: string
-): readonly SiteSummary[] {
-  const parsed = parseDomain(searchText);
-  const term =
-    'domain' in parsed ? getDisplayDomain(getBareDomain(parsed.domain)) : searchText.trim();
-  if (term === '') return summaries;
-  return summaries.filter(({ site }) =>
-    [site.displayName ?? '', site.domain, getDisplayDomain(site.domain)].some((text) =>
-      createSearchKey(text).includes(createSearchKey(term))
-    )
-  );
 }

@@ -11,49 +11,49 @@ import { SectionHeader } from '~/components/ui/SectionHeader';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { ListSkeleton } from '~/components/ui/Skeleton';
 import { useSite } from '~/contexts/SiteContext';
-import type { BreakdownRow, Insights } from '~/contracts/insights';
+import type { Insights } from '~/contracts/insights';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import type { SiteInsights } from '~/lib/insights/useInsights';
 
 import { BreakdownListRow } from './BreakdownListRow';
-import { BreakdownRowSheet } from './BreakdownRowSheet';
+import { useBreakdownRowSheet } from './useBreakdownRowSheet';
 
 const DIMENSIONS = ['query', 'page'] as const;
 const ROW_COUNT_PER_DIRECTION = 3;
 
-/** Overview's winners and losers. It needs Google, and renders nothing without it. */
-export function Movers({ state }: { state: SiteInsights }) {
+/** A section of Overview. It needs Google, and renders nothing without it. */
+export function WinnersAndLosers({ state }: { state: SiteInsights }) {
   const { t } = useTranslation(['insights', 'errors', 'common']);
   const { formatDayRange } = useFormatter();
   const { insights, errorCode } = state;
-  if (!insights && !errorCode && !state.isFetchingFirst) return null;
+  if (!insights && !errorCode && !state.isAwaitingInsights) return null;
 
   const range = insights && formatDayRange(insights.ranges.current);
   return (
     <>
       <SectionHeader
-        title={t('movers.title')}
-        description={range ? t('movers.description', { range }) : undefined}
+        title={t('winnersAndLosers.title')}
+        description={range ? t('winnersAndLosers.description', { range }) : undefined}
       />
-      {insights && <MoversCard insights={insights} />}
+      {insights && <WinnersAndLosersCard insights={insights} />}
       {!insights && errorCode && (
         <Banner
           icon={CircleAlert}
-          title={t('movers.failed')}
+          title={t('winnersAndLosers.failed')}
           message={t(`errors:${errorCode}.message`)}
           action={{ label: t('common:retry'), onPress: state.refresh }}
         />
       )}
-      {state.isFetchingFirst && <ListSkeleton rowCount={4} />}
+      {state.isAwaitingInsights && <ListSkeleton rowCount={4} />}
     </>
   );
 }
 
-function MoversCard({ insights }: { insights: Insights }) {
+function WinnersAndLosersCard({ insights }: { insights: Insights }) {
   const { t } = useTranslation('insights');
   const siteId = useSite().id;
   const [dimension, setDimension] = useState<(typeof DIMENSIONS)[number]>('query');
-  const [openRow, setOpenRow] = useState<BreakdownRow | null>(null);
+  const { openSheet, sheet } = useBreakdownRowSheet(dimension, insights.ranges);
   const { winners, losers } = insights.breakdowns[dimension];
   const rows = [winners, losers].flatMap((list) => list.rows.slice(0, ROW_COUNT_PER_DIRECTION));
 
@@ -74,13 +74,13 @@ function MoversCard({ insights }: { insights: Insights }) {
             key={row.key}
             dimension={dimension}
             row={row}
-            onPress={() => setOpenRow(row)}
+            onPress={() => openSheet(row)}
           />
         ))}
-        {rows.length === 0 && <ListRow title={t('movers.none')} titleColor="muted" />}
+        {rows.length === 0 && <ListRow title={t('winnersAndLosers.none')} titleColor="muted" />}
         <ListRow
-          title={t('movers.seeAll')}
-          subtitle={t('movers.seeAllHint')}
+          title={t('winnersAndLosers.seeAll')}
+          subtitle={t('winnersAndLosers.seeAllHint')}
           titleColor="accent"
           onPress={() =>
             router.navigate({
@@ -90,12 +90,7 @@ function MoversCard({ insights }: { insights: Insights }) {
           }
         />
       </ListCard>
-      <BreakdownRowSheet
-        dimension={dimension}
-        ranges={insights.ranges}
-        row={openRow}
-        onClose={() => setOpenRow(null)}
-      />
+      {sheet}
     </>
   );
 }
