@@ -1,7 +1,8 @@
 // The native modules cannot run here. These doubles follow their published types.
 const storedFiles = new Set();
 const keychainEntries = new Map();
-const netInfo = { configure: jest.fn(), addEventListener: jest.fn() };
+const netInfo = { configure: jest.fn(), addEventListener: jest.fn(), refresh: jest.fn() };
+const AppState = { addEventListener: jest.fn() };
 const launchImageLibraryAsync = jest.fn();
 
 class File {
@@ -35,6 +36,7 @@ jest.doMock('expo-secure-store', () => ({
   deleteItemAsync: async (key) => keychainEntries.delete(key),
 }));
 jest.doMock('@react-native-community/netinfo', () => netInfo);
+jest.doMock('react-native', () => ({ AppState }));
 jest.doMock('expo-image-picker', () => ({ launchImageLibraryAsync }));
 jest.doMock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -88,6 +90,14 @@ describe('network status', () => {
     [true, false, false, true].forEach(reportState);
 
     expect(listener).toHaveBeenCalledTimes(2);
+  });
+
+  it('reads the state again on a return to the foreground', () => {
+    createNetworkStatus();
+
+    ['background', 'active'].forEach(AppState.addEventListener.mock.lastCall[1]);
+
+    expect(netInfo.refresh).toHaveBeenCalledTimes(1);
   });
 });
 

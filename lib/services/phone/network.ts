@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createEmitter } from '~/lib/emitter';
 import type { NetworkStatus } from '~/lib/services/services';
@@ -16,6 +17,10 @@ export function createNetworkStatus(): NetworkStatus {
     if ((isConnected ?? true) === isOnline) return;
     isOnline = !isOnline;
     changes.emit();
+  });
+  // iOS reports no change while the app is in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
 
   return { isOnline: () => isOnline, subscribe: changes.subscribe };
