@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '~/components/ui/Banner';
 import { getAccountErrorCode } from '~/lib/account/accountErrors';
 
-export function AccountErrorBanner({ error }: { error: Error | null }) {
+interface AccountErrorBannerProps {
+  error: Error | null;
+  /** Offered when the address already has an account. */
+  onSignIn?: () => void;
+}
+
+export function AccountErrorBanner({ error, onSignIn }: AccountErrorBannerProps) {
   const { t } = useTranslation('account');
   if (!error) return null;
   const code = getAccountErrorCode(error);
@@ -14,6 +20,11 @@ export function AccountErrorBanner({ error }: { error: Error | null }) {
       tone="danger"
       title={t(`errors.${code}.title`)}
       message={t(`errors.${code}.message`)}
+      action={
+        code === 'emailInUse' && onSignIn
+          ? { label: t('signIn.title'), onPress: onSignIn }
+          : undefined
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
@@ -38,6 +39,7 @@ const MODES = {
 export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
   const { t } = useTranslation('account');
   const runtime = useRuntime();
+  const params = useLocalSearchParams<{ email?: string }>();
   const passwordRef = useRef<TextInput>(null);
   const { schema, authenticate } = MODES[mode];
   const turnOnSync = useTurnOnSync();
@@ -48,7 +50,7 @@ export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
   });
   const isBusy = authentication.isPending || turnOnSync.isPending;
   const form = useForm({
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: params.email ?? '', password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
     onSubmit({ value }) {
@@ -58,13 +60,18 @@ export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
     },
   });
   const submit = () => void form.handleSubmit();
+  const openSignIn = () =>
+    router.replace({
+      pathname: '/settings/account/sign-in',
+      params: { email: form.getFieldValue('email') },
+    });
 
   return (
     <Screen
       title={t(`${mode}.title`)}
       hero={
         <Hero headline={t(`${mode}.headline`)} caption={t(`${mode}.caption`)}>
-          <AccountErrorBanner error={authentication.error} />
+          <AccountErrorBanner error={authentication.error} onSignIn={openSignIn} />
         </Hero>
       }
       footer={<Button label={t(`${mode}.submit`)} isLoading={isBusy} onPress={submit} />}>

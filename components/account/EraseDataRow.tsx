@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
@@ -12,6 +11,7 @@ import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSyncStatus } from '~/contexts/SyncContext';
 import { eraseDeviceData } from '~/lib/account/eraseDeviceData';
 import { useUnsyncedChangesText } from '~/lib/account/useUnsyncedChangesText';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 export function EraseDataRow() {
   const { t } = useTranslation('account');
@@ -19,7 +19,7 @@ export function EraseDataRow() {
   const { email } = useSyncStatus();
   const unsyncedChangesText = useUnsyncedChangesText();
   const [isConfirming, setIsConfirming] = useState(false);
-  const erasure = useMutation({
+  const erasure = useExclusiveMutation({
     mutationFn: () => eraseDeviceData(runtime),
     onSuccess: () => toast.success(t('erase.done')),
   });

@@ -1,7 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { toast } from 'sonner-native';
@@ -20,6 +19,7 @@ import { openPaywall } from '~/lib/billing/openPaywall';
 import { useStoreAction } from '~/lib/billing/useStore';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useColors } from '~/lib/theme/useColors';
+import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 
 import { StoreProblemBanner } from './StoreProblemBanner';
 
@@ -31,12 +31,9 @@ const MANAGE_SUBSCRIPTION_URL =
 export function SubscriptionCard() {
   const { t } = useTranslation('billing');
   const colors = useColors();
-  const runtime = useRuntime();
   const { productId } = useEntitlement();
   const { runAction, pendingAction, problem } = useStoreAction(() => toast.success(t('restored')));
-  const openStoreAccount = useMutation({
-    mutationFn: () => runtime.openUrl(MANAGE_SUBSCRIPTION_URL),
-  });
+  const openWebUrl = useOpenWebUrl();
 
   return (
     <>
@@ -46,7 +43,7 @@ export function SubscriptionCard() {
           <ListRow
             title={t('plan.manage')}
             leading={<IconTile icon={ExternalLink} />}
-            onPress={() => openStoreAccount.mutate()}
+            onPress={() => openWebUrl(MANAGE_SUBSCRIPTION_URL)}
           />
         )}
         <ListRow

@@ -5,13 +5,13 @@ import { Button } from '~/components/ui/Button';
 import { Card } from '~/components/ui/Card';
 import { NumberedSteps } from '~/components/ui/NumberedSteps';
 import { Text } from '~/components/ui/Text';
-import { useRuntime } from '~/contexts/RuntimeContext';
+import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 
 const BING_WEBMASTER_URL = 'https://www.bing.com/webmasters';
 
 export function BingKeyGuide() {
   const { t } = useTranslation('connections', { keyPrefix: 'bing' });
-  const { openUrl } = useRuntime();
+  const openWebUrl = useOpenWebUrl();
   return (
     <Card className="gap-4">
       <Text variant="title" role="heading">
@@ -23,7 +23,7 @@ export function BingKeyGuide() {
         icon={ExternalLink}
         variant="secondary"
         size="compact"
-        onPress={() => openUrl(BING_WEBMASTER_URL)}
+        onPress={() => openWebUrl(BING_WEBMASTER_URL)}
       />
     </Card>
   );

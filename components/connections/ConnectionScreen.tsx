@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -25,6 +24,8 @@ import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { goBack } from '~/lib/navigation/goBack';
 import { getSiteName } from '~/lib/sites/siteName';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 import { AccountLabelForm } from './AccountLabelForm';
 import { ConnectionStatusChip } from './ConnectionStatusChip';
@@ -36,9 +37,9 @@ export function ConnectionScreen({ connection }: { connection: Connection }) {
   const runtime = useRuntime();
   const { id } = connection;
   const sites = useDatabaseQuery(['linkedSites', id], (database) => listLinkedSites(database, id));
-  const { reconnect } = useReconnect(connection);
+  const { reconnect, isReconnecting } = useReconnect(connection);
   const [isConfirming, setIsConfirming] = useState(false);
-  const disconnect = useMutation({
+  const disconnect = useExclusiveMutation({
     mutationFn: () => disconnectAccount(runtime, id),
     onSuccess: goBack,
   });
@@ -62,7 +63,8 @@ export function ConnectionScreen({ connection }: { connection: Connection }) {
           {connection.status === 'active' && (
             <ListRow
               leading={<IconTile icon={RefreshCw} />}
-              title={t('reconnect.action')}
+              title={t(isReconnecting ? 'reconnect.pending' : 'reconnect.action')}
+              hasChevron={false}
               onPress={reconnect}
             />
           )}
@@ -96,8 +98,8 @@ export function ConnectionScreen({ connection }: { connection: Connection }) {
           <ListCardItem index={index} itemCount={sites?.length ?? 0}>
             <ListRow
               leading={<SiteAvatar domain={site.domain} displayName={site.displayName} />}
-              title={getSiteName(site)}
-              subtitle={getPropertyName(site.propertyId)}
+              title={addBreakPoints(getSiteName(site))}
+              subtitle={addBreakPoints(getPropertyName(site.propertyId))}
               onPress={() => router.navigate(getRouteAfterConnect(id, { siteId: site.id }))}
             />
           </ListCardItem>
@@ -110,7 +112,7 @@ export function ConnectionScreen({ connection }: { connection: Connection }) {
         message={t('detail.disconnectMessage')}
         confirmLabel={t('detail.disconnectConfirm')}
         onConfirm={disconnect.mutate}
-        isLoading={disconnect.isPending}
+        isLoading={disconnect.isPending || disconnect.isSuccess}
         isDestructive
       />
     </ScreenFrame>

@@ -7,6 +7,7 @@ import { EmptyState } from '~/components/ui/EmptyState';
 import { useSite } from '~/contexts/SiteContext';
 import type { Engine } from '~/contracts/engine';
 import { getDisplayDomain } from '~/lib/sites/parseDomain';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 interface NoMatchingPropertyProps {
   engine: Engine;
@@ -18,7 +19,7 @@ export function NoMatchingProperty({ engine, isChecking, onCheck }: NoMatchingPr
   const { t } = useTranslation('connections');
   const site = useSite();
   const message = t('picker.noMatch.message', {
-    domain: getDisplayDomain(site.domain),
+    domain: addBreakPoints(getDisplayDomain(site.domain)),
     service: t(`services.${engine}`),
   });
   return (

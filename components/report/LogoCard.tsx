@@ -13,6 +13,7 @@ import { useEntitlement } from '~/contexts/EntitlementContext';
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { useLimitGate } from '~/lib/billing/useLimitGate';
 import { MAX_LOGO_LENGTH, setReportLogo } from '~/lib/report/reportSettingsStore';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 import { LIGHT_COLORS } from '~/lib/theme/tokens';
 
 export function LogoCard({ logo }: { logo: string | null }) {
@@ -20,17 +21,14 @@ export function LogoCard({ logo }: { logo: string | null }) {
   const runtime = useRuntime();
   const { isPro } = useEntitlement();
   const runIfAllowed = useLimitGate();
-  const pick = useMutation({
+  const pick = useExclusiveMutation({
     async mutationFn() {
       const dataUri = await runtime.imagePicker.pickImage(MAX_LOGO_LENGTH);
       if (dataUri !== null) await setReportLogo(runtime, dataUri);
     },
   });
   const remove = useMutation({ mutationFn: () => setReportLogo(runtime, null) });
-
-  function pickLogo() {
-    if (!pick.isPending) runIfAllowed({ type: 'useLogo' }, pick.mutate);
-  }
+  const pickLogo = () => runIfAllowed({ type: 'useLogo' }, pick.mutate);
 
   if (logo === null) {
     return (

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,8 @@ import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSite } from '~/contexts/SiteContext';
 import { getSiteName } from '~/lib/sites/siteName';
 import { deleteSite } from '~/lib/sites/siteStore';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 interface DeleteSiteSheetProps {
   isOpen: boolean;
@@ -17,7 +18,7 @@ export function DeleteSiteSheet({ isOpen, onClose }: DeleteSiteSheetProps) {
   const { t } = useTranslation('sites');
   const runtime = useRuntime();
   const site = useSite();
-  const deletion = useMutation({
+  const deletion = useExclusiveMutation({
     mutationFn: () => deleteSite(runtime, site.id),
     onSuccess: () => router.dismissTo('/'),
   });
@@ -27,10 +28,10 @@ export function DeleteSiteSheet({ isOpen, onClose }: DeleteSiteSheetProps) {
       isOpen={isOpen}
       onClose={onClose}
       title={t('delete.title')}
-      message={t('delete.message', { name: getSiteName(site) })}
+      message={t('delete.message', { name: addBreakPoints(getSiteName(site)) })}
       confirmLabel={t('delete.confirm')}
       onConfirm={deletion.mutate}
-      isLoading={deletion.isPending}
+      isLoading={deletion.isPending || deletion.isSuccess}
       isDestructive
     />
   );

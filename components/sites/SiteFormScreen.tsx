@@ -18,6 +18,7 @@ import { parseSiteForm, type SiteFormValues } from '~/lib/sites/siteForm';
 import { getSiteName } from '~/lib/sites/siteName';
 import { DuplicateSiteError, type SiteInput } from '~/lib/sites/siteStore';
 import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 import { DomainField } from './DomainField';
 
@@ -90,7 +91,7 @@ export function SiteFormScreen({ site, hero, saveSite, onSaved, children }: Site
               placeholder={t('form.addressPlaceholder')}
               hint={
                 domain
-                  ? t('form.savedAs', { domain: getDisplayDomain(domain) })
+                  ? t('form.savedAs', { domain: addBreakPoints(getDisplayDomain(domain)) })
                   : t('form.addressHint')
               }
               error={field.state.meta.errors[0] ?? duplicateError}

@@ -13,6 +13,7 @@ import { ListRow } from '~/components/ui/ListRow';
 import { Sheet } from '~/components/ui/Sheet';
 import { useSite } from '~/contexts/SiteContext';
 import { getSiteName } from '~/lib/sites/siteName';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 interface SiteMenuSheetProps {
   isOpen: boolean;
@@ -31,7 +32,7 @@ export function SiteMenuSheet({ isOpen, onClose, onDelete }: SiteMenuSheetProps)
   ] as const;
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={getSiteName(site)}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={addBreakPoints(getSiteName(site))}>
       <View>
         <SeparatedRows>
           {destinations.map(({ key, icon, path }) => (

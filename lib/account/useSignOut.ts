@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { signOutOfAccount } from './account';
 
@@ -11,7 +11,7 @@ import { signOutOfAccount } from './account';
 export function useSignOut() {
   const { t } = useTranslation('account');
   const runtime = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => signOutOfAccount(runtime),
     onSuccess() {
       router.dismissTo('/settings');

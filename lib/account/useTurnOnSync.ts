@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { turnOnSync } from './account';
 
@@ -11,7 +11,7 @@ import { turnOnSync } from './account';
 export function useTurnOnSync() {
   const { t } = useTranslation('sync');
   const runtime = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (options: { hasMergeConsent: boolean }) => turnOnSync(runtime, options),
     onSuccess(outcome) {
       router.dismissTo('/settings');

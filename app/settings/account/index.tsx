@@ -14,30 +14,31 @@ import { useSyncStatus } from '~/contexts/SyncContext';
 
 export default function AccountScreen() {
   const { t } = useTranslation('account');
-  const { status } = useSyncStatus();
+  const { status, email } = useSyncStatus();
+  const isSignedIn = email !== null;
   return (
     <Screen title={t('title')}>
       <ListCard>
-        {status.type !== 'signedOut' && <AccountAddressRow label={t('signedInAs')} />}
+        {isSignedIn && <AccountAddressRow label={t('signedInAs')} />}
         {status.type !== 'off' && <SyncStatusRow />}
-      </ListCard>
-      <ListCard>
         <ListRow
           title={t('whatIsStored')}
           leading={<IconTile icon={ShieldCheck} />}
           onPress={() => router.navigate('/settings/sync')}
         />
-        <SignOutRow />
       </ListCard>
-      <ListCard>
-        <ListRow
-          title={t('delete.title')}
-          subtitle={t('delete.subtitle')}
-          titleColor="danger"
-          leading={<IconTile icon={Trash} tone="danger" />}
-          onPress={() => router.navigate('/settings/account/delete')}
-        />
-      </ListCard>
+      {isSignedIn && (
+        <ListCard>
+          <SignOutRow />
+          <ListRow
+            title={t('delete.title')}
+            subtitle={t('delete.subtitle')}
+            titleColor="danger"
+            leading={<IconTile icon={Trash} tone="danger" />}
+            onPress={() => router.navigate('/settings/account/delete')}
+          />
+        </ListCard>
+      )}
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
 import { readReportSettings } from '~/lib/report/reportSettingsStore';
 import { getSiteName, getSiteSubtitle } from '~/lib/sites/siteName';
 import { listSites } from '~/lib/sites/siteStore';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 const MAX_LISTED_SITE_COUNT = 3;
 
@@ -51,7 +52,7 @@ export default function MergeAccountScreen() {
         {sites.slice(0, MAX_LISTED_SITE_COUNT).map((site) => (
           <ListRow
             key={site.id}
-            title={getSiteName(site)}
+            title={addBreakPoints(getSiteName(site))}
             subtitle={getSiteSubtitle(site)}
             leading={<SiteAvatar {...site} />}
           />

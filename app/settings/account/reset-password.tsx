@@ -1,5 +1,4 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form';
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { requestPasswordReset } from '~/lib/account/account';
 import { emailSchema } from '~/lib/account/credentialSchemas';
 import { useCurrentLanguage } from '~/lib/i18n/useFormatter';
 import { goBack } from '~/lib/navigation/goBack';
+import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 const formSchema = z.object({ email: emailSchema });
 
@@ -25,7 +25,7 @@ export default function ResetPasswordScreen() {
   const runtime = useRuntime();
   const language = useCurrentLanguage();
   const params = useLocalSearchParams<{ email?: string }>();
-  const reset = useMutation({
+  const reset = useExclusiveMutation({
     mutationFn: (email: string) => requestPasswordReset(runtime, email, language),
     meta: { handlesError: true },
   });
@@ -33,9 +33,7 @@ export default function ResetPasswordScreen() {
     defaultValues: { email: params.email ?? '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
-    onSubmit({ value }) {
-      if (!reset.isPending) reset.mutate(formSchema.parse(value).email);
-    },
+    onSubmit: ({ value }) => reset.mutate(formSchema.parse(value).email),
   });
   const submit = () => void form.handleSubmit();
 

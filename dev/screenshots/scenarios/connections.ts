@@ -6,9 +6,13 @@ import {
 } from '~/dev/providers/client';
 import { connectStandInAccount } from '~/dev/samples/connectStandIn';
 import { defineScenario } from '~/dev/screenshots/scenario';
+import { createLuna, createOfflineSeed } from '~/dev/screenshots/seeds';
+import { saveOAuthRequest } from '~/lib/connections/oauthRequestStore';
 import { fetchProperties } from '~/lib/connections/propertyLinks';
 import type { Runtime } from '~/lib/services/runtime';
 import { createSite } from '~/lib/sites/siteStore';
+
+const LONG_DOMAIN = 'magaza.anadoluseramikveporselen.atolyeleribirligi.example';
 
 async function connectSite(runtime: Runtime, domain = 'lunaceramics.example') {
   const site = await createSite(runtime, { domain, displayName: 'Luna Ceramics' });
@@ -69,6 +73,29 @@ export const scenarios = [
       await page.getByRole('button', { name: t('connections:bing.save') }).click();
     },
   }),
+  defineScenario({ name: 'chooser-offline', seed: createOfflineSeed(createLuna), url: '/connect' }),
+  defineScenario({
+    name: 'finishing-sign-in',
+    seed: (runtime) =>
+      saveOAuthRequest(runtime, {
+        engine: 'google',
+        state: 'state',
+        codeVerifier: '',
+        options: {},
+      }),
+    url: '/connect/return?code=code&returnedState=state',
+    functionFaults: { oauthExchange: 'pending' },
+  }),
+  defineScenario({
+    name: 'picker-long-names',
+    async seed(runtime) {
+      const site = await createSite(runtime, { domain: LONG_DOMAIN, displayName: null });
+      const prefixes = [`https://www.${LONG_DOMAIN}/koleksiyonlar/`];
+      const account = await createProviderAccount({ domains: [LONG_DOMAIN], prefixes });
+      return { siteId: site.id, connectionId: await connectStandInAccount(runtime, account) };
+    },
+    url: getPickerUrl,
+  }),
   defineScenario({ name: 'picker', seed: connectSite, url: getPickerUrl }),
   defineScenario({
     name: 'picker-loading',
@@ -90,4 +117,15 @@ export const scenarios = [
   defineScenario({ name: 'import-connect', url: '/sites/import' }),
   defineScenario({ name: 'import', tier: 'pro', seed: connectAgency, url: '/sites/import' }),
   defineScenario({ name: 'import-free', seed: connectAgency, url: '/sites/import' }),
+  defineScenario({
+    name: 'import-nothing-new',
+    seed: async (runtime) => connectStandInAccount(runtime, await createProviderAccount()),
+    url: '/sites/import',
+  }),
+  defineScenario({
+    name: 'import-failed',
+    seed: connectAgency,
+    url: '/sites/import',
+    functionFaults: { listProperties: 'providerUnavailable' },
+  }),
 ];

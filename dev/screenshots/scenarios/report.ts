@@ -1,7 +1,7 @@
 import { createReportSite, SAMPLE_LOGO } from '~/dev/samples/reportSite';
 import { defineScenario } from '~/dev/screenshots/scenario';
+import { createLapsedSeed, createLuna, createOfflineSeed } from '~/dev/screenshots/seeds';
 import type { NodeRuntime } from '~/dev/services/nodeRuntime';
-import { verifyEntitlement } from '~/lib/billing/subscription';
 import { setReportLogo } from '~/lib/report/reportSettingsStore';
 import type { Site } from '~/lib/sites/site';
 
@@ -18,13 +18,14 @@ export const scenarios = [
   defineScenario({
     name: 'lapsed-offline',
     tier: 'pro',
-    async seed(runtime) {
-      const site = await seedWithLogo(runtime);
-      runtime.billing.setTier('expired');
-      await verifyEntitlement(runtime);
-      runtime.network.setOnline(false);
-      return site;
-    },
+    seed: createOfflineSeed(createLapsedSeed(seedWithLogo)),
     url: getReportUrl,
+  }),
+  defineScenario({
+    name: 'note-too-long',
+    seed: createLuna,
+    url: getReportUrl,
+    steps: ({ page, t }) =>
+      page.getByLabel(t('report:note.label')).fill('Traffic grew again. '.repeat(60)),
   }),
 ];

@@ -1,9 +1,12 @@
 import { defineScenario } from '~/dev/screenshots/scenario';
-import type { Runtime } from '~/lib/services/runtime';
+import { createLuna, createReadOnlySeed } from '~/dev/screenshots/seeds';
+import type { Site } from '~/lib/sites/site';
 import { createSite } from '~/lib/sites/siteStore';
 
-const createLuna = (runtime: Runtime) =>
-  createSite(runtime, { domain: 'lunaceramics.example', displayName: 'Luna Ceramics' });
+const LONG_DOMAIN = 'magaza.anadoluseramikveporselen.atolyeleribirligi.example';
+
+const getSiteUrl = (site: Site) => `/sites/${site.id}`;
+const getEditUrl = (site: Site) => `${getSiteUrl(site)}/edit`;
 
 export const scenarios = [
   defineScenario({ name: 'add', url: '/sites/new' }),
@@ -30,19 +33,31 @@ export const scenarios = [
   defineScenario({
     name: 'edit',
     seed: createLuna,
-    url: (site) => `/sites/${site.id}/edit`,
+    url: getEditUrl,
     steps: ({ page, t }) => page.getByLabel(t('sites:form.address')).fill('örnek.example'),
+  }),
+  defineScenario({
+    name: 'edit-read-only',
+    tier: 'pro',
+    seed: createReadOnlySeed(createLuna),
+    url: getEditUrl,
+  }),
+  defineScenario({
+    name: 'menu-long-name',
+    seed: (runtime) => createSite(runtime, { domain: LONG_DOMAIN, displayName: null }),
+    url: getSiteUrl,
+    steps: ({ page, t }) => page.getByRole('button', { name: t('sites:menu.open') }).click(),
   }),
   defineScenario({
     name: 'menu',
     seed: createLuna,
-    url: (site) => `/sites/${site.id}`,
+    url: getSiteUrl,
     steps: ({ page, t }) => page.getByRole('button', { name: t('sites:menu.open') }).click(),
   }),
   defineScenario({
     name: 'delete',
     seed: createLuna,
-    url: (site) => `/sites/${site.id}`,
+    url: getSiteUrl,
     async steps({ page, t }) {
       await page.getByRole('button', { name: t('sites:menu.open') }).click();
       await page.getByRole('button', { name: t('sites:delete.action') }).click();

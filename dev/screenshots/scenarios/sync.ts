@@ -7,6 +7,7 @@ import { createAccount, signOutOfAccount } from '~/lib/account/account';
 import { addCompetitor } from '~/lib/competitors/competitorStore';
 import { addKeywords } from '~/lib/keywords/keywordStore';
 import { createSite } from '~/lib/sites/siteStore';
+import { disableSync } from '~/lib/sync/syncSwitch';
 
 const ACCOUNT_URL = '/settings/account';
 
@@ -70,6 +71,23 @@ export const scenarios = [
     steps: (context) => showText(context, context.t('sync:status.upToDate')),
   }),
   defineScenario({
+    name: 'syncing',
+    url: '/settings',
+    async seed(runtime) {
+      await seedSyncedSite(runtime);
+      await disableSync(runtime);
+    },
+    async steps(context) {
+      const { page, t } = context;
+      // An upload starts with this read, which is left unanswered.
+      await page.route(/documents:batchGet/, () => undefined);
+      await page.getByRole('switch').first().click();
+      await page.getByText(t('sync:turnedOn')).waitFor();
+      await page.getByText(t('sync:turnedOn')).waitFor({ state: 'hidden' });
+      await showText(context, t('sync:status.syncing'));
+    },
+  }),
+  defineScenario({
     name: 'failed',
     url: '/settings',
     async seed(runtime) {
@@ -100,6 +118,23 @@ export const scenarios = [
     steps: (context) => showText(context, context.t('sync:held.needsPro.title')),
   }),
   defineScenario({
+    name: 'held-back-pro',
+    tier: 'pro',
+    url: ACCOUNT_URL,
+    functionFaults: { verifyPurchase: 'purchaseRejected' },
+    async seed(runtime) {
+      const { site } = await seedSyncedSite(runtime);
+      await addCompetitor(runtime, site.id, 'rival.example');
+      const largeSite = await createSite(runtime, {
+        domain: 'megamarket.example',
+        displayName: null,
+      });
+      const texts = Array.from({ length: 2000 }, (_, index) => `${index}${'ş'.repeat(190)}`);
+      await addKeywords(runtime, largeSite.id, texts);
+    },
+    steps: (context) => showText(context, context.t('sync:held.tooLarge.title')),
+  }),
+  defineScenario({
     name: 'sign-out',
     url: ACCOUNT_URL,
     seed: seedOffline,
@@ -119,6 +154,17 @@ export const scenarios = [
     },
   }),
   defineScenario({ name: 'delete-account', url: `${ACCOUNT_URL}/delete`, seed: seedSyncedSite }),
+  defineScenario({
+    name: 'delete-account-refused',
+    url: `${ACCOUNT_URL}/delete`,
+    seed: seedSyncedSite,
+    async steps(context) {
+      const { page, t } = context;
+      await page.getByLabel(t('account:fields.password'), { exact: true }).fill('wrong');
+      await pressButton(context, t('account:delete.submit'));
+      await page.getByText(t('account:errors.wrongCredentials.title')).waitFor();
+    },
+  }),
   defineScenario({
     name: 'erase',
     url: '/settings',
