@@ -10,7 +10,7 @@ import {
 } from '~/contracts/oauth';
 import { getServiceUrl } from '~/dev/ports';
 
-import type { AccountOptionsInput, ProviderFault } from './accountOptions';
+import { faultRequestSchema, type AccountOptionsInput, type ProviderFault } from './accountOptions';
 import { DEFAULT_ACCOUNT_ID, getBingApiKey } from './identifiers';
 
 export type { ProviderFault } from './accountOptions';
@@ -22,6 +22,7 @@ export interface ProviderAccount {
   bingApiKey: string;
   /** Applies to every engine unless `engine` is given. Null clears the fault. */
   setFault(fault: ProviderFault | null, engine?: Engine): Promise<void>;
+  getFault(engine: Engine): Promise<ProviderFault | null>;
   /** The API requests so far, without OAuth requests. */
   getRequestCount(engine?: Engine): Promise<number>;
   getRefreshCount(): Promise<number>;
@@ -56,6 +57,9 @@ export function getProviderAccount(id = DEFAULT_ACCOUNT_ID): ProviderAccount {
     getTokens,
     async setFault(fault, engine) {
       await sendControlRequest(`/${id}/fault`, { fault, engine });
+    },
+    async getFault(engine) {
+      return faultRequestSchema.parse(await sendControlRequest(`/${id}/fault/${engine}`)).fault;
     },
     async getRequestCount(engine) {
       const { requestCounts: counts } = await getCounts();

@@ -4,7 +4,7 @@ import cors from 'cors';
 import { json, Router } from 'express';
 import { z } from 'zod';
 
-import { ENGINES } from '~/contracts/engine';
+import { ENGINES, engineSchema } from '~/contracts/engine';
 import { oauthEngineSchema, type OAuthTokens } from '~/contracts/oauth';
 import { getRefreshDelaySeconds } from '~/functions/src/providers/oauth/exchangeGrant';
 
@@ -29,6 +29,10 @@ export function createControlRoutes(store: AccountStore): Router {
     .get('/accounts/:id/counts', (request, response) => {
       const { requestCounts, refreshCount } = requireAccount(request.params.id);
       response.json({ requestCounts, refreshCount });
+    })
+    .get('/accounts/:id/fault/:engine', (request, response) => {
+      const { faults } = requireAccount(request.params.id);
+      response.json({ fault: faults[engineSchema.parse(request.params.engine)]?.name ?? null });
     })
     .post('/accounts/:id/fault', (request, response) => {
       const account = requireAccount(request.params.id);
