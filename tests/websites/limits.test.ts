@@ -1,11 +1,21 @@
 import { HOSTILE_ROUTES } from '~/dev/websites/hostileRoutes';
 import { createRedirect, sendRoute } from '~/dev/websites/website';
 
-import { auditRoutes, createPage, getVerdict, ORIGIN, SHORT_TIMEOUTS, TITLE } from './testWebsite';
+import {
+  auditOverHttp,
+  createPage,
+  getVerdict,
+  readHtml,
+  HTTP_ORIGIN,
+  SHORT_TIMEOUTS,
+  TITLE,
+} from './testWebsite';
 
 const auditLink = (route, timeouts, routes = {}) =>
-  auditRoutes({ '/': createPage({ links: ['/a'] }), '/a': route, ...routes }, timeouts);
-const TRUNCATION_NOTE = { code: 'truncatedPages', urls: [`${ORIGIN}/a`] };
+  auditOverHttp({ '/': createPage({ links: ['/a'] }), '/a': route, ...routes }, timeouts);
+const redirectToNewPath = (request, response) =>
+  sendRoute(createRedirect(`${request.url}a`), request, response);
+const TRUNCATION_NOTE = { code: 'truncatedPages', urls: [`${HTTP_ORIGIN}/a`] };
 
 describe('limits', () => {
   it.each([
@@ -14,17 +24,19 @@ describe('limits', () => {
     'endlessAttribute',
     'endlessComment',
     'endlessScript',
-    'nestedElements',
-    'manyElements',
     'manyLongValues',
     'reopenedFormatting',
   ])('reads only the beginning of %s', async (name) => {
     expect((await auditLink(HOSTILE_ROUTES[name]())).notes).toEqual([TRUNCATION_NOTE]);
   });
 
+  it('counts comments toward the node limit', () => {
+    expect(readHtml('<!>'.repeat(150_001)).page.isTruncated).toBe(true);
+  });
+
   it('interrupts the parser on markup that takes quadratic time', async () => {
     const result = await auditLink(HOSTILE_ROUTES.strayEndTags(), { parseTimeoutMs: 100 });
-    expect(result.notes[0].urls).toContain(`${ORIGIN}/a`);
+    expect(result.notes[0].urls).toContain(`${HTTP_ORIGIN}/a`);
   });
 
   it('reads a tag with very many attributes to its end', async () => {
@@ -47,43 +59,41 @@ describe('limits', () => {
     expect(result.pages[1].reasons).toEqual(['metaMissing', 'h1Unverified', 'canonicalMissing']);
   });
 
-  it('ends a slow drip in an error of that page', async () => {
-    const result = await auditLink(HOSTILE_ROUTES.slowDrip(), SHORT_TIMEOUTS);
-    expect(result.pages[1]).toMatchObject({ state: 'noResponse', error: 'timeout' });
-  });
-
-  it('applies one timeout to a whole redirect chain', async () => {
+  it('applies the timeout to the headers, the body and a whole redirect chain', async () => {
     const redirectSlowly = (request, response) =>
-      setTimeout(
-        () => sendRoute(createRedirect(`${request.url}a`), request, response),
-        400
-      ).unref();
-    const result = await auditLink(redirectSlowly, SHORT_TIMEOUTS, { '*': redirectSlowly });
-    expect(result.pages[1].error).toBe('timeout');
+      setTimeout(() => redirectToNewPath(request, response), 400).unref();
+    const routes = {
+      '/': createPage({ links: ['/silent', '/drip', '/chain'] }),
+      '/silent': () => {},
+      '/drip': HOSTILE_ROUTES.slowDrip(),
+      '*': redirectSlowly,
+    };
+    const { pages } = await auditOverHttp(routes, SHORT_TIMEOUTS);
+    expect(pages.slice(1)).toMatchObject(Array(3).fill({ state: 'noResponse', error: 'timeout' }));
   });
 
   it('stops after ten redirects', async () => {
-    const redirectOn = (request, response) =>
-      sendRoute(createRedirect(`${request.url}a`), request, response);
-    const { traffic } = await auditLink(redirectOn, {}, { '*': redirectOn });
+    const { traffic } = await auditLink(redirectToNewPath, {}, { '*': redirectToNewPath });
     expect(traffic.urls.filter((url) => /\/a+$/.test(url))).toHaveLength(11);
   });
 
   it('returns what was checked when the deadline passes', async () => {
     const result = await auditLink(() => {}, { auditTimeoutMs: 2000 });
     expect(result.pages[0].title).toBe(TITLE);
-    expect(result.notes).toEqual([{ code: 'deadlineReached', urls: [`${ORIGIN}/a`] }]);
+    expect(result.notes).toEqual([{ code: 'deadlineReached', urls: [`${HTTP_ORIGIN}/a`] }]);
   });
 
   it('reads what follows a large inline image and a large script', async () => {
     const image = `<img alt="A" src="data:image/png;base64,${'A'.repeat(1_000_000)}">`;
     const script = `<script>x = [${'"a",'.repeat(250_000)}]</script>`;
-    const result = await auditRoutes({ '/': createPage({ body: `${image}${script}<h1>B</h1>` }) });
+    const result = await auditOverHttp({
+      '/': createPage({ body: `${image}${script}<h1>B</h1>` }),
+    });
     expect(getVerdict(result, 'headings')).toBe('fail h1Multiple');
   });
 
   it('reads a page with a thousand unclosed elements to its end', async () => {
     const body = `${'<div>'.repeat(1000)}<h1>B</h1>`;
-    expect((await auditRoutes({ '/': createPage({ body }) })).pages[0].h1Count).toBe(2);
+    expect((await auditOverHttp({ '/': createPage({ body }) })).pages[0].h1Count).toBe(2);
   });
 });

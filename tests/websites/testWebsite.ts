@@ -15,6 +15,7 @@ export const HOST = 'site.example';
 export const ORIGIN = `https://${HOST}`;
 export const TITLE = 'A title of the right length';
 export const DESCRIPTION = 'A description that is long enough to pass, and no longer than that.';
+export const HTTP_ORIGIN = `http://${HOST}`;
 export const SITEMAP = createFileReply('application/xml', renderSitemap([`${ORIGIN}/`]));
 /** Long enough for a loopback request on a busy machine, short enough to wait for. */
 export const SHORT_TIMEOUTS = { pageTimeoutMs: 1500 };
@@ -117,7 +118,7 @@ export function auditRoutes(routes, timeouts) {
 /** Saves the TLS handshakes, which are most of a small audit's CPU time. */
 export function auditOverHttp(routes, timeouts) {
   const website = { routes, http: 'sameRoutes', certificate: 'none' };
-  return auditWebsites({ [HOST]: website }, { timeouts, url: `http://${HOST}` });
+  return auditWebsites({ [HOST]: website }, { timeouts, url: HTTP_ORIGIN });
 }
 
 /** Reads `html` as the home page's response, without a network. */
@@ -155,5 +156,5 @@ export function getEvidence(result, check) {
 }
 
 export function listPagePaths(result) {
-  return result.pages.map(({ url }) => url.replace(ORIGIN, ''));
+  return result.pages.map(({ url }) => url.replace(ORIGIN, '').replace(HTTP_ORIGIN, ''));
 }

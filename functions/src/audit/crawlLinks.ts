@@ -15,7 +15,7 @@ interface FoundLink {
   url: URL;
   /** The first page that links to `url`. */
   sourceUrl: URL;
-  text: string;
+  rawText: string;
 }
 
 export interface CrawledLink extends FoundLink {
@@ -40,12 +40,12 @@ function createLinkQueue(policy: LinkPolicy, seenKeys: Set<string>) {
   let candidateCount = 0;
 
   function* listLinks({ url: sourceUrl, page }: Resource): Generator<FoundLink> {
-    for (const { href, text } of page?.links ?? []) {
+    for (const { href, rawText } of page?.links ?? []) {
       const url = parseHttpUrl(href, page?.baseUrl);
       if (!url || !policy.isInternal(url) || seenKeys.has(getPageKey(url))) continue;
       if (++candidateCount > MAX_CANDIDATE_COUNT) return;
       seenKeys.add(getPageKey(url));
-      if (policy.canRequest(url)) yield { url: removeTrackingParameters(url), sourceUrl, text };
+      if (policy.canRequest(url)) yield { url: removeTrackingParameters(url), sourceUrl, rawText };
     }
   }
 

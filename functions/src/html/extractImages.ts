@@ -30,12 +30,13 @@ function getStyleValue(image: IndexedElement, property: string): string | undefi
 }
 
 function isTrackingPixel(image: IndexedElement): boolean {
-  // Lazy loaders give real images a 1×1 placeholder, and Next.js sizes fluid images as 0×0.
-  const isLazy = LAZY_SOURCE_ATTRIBUTES.some((name) => getAttribute(image, name));
-  if (isLazy || getAttribute(image, 'srcset')) return false;
-  return DIMENSIONS.every((dimension) =>
+  const isTiny = DIMENSIONS.every((dimension) =>
     /^[01](?:px)?$/.test(getStyleValue(image, dimension) ?? getLowercaseAttribute(image, dimension))
   );
+  if (!isTiny) return false;
+  // Lazy loaders give real images a 1×1 placeholder, and Next.js sizes fluid images as 0×0.
+  const isLazy = LAZY_SOURCE_ATTRIBUTES.some((name) => getAttribute(image, name));
+  return !isLazy && !getAttribute(image, 'srcset');
 }
 
 /** An empty alt marks decoration; one of only spaces does not. */

@@ -16,16 +16,16 @@ const MAX_SPARSE_TEXT_LENGTH = 200;
 const MAX_EMPTY_MOUNT_TEXT_LENGTH = 30;
 /** A script fills in such an href before a visitor sees it. */
 const TEMPLATE_PLACEHOLDER = /\{\{|\$\{|<%/;
-const LOADING_TEXT = /^\s*(?:(?:loading|yükleniyor)[\s.…]*)?$/i;
+const LOADING_TEXT = /^(?:(?:loading|yükleniyor)[\s.…]*)?$/i;
 const SPLASH_PHRASE = /\bloading\b|please wait|enable javascript|yükleniyor|bekleyin/i;
 const ROBOTS_META_NAMES = ['robots', 'googlebot', 'bingbot', 'yandex'];
 
-export interface PageLink {
+interface PageLink {
   href: string;
-  text: string;
+  rawText: string;
 }
 
-/** What the checks need from one page's markup. Texts are normalized; hrefs are as written. */
+/** What the checks need from one page's markup. Texts are normalized; links are as written. */
 export interface PageContent {
   titles: string[];
   descriptions: { text: string; isInHead: boolean }[];
@@ -44,6 +44,10 @@ export interface PageContent {
   needsJavaScript: boolean;
 }
 
+function getText(element: IndexedElement): string {
+  return normalizeText(element.rawText);
+}
+
 function extractLinks(elements: IndexedElement[]): PageLink[] {
   const linksByHref = new Map<string, PageLink>();
   for (const element of elements) {
@@ -55,7 +59,7 @@ function extractLinks(elements: IndexedElement[]): PageLink[] {
       getLowercaseAttribute(element, 'data-turbo-method');
     if (!['', 'get'].includes(method) || TEMPLATE_PLACEHOLDER.test(href)) continue;
     const label = getAttribute(element, 'aria-label') ?? getAttribute(element, 'alt') ?? '';
-    linksByHref.set(href, { href, text: element.text.trim() || label });
+    linksByHref.set(href, { href, rawText: element.rawText.trim() || label });
     if (linksByHref.size === MAX_LINK_COUNT_PER_PAGE) break;
   }
   return [...linksByHref.values()];
@@ -72,9 +76,9 @@ function hasEmptyMount(index: DocumentIndex, bodyText: string): boolean {
   const hasScript = index
     .getElements('script')
     .some((script) => !getLowercaseAttribute(script, 'type').includes('json'));
-  const isEmpty = ({ text }: IndexedElement) =>
+  const isEmpty = (text: string) =>
     text.length <= MAX_EMPTY_MOUNT_TEXT_LENGTH || SPLASH_PHRASE.test(text);
-  if (index.mounts.length > 0) return hasScript && index.mounts.every(isEmpty);
+  if (index.mounts.length > 0) return hasScript && index.mounts.map(getText).every(isEmpty);
   // On a page with no text at all, any element can be the mount, the body included.
   return hasScript && LOADING_TEXT.test(bodyText);
 }
@@ -95,7 +99,7 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
     .filter((link) => hasRelation(link, 'canonical'))
     .map((link) => ({ href: getAttribute(link, 'href') ?? '', isInHead: link.isInHead }));
   const [body] = index.getElements('body');
-  const bodyText = body?.text ?? '';
+  const bodyText = body ? getText(body) : '';
   const hasSparseText = bodyText.length <= MAX_SPARSE_TEXT_LENGTH;
 
   return {
@@ -103,7 +107,7 @@ export function extractPage(index: DocumentIndex, source: string, url: URL): Pag
     descriptions: metas
       .filter((meta) => getLowercaseAttribute(meta, 'name') === 'description')
       .map((meta) => ({ text: getContent(meta), isInHead: meta.isInHead })),
-    h1Texts: index.getElements('h1').map((heading) => normalizeText(heading.text)),
+    h1Texts: index.getElements('h1').map(getText),
     images: extractImages(index.getElements('img'), baseUrl),
     canonicals,
     headEndingTag: canonicals[0]?.isInHead === false ? findHeadEndingTag(index, source) : null,

@@ -1,6 +1,6 @@
 import { defaultTreeAdapter, html, type DefaultTreeAdapterTypes as Tree } from 'parse5';
 
-import type { AttributeName } from './reduceMarkup';
+import type { AttributeName } from './attributes';
 
 /** Enough for evidence, and to tell an empty element or page from a filled one. */
 const MAX_TEXT_LENGTH = 500;
@@ -18,7 +18,7 @@ export interface IndexedElement {
   /** The element or an ancestor is hidden from screen readers. */
   isHidden: boolean;
   /** The beginning of the content's text, image alts included. Only for body, h1, a and mounts. */
-  text: string;
+  rawText: string;
 }
 
 export interface DocumentIndex {
@@ -77,9 +77,12 @@ function isMountElement(node: Tree.Element): boolean {
 
 function collectText({ collectors }: Scope, text: string) {
   for (const collector of collectors) {
-    if (collector.text.length >= MAX_TEXT_LENGTH) continue;
-    const joinedText = (collector.text + text).replace(/\s+/g, ' ');
-    collector.text = joinedText.slice(0, MAX_TEXT_LENGTH);
+    if (collector.rawText.length >= MAX_TEXT_LENGTH) continue;
+    collector.rawText += text;
+    // Whitespace must not use up the limit, and most texts never reach it.
+    if (collector.rawText.length >= MAX_TEXT_LENGTH) {
+      collector.rawText = collector.rawText.replace(/\s+/g, ' ').slice(0, MAX_TEXT_LENGTH);
+    }
   }
 }
 
@@ -116,7 +119,7 @@ export function indexDocument(document: Tree.Document): DocumentIndex {
     const isInHead = parentScope.isInHead || tagName === 'head';
     const isHidden = parentScope.isHidden || isHiddenElement(node);
     const isInShadowTree = parentScope.isInShadowTree || isTemplate(node);
-    const element = { node, isInHead, isHidden, isInShadowTree, text: '' };
+    const element = { node, isInHead, isHidden, isInShadowTree, rawText: '' };
     if (node.namespaceURI === html.NS.HTML) {
       const elements = elementsByTagName.get(tagName);
       if (elements) elements.push(element);

@@ -15,6 +15,7 @@ const FRAGMENTS = [
   ...['<!--', '-->', '--!>', '<!-->', '<', '</', '<?', '<!', '>', '"', "'", ' ', '=', '/', '&amp;'],
   ...['<template>', '</template>', '<div hidden>', '<div id=root>', '</div>', '<table>', '<td>'],
   ...['<meta name=description content="a<b>">', '<link rel=canonical href=x>', '</head>', 'text'],
+  ...['<img width=1 height=1>', '<img width=10 height=1>', '<image role=none>', '<p role=none>'],
   '<svg><title/><title>Icon</title><style/></svg>',
 ];
 

@@ -1,15 +1,5 @@
+import { isAttributeRead } from './attributes';
 import { normalizeText } from './text';
-
-/** Every attribute that the audit reads or that changes the shape of the tree. */
-const ATTRIBUTE_NAMES = [
-  ...(['id', 'role', 'hidden', 'aria-hidden', 'aria-label', 'style', 'shadowrootmode'] as const),
-  ...(['name', 'content', 'http-equiv', 'rel', 'type', 'encoding', 'data-wf-site'] as const),
-  ...(['href', 'xlink:href', 'data-method', 'data-turbo-method'] as const),
-  ...(['alt', ':alt', 'v-bind:alt', 'x-bind:alt', 'width', 'height', 'src', 'srcset'] as const),
-  ...(['data-src', 'data-lazy-src', 'data-original', 'data-srcset'] as const),
-];
-export type AttributeName = (typeof ATTRIBUTE_NAMES)[number];
-const KEPT_ATTRIBUTE_NAMES = new Set<string>(ATTRIBUTE_NAMES);
 
 /** For an attribute value and for the title. */
 const MAX_VALUE_LENGTH = 10_000;
@@ -62,13 +52,14 @@ function shortenValue(value: string): string {
 }
 
 /** Reads from the end of a tag's name. `tagEnd` is empty when the document ends inside the tag. */
-function readAttributes(html: string, startIndex: number) {
+function readAttributes(html: string, tagName: string, startIndex: number) {
   if (html[startIndex] === '>') return { attributes: '', tagEnd: '>', endIndex: startIndex + 1 };
   let attributes = '';
   let match = matchFromIndex(ATTRIBUTE_OR_TAG_END, html, startIndex);
   while (match?.[1]) {
     const name = match[1].toLowerCase();
-    if (KEPT_ATTRIBUTE_NAMES.has(name)) attributes += ` ${name}=${shortenValue(match[2] || '""')}`;
+    const value = match[2] || '""';
+    if (isAttributeRead(tagName, name, value)) attributes += ` ${name}=${shortenValue(value)}`;
     match = ATTRIBUTE_OR_TAG_END.exec(html);
   }
   const rest = match?.[0] ?? '';
@@ -117,9 +108,9 @@ export function reduceMarkup(html: string): string {
       continue;
     }
 
-    const { attributes, tagEnd, endIndex } = readAttributes(html, index);
-    if (!tagEnd) return output;
     const tagName = writtenName.toLowerCase();
+    const { attributes, tagEnd, endIndex } = readAttributes(html, tagName, index);
+    if (!tagEnd) return output;
     const isPlain =
       !slash && !attributes && !isInSvg && PLAIN_TAGS.has(tagName) && isDroppingText();
     if (isPlain && matchFromIndex(TEXT_AND_END_TAG, html, endIndex)?.[1] === tagName) {

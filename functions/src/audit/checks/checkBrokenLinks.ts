@@ -36,7 +36,7 @@ export function checkBrokenLinks({ home, links, robots }: Crawl): Problem[] {
       kind: 'link' as const,
       url: link.sourceUrl.href,
       targetUrl: link.url.href,
-      linkText: truncateText(normalizeText(link.text), MAX_EVIDENCE_TEXT_LENGTH),
+      linkText: truncateText(normalizeText(link.rawText), MAX_EVIDENCE_TEXT_LENGTH),
       ...getVisitOutcome(link.visit),
     };
     return reason ? [{ reason, evidence }] : [];
