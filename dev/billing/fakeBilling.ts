@@ -15,8 +15,7 @@ export type FakeTier = (typeof FAKE_TIERS)[number];
  * `fail` and `cancel` apply to a purchase or restore. `unavailable` rejects every call, and `hang`
  * never answers one.
  */
-export const FAKE_OUTCOMES = ['succeed', 'fail', 'cancel', 'unavailable', 'hang'] as const;
-export type FakeOutcome = (typeof FAKE_OUTCOMES)[number];
+export type FakeOutcome = 'succeed' | 'fail' | 'cancel' | 'unavailable' | 'hang';
 
 interface FakeBilling extends BillingService {
   getTier(): FakeTier;

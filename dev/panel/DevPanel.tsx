@@ -12,14 +12,15 @@ import { useRuntime } from '~/contexts/RuntimeContext';
 import type { FakeOutcome, FakeTier } from '~/dev/billing/fakeBilling';
 import { getProviderAccount, type ProviderFault } from '~/dev/providers/client';
 import type { DevServices } from '~/dev/services/devServices';
-import { setSpeedMode, type SpeedMode } from '~/dev/speed/client';
+import { getSpeedMode, setSpeedMode } from '~/dev/speed/client';
 import { verifyEntitlement } from '~/lib/billing/subscription';
 import { useIsOnline } from '~/lib/network/useIsOnline';
 
+import { FaultSwitchGroup } from './FaultSwitchGroup';
 import { loadSampleSites } from './loadSampleSites';
 import { SwitchGroup } from './SwitchGroup';
 
-type EngineState = ProviderFault | 'normal';
+type EngineMode = ProviderFault | 'normal';
 
 const TIER_LABELS = { free: 'Free', pro: 'Pro', expired: 'Lapsed' };
 const NETWORK_LABELS = { online: 'Online', offline: 'Offline' };
@@ -37,13 +38,20 @@ const OUTCOME_LABELS = {
   unavailable: 'No store',
 };
 
+/** The panel sets the same fault on all engines, so one of them tells it. */
+async function getEngineMode(): Promise<EngineMode> {
+  return (await getProviderAccount().getFault('google')) ?? 'normal';
+}
+
+function setEngineMode(mode: EngineMode): Promise<void> {
+  return getProviderAccount().setFault(mode === 'normal' ? null : mode);
+}
+
 /** Loads sample data and switches the stand-ins' behaviour. Only the dev entry mounts it. */
 export function DevPanel({ services: { billing, network } }: { services: DevServices }) {
   const runtime = useRuntime();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
-  const [engineState, setEngineState] = useState<EngineState>('normal');
-  const [speedState, setSpeedState] = useState<SpeedMode>('normal');
   const readStoreState = () => ({ tier: billing.getTier(), outcome: billing.getOutcome() });
   const [storeState, setStoreState] = useState(readStoreState);
 
@@ -61,16 +69,6 @@ export function DevPanel({ services: { billing, network } }: { services: DevServ
   function changeOutcome(outcome: FakeOutcome) {
     billing.setOutcome(outcome);
     setStoreState(readStoreState());
-  }
-
-  async function changeEngineState(state: EngineState) {
-    await getProviderAccount().setFault(state === 'normal' ? null : state);
-    setEngineState(state);
-  }
-
-  async function changeSpeedState(mode: SpeedMode) {
-    await setSpeedMode(mode);
-    setSpeedState(mode);
   }
 
   const loadSamples = useMutation({
@@ -116,17 +114,17 @@ export function DevPanel({ services: { billing, network } }: { services: DevServ
             value={isOnline ? 'online' : 'offline'}
             onChange={(state) => network.setOnline(state === 'online')}
           />
-          <SwitchGroup
+          <FaultSwitchGroup
             title="Search engines"
             labels={ENGINE_LABELS}
-            value={engineState}
-            onChange={changeEngineState}
+            getValue={getEngineMode}
+            setValue={setEngineMode}
           />
-          <SwitchGroup
+          <FaultSwitchGroup
             title="PageSpeed"
             labels={SPEED_LABELS}
-            value={speedState}
-            onChange={changeSpeedState}
+            getValue={getSpeedMode}
+            setValue={setSpeedMode}
           />
           <Text variant="caption" color="muted">
             A fault shows at the next refresh, and stays on the server until you press Normal.

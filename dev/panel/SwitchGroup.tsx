@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { Button } from '~/components/ui/Button';
+import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { Text } from '~/components/ui/Text';
 
 interface SwitchGroupProps<Value extends string> {
@@ -11,25 +11,25 @@ interface SwitchGroupProps<Value extends string> {
   onChange: (value: Value) => unknown;
 }
 
-/** One setting of the dev panel, as a row of buttons. */
+/** One setting of the dev panel. */
 export function SwitchGroup<Value extends string>(props: SwitchGroupProps<Value>) {
   const { title, labels, value, onChange } = props;
   const change = useMutation({ mutationFn: async (newValue: Value) => onChange(newValue) });
+  const options = (Object.entries(labels) as [Value, string][]).map(([value, label]) => ({
+    value,
+    label,
+  }));
 
   return (
-    <View role="group" aria-label={title} className="gap-2">
+    <View className="gap-2">
       <Text variant="strong">{title}</Text>
-      <View className="flex-row flex-wrap gap-2">
-        {(Object.entries(labels) as [Value, string][]).map(([option, label]) => (
-          <Button
-            key={option}
-            label={label}
-            size="compact"
-            variant={option === value ? 'primary' : 'secondary'}
-            onPress={() => change.mutate(option)}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        accessibilityLabel={title}
+        options={options}
+        value={value}
+        onChange={change.mutate}
+        surface="card"
+      />
     </View>
   );
 }
