@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Text } from '~/components/ui/Text';
-import { getBareDomain, getDisplayDomain } from '~/lib/sites/parseDomain';
 import type { Site } from '~/lib/sites/site';
+import { getSiteName } from '~/lib/sites/siteName';
 
 const FILL_CLASSES = [
   'bg-avatar-1',
@@ -15,7 +15,7 @@ const FILL_CLASSES = [
 
 /** The site's initial on a colour that its domain decides. */
 export function SiteAvatar({ domain, displayName }: Pick<Site, 'domain' | 'displayName'>) {
-  const [initial = ''] = displayName ?? getDisplayDomain(getBareDomain(domain));
+  const [initial = ''] = getSiteName({ domain, displayName });
   const codeSum = [...domain].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   // The capital of `i` depends on the name's language, so that one letter stays as it is.
   const letter = initial === 'i' ? initial : initial.toUpperCase();

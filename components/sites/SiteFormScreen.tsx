@@ -90,7 +90,7 @@ export function SiteFormScreen({ site, hero, saveSite, onSaved, children }: Site
               label={t('form.address')}
               placeholder={t('form.addressPlaceholder')}
               hint={
-                domain
+                domain && getDisplayDomain(domain) !== field.state.value
                   ? t('form.savedAs', { domain: addBreakPoints(getDisplayDomain(domain)) })
                   : t('form.addressHint')
               }

@@ -1,13 +1,14 @@
-import { getDisplayDomain } from './parseDomain';
+import { getBareDomain, getDisplayDomain } from './parseDomain';
 import type { Site } from './site';
 
 type NamedSite = Pick<Site, 'domain' | 'displayName'>;
 
 export function getSiteName(site: NamedSite): string {
-  return site.displayName ?? getDisplayDomain(site.domain);
+  return site.displayName ?? getDisplayDomain(getBareDomain(site.domain));
 }
 
 /** The domain to show under the name, or null when the name already is the domain. */
 export function getSiteSubtitle(site: NamedSite): string | null {
-  return site.displayName === null ? null : getDisplayDomain(site.domain);
+  const domain = getDisplayDomain(site.domain);
+  return getSiteName(site) === domain ? null : domain;
 }

@@ -16,9 +16,12 @@ export default {
       headline: 'Büyük resmi görün.',
       message: 'Pro, ücretsiz plan sınırlarını kaldırır.',
     },
-    sites: { headline: 'Tüm siteleriniz tek yerde.', message: 'Ücretsiz plan tek site içindir.' },
+    sites: {
+      headline: 'Tüm siteleriniz tek\u00A0yerde.',
+      message: 'Ücretsiz plan tek site içindir.',
+    },
     connections: {
-      headline: 'Üç arama motoru bir arada.',
+      headline: 'Üç arama motoru bir\u00A0arada.',
       message: 'Ücretsiz planda tek hesap bağlanır.',
     },
     keywords: {
