@@ -66,6 +66,8 @@ export function ReportScreen({ settings }: { settings: ReportSettings }) {
   const isNoteShared = share.isSuccess && share.variables.note === note;
   const guard = useDiscardGuard(note.trim() !== '' && !isNoteShared);
   const isNoteTooLong = note.length > MAX_NOTE_LENGTH;
+  // The period applies only to search figures.
+  const hasPeriod = period === 'month' || timesMs?.search !== null;
   const lastMonth = formatMonth(getMonthRanges(runtime.clock.getTimeMs()).current.startDay);
 
   return (
@@ -73,16 +75,18 @@ export function ReportScreen({ settings }: { settings: ReportSettings }) {
       title={t('title')}
       subtitle={getSiteName(site)}
       hero={
-        <Hero headline={t('headline')} caption={t(`periodHints.${period}`)}>
-          <SegmentedControl
-            accessibilityLabel={t('period')}
-            options={[
-              { value: 'recent', label: t('recent') },
-              { value: 'month', label: lastMonth },
-            ]}
-            value={period}
-            onChange={setPeriod}
-          />
+        <Hero headline={t('headline')} caption={hasPeriod ? t(`periodHints.${period}`) : null}>
+          {hasPeriod && (
+            <SegmentedControl
+              accessibilityLabel={t('period')}
+              options={[
+                { value: 'recent', label: t('recent') },
+                { value: 'month', label: lastMonth },
+              ]}
+              value={period}
+              onChange={setPeriod}
+            />
+          )}
           <OfflineBanner />
         </Hero>
       }

@@ -1,8 +1,10 @@
 import { DAY_MS } from '~/contracts/duration';
 import { AppError } from '~/contracts/errors';
+import { createAuditResult } from '~/dev/samples/auditResults';
 import { createReportSite, SAMPLE_LOGO } from '~/dev/samples/reportSite';
 import { createMemorySecretStore } from '~/dev/services/memorySecretStore';
 import { createRecordingDocuments } from '~/dev/services/scriptedServices';
+import { insertAuditRun } from '~/lib/audit/auditRunStore';
 import { writeSecret } from '~/lib/connections/connectionSecrets';
 import { listConnections } from '~/lib/connections/connectionStore';
 import { deleteSite } from '~/lib/sites/siteStore';
@@ -44,6 +46,38 @@ it('prints only the chosen sections', async () => {
 it('says so when a section has no data', async () => {
   const { printReport } = await setUpOfflineSite();
   expect((await printReport()).html).toContain('No competitor has been compared yet.');
+});
+
+it('opens the summary with the scores when there are no search figures', async () => {
+  const { runtime, printReport } = await setUpOfflineSite();
+  await runtime.database.runTransaction((transaction) =>
+    transaction.run('DELETE FROM search_series')
+  );
+  const { html } = await printReport({ sections: ['summary'] });
+  expect(html).toContain('1 thing to fix');
+  expect(html).not.toContain('No search engine');
+});
+
+it('names the page that holds a broken link', async () => {
+  const { runtime, site, printReport } = await setUpOfflineSite();
+  const link = {
+    kind: 'link',
+    url: 'https://shop.example/about',
+    targetUrl: 'https://shop.example/sale',
+    linkText: 'Sale',
+    httpStatus: 404,
+    error: null,
+  };
+  const result = createAuditResult([{ reason: 'linkNotFound', totalCount: 1, evidence: [link] }]);
+  await runtime.database.runTransaction((transaction) =>
+    insertAuditRun(
+      transaction,
+      { siteId: site.id, competitorId: null },
+      result,
+      runtime.clock.getTimeMs() + 1
+    )
+  );
+  expect((await printReport()).html).toContain('The link is on: /about');
 });
 
 it('reports last calendar month', async () => {

@@ -34,7 +34,8 @@ export function renderAudit(context: ReportContext): Blocks | null {
 
   const rows = sortFindings(findings).map((finding) => [
     html`<div class="row">
-      ${renderSeverityMark(finding.severity)}<b>${auditT(`checks.${finding.check}.name`)}</b
+      ${renderSeverityMark(finding.severity)}<b class="check-name"
+        >${auditT(`checks.${finding.check}.name`)}</b
       ><span class="muted grow">${summarizeFinding(auditT, finding)}</span>
     </div>`,
     renderChip(auditT(`severities.${finding.severity}`), SEVERITY_TONES[finding.severity]),
@@ -59,10 +60,20 @@ function renderIssue(context: ReportContext, { check }: AuditFinding, issue: Aud
   const fix = getFix(auditT, issue.reason, data.site.platform);
 
   const evidenceLines = issue.evidence.slice(0, MAX_EVIDENCE_COUNT).map((evidence) => {
-    const { url, detail, excerpts } = describeEvidence(auditT, formatter, issue.reason, evidence);
+    const { url, detail, excerpts, sourceUrl } = describeEvidence(
+      auditT,
+      formatter,
+      issue.reason,
+      evidence
+    );
     const label = isOnPageCheck(check) ? getPageLabel(auditT, url) : getDisplayUrl(url);
     const details = [detail, excerpts[0]].filter(Boolean).join(' · ');
-    return html`<p>${label} <span class="muted">${details}</span></p>`;
+    const source =
+      sourceUrl && auditT('evidence.linkSource', { page: getPageLabel(auditT, sourceUrl) });
+    return html`<div class="evidence">
+      <p>${label}</p>
+      ${renderCaption(details)}${renderCaption(source)}
+    </div>`;
   });
   const omittedCount = issue.evidence.length - evidenceLines.length;
   const steps = fix.steps.map(

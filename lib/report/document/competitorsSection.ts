@@ -44,6 +44,6 @@ export function renderCompetitors({ data, i18n, language }: ReportContext): Bloc
       <p>${describeLeadsAndTrails(t, rows)}</p>
     </div>`,
     renderTable(columns, cells),
-    renderCaption(`${t('table.note')} ${legend}`),
+    html`${renderCaption(t('table.note'))}${renderCaption(legend)}`,
   ];
 }

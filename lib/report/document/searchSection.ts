@@ -68,11 +68,9 @@ export function renderSearch(context: ReportContext): Blocks | null {
   return [
     html`<h3>${t('search.chart')}</h3>
       ${renderCaption(total.previous ? `${caption} ${t('search.dashed')}` : caption)}
-      <div class="block">${chart}</div>`,
-    html`<div class="keep">
-      ${table}
-      <div class="block">${renderCaption(t('search.glossary'))}</div>
-    </div>`,
+      <div class="block">${chart}</div>
+      <div class="block">${table}</div>
+      <div class="block">${renderCaption(t('search.glossary'))}</div>`,
   ];
 }
 
@@ -119,7 +117,8 @@ export function renderMovers(context: ReportContext): Blocks | null {
     ]);
   const caption = `${ENGINE_NAMES.google} · ${describeRanges(context, ranges.current, ranges.previous)}`;
   return [
-    html`${renderCaption(caption)}${renderDimension('query')}`,
+    html`${renderCaption(caption)}
+      <div class="block">${renderDimension('query')}</div>`,
     renderDimension('page'),
     renderCaption(i18n.t('insights:notes.hiddenQueries')),
   ];

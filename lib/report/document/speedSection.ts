@@ -52,14 +52,16 @@ function renderRun({ i18n, language, formatter }: ReportContext, run: SpeedRun):
       : renderTable([{ title: t('field.title') }], [[t(`field.${field.status}`)]]);
   const improvements = run.improvements.map((improvement) => {
     const { title, advice, savings } = speedText.describeImprovement(improvement);
-    return html`<b>${title}</b>${renderCaption(savings.join(' · '))}${renderCaption(advice)}`;
+    return html`<b>${title}</b>
+      <p class="savings">${savings.join(' · ')}</p>
+      ${renderCaption(advice)}`;
   });
 
   return html`<div class="keep">
     ${renderLabelled(
       renderScoreRing(run.score, 50),
       `${t(`strategy.${run.strategy}`)}: ${verdict}`,
-      `${sentence} · ${formatter.formatDate(run.ranAtMs)}`
+      `${formatter.formatDate(run.ranAtMs)} · ${sentence}`
     )}
     <div class="block">${renderColumns([labTable, fieldTable])}</div>
     ${improvements.length > 0 && html`<div class="block">${renderColumns(improvements, 'card tinted')}</div>`}

@@ -43,11 +43,16 @@ export const REPORT_STYLES = html`<style>
   .heading { align-items: baseline; padding-bottom: 5pt; border-bottom: 1.5pt solid ${COLORS.foreground}; }
   .card { padding: 11pt 12pt; border: 1pt solid ${COLORS.border}; border-radius: 11pt; }
   .tinted { border-color: ${COLORS.background}; background: ${COLORS.background}; }
+  .evidence { margin-bottom: 5pt; }
+  .check-name { width: 112pt; }
+  .savings { margin: 2pt 0 3pt; color: ${COLORS.accent}; font-size: 8.5pt; font-weight: 700; }
+  .tinted .neutral { background: ${COLORS.surface}; }
   .chip { display: inline-block; padding: 1pt 6pt; border-radius: 9pt; font-size: 8pt; font-weight: 700; white-space: nowrap; }
   .mark { display: inline-block; flex: none; width: 15pt; height: 15pt; border-radius: 8pt; font-size: 8pt; font-weight: 700; line-height: 15pt; text-align: center; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   th, td { padding: 3.5pt 0 3.5pt 4pt; border-bottom: 1pt solid ${COLORS.border}; text-align: right; }
   th { color: ${COLORS.muted}; font-size: 8pt; font-weight: 400; }
+  .column th:first-child { color: ${COLORS.foreground}; font-size: 9.5pt; font-weight: 700; }
   th:first-child, td:first-child { padding-left: 0; text-align: left; }
   footer { page-break-before: avoid; margin-top: 18pt; page-break-inside: avoid; }
   ${TONE_RULES}

@@ -29,14 +29,15 @@ import { describeRanges } from './searchSection';
 
 const RING_SIZE_POINTS = 42;
 
-export function renderSummary(context: ReportContext): Blocks {
+export function renderSummary(context: ReportContext): Blocks | null {
   const { search } = context.data;
-  return [
-    search ? renderVerdict(context, search) : renderCaption(context.t('noData.search')),
+  const [firstBlock, ...otherBlocks] = [
+    search && renderVerdict(context, search),
     search && renderKeyFigures(context, search),
     renderHealth(context),
     renderNextActions(context),
-  ];
+  ].filter((block) => block !== null);
+  return firstBlock ? [firstBlock, ...otherBlocks] : null;
 }
 
 function renderVerdict(context: ReportContext, { total, engines }: SearchPeriod): Html {
