@@ -37,6 +37,10 @@ const LUCIDE_BARREL = {
   message: 'The barrel adds 2 MB to the bundle. Import lucide-react-native/icons/<name>.',
   allowTypeImports: true,
 };
+const ZOD_4 = {
+  name: 'zod',
+  message: "Zod 4's entry holds every locale and adds 230 KB to the bundle. Import zod/v3.",
+};
 const RAW_TEXT = {
   name: 'react-native',
   importNames: ['Text'],
@@ -76,6 +80,7 @@ module.exports = defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'max-lines': ['error', 300],
+      'no-restricted-imports': ['error', { paths: [ZOD_4] }],
     },
   },
   { files: ['locales/**'], rules: { 'max-lines': 'off' } },
@@ -84,7 +89,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: layerZones }],
-      'no-restricted-imports': ['error', { paths: [LUCIDE_BARREL, RAW_TEXT] }],
+      'no-restricted-imports': ['error', { paths: [LUCIDE_BARREL, ZOD_4, RAW_TEXT] }],
       'no-restricted-syntax': ['error', ...ENVIRONMENT_BRANCHES],
     },
   },
@@ -95,6 +100,6 @@ module.exports = defineConfig([
   },
   {
     files: ['components/ui/**'],
-    rules: { 'no-restricted-imports': ['error', { paths: [LUCIDE_BARREL] }] },
+    rules: { 'no-restricted-imports': ['error', { paths: [LUCIDE_BARREL, ZOD_4] }] },
   },
 ]);

@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AUDIT_REASONS, type AuditReason } from './auditReasons';
 import { defineCallable } from './callable';
 import { domainSchema } from './domain';
 import { platformSchema } from './platform';
+import { integerSchema } from './schemas';
 import { fetchErrorSchema } from './ssl';
 
 /** Inclusive bounds, in code points after NFC normalization. */
@@ -37,38 +38,40 @@ export function calculateScore(severities: Severity[]): number {
   return Math.round((weightSum / AUDIT_CHECKS.length) * 100);
 }
 
-export const auditReasonSchema = z.enum(Object.keys(AUDIT_REASONS) as AuditReason[]);
+export const auditReasonSchema = z.enum(
+  Object.keys(AUDIT_REASONS) as [AuditReason, ...AuditReason[]]
+);
 
 /** Always an absolute HTTP(S) URL. Every other string is the site's own text, truncated. */
 const url = z.string();
-const outcome = { httpStatus: z.int().nullable(), error: fetchErrorSchema.nullable() };
+const outcome = { httpStatus: integerSchema.nullable(), error: fetchErrorSchema.nullable() };
 
 /** `url` is the page or file to change. */
 export const evidenceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('page'), url }),
-  z.object({ kind: z.literal('text'), url, text: z.string(), length: z.int() }),
+  z.object({ kind: z.literal('text'), url, text: z.string(), length: integerSchema }),
   z.object({ kind: z.literal('value'), url, value: z.string() }),
   // `texts` holds the first few of `count` titles, descriptions, H1s or canonical URLs.
-  z.object({ kind: z.literal('count'), url, count: z.int(), texts: z.array(z.string()) }),
+  z.object({ kind: z.literal('count'), url, count: integerSchema, texts: z.array(z.string()) }),
   // `imageUrls` holds the first few of `missingCount` images; inline images have no URL.
   z.object({
     kind: z.literal('images'),
     url,
-    missingCount: z.int(),
-    imageCount: z.int(),
+    missingCount: integerSchema,
+    imageCount: integerSchema,
     imageUrls: z.array(url),
   }),
   // `url` is the first page that links to `targetUrl`.
   z.object({ kind: z.literal('link'), url, targetUrl: url, linkText: z.string(), ...outcome }),
   z.object({ kind: z.literal('response'), url, ...outcome }),
-  z.object({ kind: z.literal('certificate'), url, expiresAt: z.iso.datetime() }),
+  z.object({ kind: z.literal('certificate'), url, expiresAt: z.string().datetime() }),
 ]);
 export type Evidence = z.infer<typeof evidenceSchema>;
 
 export const auditIssueSchema = z.object({
   reason: auditReasonSchema,
   /** Occurrences (pages, links or files); `evidence` may hold fewer. */
-  totalCount: z.int(),
+  totalCount: integerSchema,
   evidence: z.array(evidenceSchema),
 });
 export type AuditIssue = z.infer<typeof auditIssueSchema>;
@@ -82,7 +85,7 @@ export const auditFindingSchema = z.object({
   /** The pages or files with the worst result. For brokenLinks, the links' targets. */
   affectedUrls: z.array(url),
   /** Images for alt, links for brokenLinks, 1 for the other site-wide checks, else pages. */
-  checkedCount: z.int(),
+  checkedCount: integerSchema,
 });
 export type AuditFinding = z.infer<typeof auditFindingSchema>;
 
@@ -110,7 +113,7 @@ export const auditPageSchema = z.object({
   ...outcome,
   title: z.string().nullable(),
   metaDescription: z.string().nullable(),
-  h1Count: z.int(),
+  h1Count: integerSchema,
   /** As written in the page. */
   canonicalHref: z.string().nullable(),
   /** The on-page issues of this page, and those of the links that it holds. */
@@ -132,10 +135,10 @@ export const auditNoteCodeSchema = z.enum([
 export type AuditNoteCode = z.infer<typeof auditNoteCodeSchema>;
 
 export const auditResultSchema = z.object({
-  score: z.int().min(0).max(100),
+  score: integerSchema.min(0).max(100),
   platform: platformSchema,
   /** Pages whose state is `checked`. */
-  pagesChecked: z.int(),
+  pagesChecked: integerSchema,
   /** One per check, in the order of AUDIT_CHECKS. */
   findings: z.array(auditFindingSchema),
   /** The home page first, then the links in crawl order. */
@@ -146,8 +149,8 @@ export type AuditResult = z.infer<typeof auditResultSchema>;
 
 /** Sent once the home page is read, then after each link. `totalCount` grows as links are found. */
 export const auditProgressSchema = z.object({
-  completedCount: z.int(),
-  totalCount: z.int(),
+  completedCount: integerSchema,
+  totalCount: integerSchema,
   /** The page that was just read. */
   url,
 });

@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 dayjs.extend(utc);
 
 /** A date without a time zone, as `YYYY-MM-DD`. Days compare correctly as strings. */
-export const calendarDaySchema = z.iso.date();
+export const calendarDaySchema = z.string().date();
 export type CalendarDay = string;
 
 /** Both ends are inclusive. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const MAX_DOMAIN_LENGTH = 253;
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const engineSchema = z.enum(['google', 'bing', 'yandex']);
 export type Engine = z.infer<typeof engineSchema>;

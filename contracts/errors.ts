@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Every failure that the app explains to the user. `locales/<language>/errors.ts` words each one. */
 export const errorCodeSchema = z.enum([

@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { defineCallable } from './callable';
 import { googleCredentialsSchema } from './credentials';
+import { createRecordSchema, integerSchema } from './schemas';
 import { dayRangeSchema, propertyIdSchema } from './search';
 import { searchFiguresSchema } from './searchFigures';
 
@@ -30,7 +31,7 @@ export type BreakdownRow = z.infer<typeof breakdownRowSchema>;
 const breakdownListSchema = z.object({
   rows: z.array(breakdownRowSchema),
   /** The length of the whole list, of which `rows` is a part. */
-  totalCount: z.int().nonnegative(),
+  totalCount: integerSchema.nonnegative(),
   /** Google had more rows than one request returns. */
   isTruncated: z.boolean(),
 });
@@ -46,11 +47,11 @@ export type ComparedRanges = z.infer<typeof comparedRangesSchema>;
 
 const insightsSchema = z.object({
   ranges: comparedRangesSchema,
-  breakdowns: z.record(
+  breakdowns: createRecordSchema(
     breakdownDimensionSchema,
-    z.record(breakdownViewSchema, breakdownListSchema)
+    createRecordSchema(breakdownViewSchema, breakdownListSchema)
   ),
-  opportunities: z.record(opportunityKindSchema, z.array(opportunitySchema)),
+  opportunities: createRecordSchema(opportunityKindSchema, z.array(opportunitySchema)),
 });
 export type Insights = z.infer<typeof insightsSchema>;
 
@@ -82,7 +83,7 @@ export const getBreakdownContract = defineCallable({
   input: breakdownQuerySchema.extend({
     credentials: googleCredentialsSchema,
     propertyId: propertyIdSchema,
-    offset: z.int().nonnegative(),
+    offset: integerSchema.nonnegative(),
   }),
   output: breakdownListSchema,
   timeoutMs: 60_000,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** In code points, so that an emoji counts as one character. */
 export const MAX_KEYWORD_LENGTH = 200;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const languageSchema = z.enum(['en', 'tr']);
 export type Language = z.infer<typeof languageSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { defineCallable } from './callable';
 import { tokenSchema } from './credentials';
@@ -11,10 +11,10 @@ export const oauthEngineSchema = engineSchema.extract(['google', 'yandex']);
 export type OAuthEngine = z.infer<typeof oauthEngineSchema>;
 
 const oauthConfigSchema = z.object({
-  authorizationEndpoint: z.url(),
+  authorizationEndpoint: z.string().url(),
   clientId: z.string(),
   /** The HTTPS URL of `oauthCallback`, as registered with the engine. */
-  redirectUri: z.url(),
+  redirectUri: z.string().url(),
   scopes: z.array(z.string()),
   extraParams: z.record(z.string(), z.string()),
 });

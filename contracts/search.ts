@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { calendarDaySchema } from './calendarDay';
 import { defineCallable } from './callable';
 import { credentialsSchema, googleCredentialsSchema } from './credentials';
 import { keywordTextSchema } from './keyword';
+import { integerSchema } from './schemas';
 import { searchFiguresSchema } from './searchFigures';
 
 /** Twelve months and the twelve before them. */
@@ -58,7 +59,7 @@ export type DailySeries = z.infer<typeof dailySeriesSchema>;
 /** Costs one Search Console request. */
 export const getDailyFiguresContract = defineCallable({
   name: 'getDailyFigures',
-  input: propertyInputSchema.extend({ dayCount: z.int().min(1).max(MAX_DAY_COUNT) }),
+  input: propertyInputSchema.extend({ dayCount: integerSchema.min(1).max(MAX_DAY_COUNT) }),
   output: dailySeriesSchema,
   timeoutMs: 45_000,
 });

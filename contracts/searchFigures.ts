@@ -1,8 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+import { integerSchema } from './schemas';
 
 export const searchFiguresSchema = z.object({
-  clicks: z.int().nonnegative(),
-  impressions: z.int().nonnegative(),
+  clicks: integerSchema.nonnegative(),
+  impressions: integerSchema.nonnegative(),
   /** Null without impressions, and where the engine gives none (Bing's daily figures). */
   position: z.number().positive().nullable(),
 });

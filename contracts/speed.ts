@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { calendarDaySchema } from './calendarDay';
 import { defineCallable } from './callable';
 import { domainSchema } from './domain';
+import { integerSchema } from './schemas';
 
 export const MAX_IMPROVEMENT_COUNT = 3;
 
@@ -60,7 +61,7 @@ const speedResultSchema = z.object({
   /** The tested page, after redirects. */
   url: z.string(),
   /** Null when Lighthouse could not measure one of the weighted metrics. */
-  score: z.int().min(0).max(100).nullable(),
+  score: integerSchema.min(0).max(100).nullable(),
   lab: labMetricsSchema,
   field: fieldDataSchema,
   /** Largest first. */

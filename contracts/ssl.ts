@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { defineCallable } from './callable';
 import { domainSchema } from './domain';
+import { integerSchema } from './schemas';
 
 export const certificateProblemSchema = z.enum([
   'expired',
@@ -40,8 +41,8 @@ export type FetchError = z.infer<typeof fetchErrorSchema>;
  */
 export const sslResultSchema = z.object({
   reachable: z.boolean(),
-  httpStatus: z.int().nullable(),
-  certExpiresAt: z.iso.datetime().nullable(),
+  httpStatus: integerSchema.nullable(),
+  certExpiresAt: z.string().datetime().nullable(),
   certIssuer: z.string().nullable(),
   /** Null when the certificate is trusted, or when there is none. */
   certProblem: certificateProblemSchema.nullable(),

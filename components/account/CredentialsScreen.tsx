@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '~/components/ui/Button';
 import { Card } from '~/components/ui/Card';

@@ -2,7 +2,7 @@ import { useForm } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '~/components/ui/Button';
 import { Card } from '~/components/ui/Card';

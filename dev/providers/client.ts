@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Credentials } from '~/contracts/credentials';
 import type { Engine } from '~/contracts/engine';
@@ -8,6 +8,7 @@ import {
   type OAuthEngine,
   type OAuthTokens,
 } from '~/contracts/oauth';
+import { integerSchema } from '~/contracts/schemas';
 import { getServiceUrl } from '~/dev/ports';
 
 import { faultRequestSchema, type AccountOptionsInput, type ProviderFault } from './accountOptions';
@@ -34,8 +35,8 @@ export interface ProviderAccount {
 }
 
 const countsSchema = z.object({
-  requestCounts: z.object({ google: z.int(), bing: z.int(), yandex: z.int() }),
-  refreshCount: z.int(),
+  requestCounts: z.object({ google: integerSchema, bing: integerSchema, yandex: integerSchema }),
+  refreshCount: integerSchema,
 });
 
 export async function createProviderAccount(

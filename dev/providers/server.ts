@@ -1,5 +1,5 @@
 import express, { type ErrorRequestHandler } from 'express';
-import { z, ZodError } from 'zod';
+import { z, ZodError } from 'zod/v3';
 
 import { startHttpServer } from '~/dev/startHttpServer';
 
@@ -12,9 +12,7 @@ import { createYandexRoutes } from './routes/yandexRoutes';
 
 const handleInvalidRequest: ErrorRequestHandler = (error, _request, response, next) => {
   if (!(error instanceof ZodError)) return next(error);
-  response
-    .status(400)
-    .json({ error: 'invalid_request', error_description: z.prettifyError(error) });
+  response.status(400).json({ error: 'invalid_request', error_description: error.message });
 };
 
 /** Stands in for Google, Bing and Yandex, in their wire formats. `client.ts` controls it. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
@@ -15,9 +15,9 @@ const FIELD_ERRORS = fieldErrorSchema.enum;
 export const emailSchema = z
   .string()
   .trim()
-  .overwrite((email) => email.replaceAll('İ', 'i').toLowerCase())
   .min(1, FIELD_ERRORS.emailMissing)
-  .pipe(z.email(FIELD_ERRORS.emailInvalid));
+  .transform((email) => email.replaceAll('İ', 'i').toLowerCase())
+  .pipe(z.string().email(FIELD_ERRORS.emailInvalid));
 
 export const currentPasswordSchema = z.string().min(1, FIELD_ERRORS.passwordMissing);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH, FIELD_ERRORS.passwordTooShort);

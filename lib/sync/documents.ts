@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { domainSchema } from '~/contracts/domain';
 import { keywordTextSchema } from '~/contracts/keyword';
 import { languageSchema } from '~/contracts/language';
 import { platformSchema } from '~/contracts/platform';
+import { integerSchema, type Schema } from '~/contracts/schemas';
 import { logoSchema } from '~/lib/report/reportSettingsStore';
 import { MAX_DISPLAY_NAME_LENGTH } from '~/lib/sites/site';
 
@@ -23,11 +24,11 @@ const MAX_COMPETITOR_COUNT = 1_000;
 /** As JSON. With Firestore's overhead per array entry this stays under its 1 MiB limit. */
 const MAX_DOCUMENT_BYTES = 750_000;
 
-const revision = z.int().positive();
+const revision = integerSchema.positive();
 const metadata = { revision, schemaVersion: z.literal(SCHEMA_VERSION) };
 
-const keywordEntrySchema = z.object({ text: keywordTextSchema, createdAtMs: z.int() });
-const competitorEntrySchema = z.object({ domain: domainSchema, createdAtMs: z.int() });
+const keywordEntrySchema = z.object({ text: keywordTextSchema, createdAtMs: integerSchema });
+const competitorEntrySchema = z.object({ domain: domainSchema, createdAtMs: integerSchema });
 const tombstoneSchema = z.object({ deleted: z.literal(true), revision });
 const siteSchema = z.object({
   ...metadata,
@@ -38,8 +39,8 @@ const siteSchema = z.object({
     .max(2 * MAX_DISPLAY_NAME_LENGTH)
     .nullable(),
   platform: platformSchema,
-  createdAtMs: z.int(),
-  sortOrder: z.int(),
+  createdAtMs: integerSchema,
+  sortOrder: integerSchema,
   keywords: z.array(keywordEntrySchema).max(MAX_KEYWORD_COUNT),
   competitors: z.array(competitorEntrySchema).max(MAX_COMPETITOR_COUNT),
 });
@@ -58,7 +59,7 @@ export type SyncDocument =
   | z.infer<typeof logoDocumentSchema>;
 
 const SITE_OR_TOMBSTONE_SCHEMA = z.union([tombstoneSchema, siteSchema]);
-const SETTINGS_SCHEMAS: Partial<Record<DocumentId, z.ZodType<SyncDocument>>> = {
+const SETTINGS_SCHEMAS: Partial<Record<DocumentId, Schema<SyncDocument>>> = {
   [PREFERENCES_DOCUMENT_ID]: preferencesSchema,
   [REPORT_DOCUMENT_ID]: reportSchema,
   [LOGO_DOCUMENT_ID]: logoDocumentSchema,

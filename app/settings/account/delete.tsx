@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { toast } from 'sonner-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AccountErrorBanner } from '~/components/account/AccountErrorBanner';
 import { PasswordField } from '~/components/account/CredentialFields';

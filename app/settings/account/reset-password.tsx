@@ -2,7 +2,7 @@ import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AccountErrorBanner } from '~/components/account/AccountErrorBanner';
 import { EmailField } from '~/components/account/CredentialFields';

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
 import type { Request, RequestHandler } from 'express';
-import { ZodError } from 'zod';
+import { ZodError } from 'zod/v3';
 
 import type { Engine } from '~/contracts/engine';
 

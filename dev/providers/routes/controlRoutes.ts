@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import cors from 'cors';
 import { json, Router } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ENGINES, engineSchema } from '~/contracts/engine';
 import { oauthEngineSchema, type OAuthTokens } from '~/contracts/oauth';

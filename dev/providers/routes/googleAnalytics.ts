@@ -1,7 +1,8 @@
 import { RE2JS } from 're2js';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { groupBy } from '~/contracts/groupBy';
+import { integerSchema } from '~/contracts/schemas';
 import { sumFigures, type SearchFigures } from '~/contracts/searchFigures';
 
 import {
@@ -32,13 +33,13 @@ type Filter = z.infer<typeof filterSchema>;
 
 const requestSchema = z
   .object({
-    startDate: z.iso.date(),
-    endDate: z.iso.date(),
+    startDate: z.string().date(),
+    endDate: z.string().date(),
     dimensions: z.array(dimensionSchema).default([]),
     dimensionFilterGroups: z.array(z.object({ filters: z.array(filterSchema) })).default([]),
     dataState: z.enum(['final', 'all']).default('final'),
-    rowLimit: z.int().min(1).max(25_000).default(1000),
-    startRow: z.int().nonnegative().default(0),
+    rowLimit: integerSchema.min(1).max(25_000).default(1000),
+    startRow: integerSchema.nonnegative().default(0),
   })
   .refine((request) => request.startDate <= request.endDate);
 

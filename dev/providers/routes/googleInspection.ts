@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DAY_MS } from '~/contracts/duration';
 
@@ -6,7 +6,7 @@ import { getRandom, hashText } from '../traffic/random';
 import { ApiFailure } from './apiHandler';
 
 export const inspectionRequestSchema = z.object({
-  inspectionUrl: z.url(),
+  inspectionUrl: z.string().url(),
   siteUrl: z.string(),
   languageCode: z.string().default('en-US'),
 });

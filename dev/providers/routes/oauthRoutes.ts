@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { Router, urlencoded } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { OAuthEngine } from '~/contracts/oauth';
 import { getFunctionUrl } from '~/dev/ports';

@@ -1,5 +1,5 @@
 import { Router, type Request } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { SearchFigures } from '~/contracts/searchFigures';
 
@@ -38,8 +38,8 @@ const FIELDS_BY_INDICATOR = {
 
 const indicatorSchema = z.enum(['TOTAL_SHOWS', 'TOTAL_CLICKS', 'AVG_SHOW_POSITION']);
 const historyQuerySchema = z.object({
-  date_from: z.iso.date().transform(toDayNumber),
-  date_to: z.iso.date().transform(toDayNumber),
+  date_from: z.string().date().transform(toDayNumber),
+  date_to: z.string().date().transform(toDayNumber),
   query_indicator: z.preprocess((value) => [value].flat(), z.array(indicatorSchema)),
 });
 const popularQuerySchema = historyQuerySchema.extend({

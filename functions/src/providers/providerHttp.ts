@@ -1,7 +1,6 @@
-import type { z } from 'zod';
-
 import type { Engine } from '~/contracts/engine';
 import { AppError, type ErrorCode } from '~/contracts/errors';
+import type { Schema } from '~/contracts/schemas';
 
 type Provider = Engine | 'pagespeed' | 'crux';
 
@@ -43,7 +42,7 @@ export function createProviderError(response: ProviderResponse, code?: ErrorCode
   return new AppError(errorCode, message);
 }
 
-export function parseProviderBody<Body>(response: ProviderResponse, schema: z.ZodType<Body>): Body {
+export function parseProviderBody<Body>(response: ProviderResponse, schema: Schema<Body>): Body {
   const result = schema.safeParse(response.body);
   if (result.success) return result.data;
   const path = result.error.issues[0]?.path.join('.') || '(root)';

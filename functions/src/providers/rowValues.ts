@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Property } from '~/contracts/search';
 import type { SearchFigures } from '~/contracts/searchFigures';

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, useRoute } from 'expo-router';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ReconnectBanner } from '~/components/connections/ReconnectBanner';
 import { InspectionError } from '~/components/inspection/InspectionError';

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ErrorCode } from '~/contracts/errors';
+import type { Schema } from '~/contracts/schemas';
 
 import {
   createProviderError,
@@ -29,7 +30,7 @@ const errorBodySchema = z.object({ ErrorCode: z.number() });
 export function createBingClient(apiKey: string, options: AdapterOptions) {
   return async function fetchRows<Row>(
     method: string,
-    rowSchema: z.ZodType<Row>,
+    rowSchema: Schema<Row>,
     parameters: { siteUrl?: string } = {}
   ): Promise<Row[]> {
     const query = new URLSearchParams({ ...parameters, apikey: apiKey });

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ErrorCode } from '~/contracts/errors';
+import type { Schema } from '~/contracts/schemas';
 
 import {
   createProviderError,
@@ -32,7 +33,7 @@ const FORBIDDEN_REASONS: [ErrorCode, string[]][] = [
 /** Sends a GET request, or a POST request when `requestBody` is given. */
 export type GoogleClient = <Body>(
   path: string,
-  schema: z.ZodType<Body>,
+  schema: Schema<Body>,
   requestBody?: object
 ) => Promise<Body>;
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { calendarDaySchema, type CalendarDay, type DayRange } from '~/contracts/calendarDay';
 import type { SearchFigures } from '~/contracts/searchFigures';
@@ -79,7 +79,7 @@ function createPageSchema(dimensions: Dimension[]) {
     .length(dimensions.length)
     .refine((keys) => dateIndex === -1 || calendarDaySchema.safeParse(keys[dateIndex]).success);
   const rowSchema = z.object({
-    keys: keysSchema.prefault([]),
+    keys: keysSchema.default([]),
     clicks: countSchema,
     impressions: countSchema,
     position: z.number().optional(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { tokenSchema } from '~/contracts/credentials';
 import { AppError, type ErrorCode } from '~/contracts/errors';

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { calendarDaySchema, type DayRange } from '~/contracts/calendarDay';
+import type { Schema } from '~/contracts/schemas';
 import type { DailyFigures } from '~/contracts/search';
 
 import { countSchema, createFigures } from '../rowValues';
@@ -18,7 +19,7 @@ const daySchema = z
   .transform((timestamp) => timestamp.slice(0, 10))
   .pipe(calendarDaySchema);
 
-const createSeriesSchema = (valueSchema: z.ZodType<number>) =>
+const createSeriesSchema = (valueSchema: Schema<number>) =>
   z
     .array(z.object({ date: daySchema, value: valueSchema.nullish() }))
     .nullish()
