@@ -60,8 +60,8 @@ export function SpeedResults({ runs, test, isRunDisabled }: SpeedResultsProps) {
         {runControl}
       </ScoreCard>
       <LabSection run={latestRun} onSelect={setSelectedMeasurement} />
-      <FieldSection field={latestRun.field} onSelect={setSelectedMeasurement} />
       <ImprovementSection run={latestRun} />
+      <FieldSection field={latestRun.field} onSelect={setSelectedMeasurement} />
       <ScoreHistory points={scores} />
       <MeasurementSheet
         measurement={selectedMeasurement}

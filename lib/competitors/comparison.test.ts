@@ -85,6 +85,13 @@ describe('the summary sentence', () => {
     );
   });
 
+  it('claims no lead on a check that most competitors pass too', () => {
+    const weakResult = { audit: 89, severities: { title: 'fail' } };
+    expect(describeResults({ audit: 100 }, { audit: 100 }, { audit: 100 }, weakResult)).toBe(
+      'You’re roughly level with your competitors.'
+    );
+  });
+
   it('counts the topics after the first three', () => {
     const severities = {
       title: 'fail',
@@ -95,12 +102,6 @@ describe('the summary sentence', () => {
     };
     expect(describeResults({ audit: 100 }, { audit: 50, severities })).toContain(
       'page titles, meta descriptions, headings and 2 more checks'
-    );
-  });
-
-  it('says that equal results are level', () => {
-    expect(describeResults({ audit: 100 }, { audit: 100 })).toBe(
-      'You’re level with your competitors.'
     );
   });
 

@@ -79,28 +79,34 @@ export function sortRows(rows: ComparisonRow[], { column, isBestFirst }: SortOrd
 export type ComparisonTopic = 'speed' | AuditCheck;
 
 /**
- * The topics on which the site beats more competitors than beat it, and the reverse: speed first,
- * then the checks by margin. Null when the site and its competitors have no result in common.
+ * The topics on which the site beats most competitors, and those on which most beat it: speed first,
+ * then the checks by the size of that majority. Null when they have no result in common.
  */
 export function findLeadsAndTrails(
   rows: ComparisonRow[]
 ): Record<'leads' | 'trails', ComparisonTopic[]> | null {
   const ownRow = findOwnRow(rows);
-  const margins = (['speed', ...AUDIT_CHECKS] as const).flatMap((topic) => {
+  const shares = (['speed', ...AUDIT_CHECKS] as const).flatMap((topic) => {
     const ownValue = ownRow ? getTopicValue(ownRow, topic) : null;
     const values = rows.flatMap((row) => (row === ownRow ? [] : (getTopicValue(row, topic) ?? [])));
     if (ownValue === null || values.length === 0) return [];
-    return { topic, margin: values.reduce((sum, value) => sum + Math.sign(ownValue - value), 0) };
+    return {
+      topic,
+      worseShare: values.filter((value) => value < ownValue).length / values.length,
+      betterShare: values.filter((value) => value > ownValue).length / values.length,
+    };
   });
-  if (margins.length === 0) return null;
+  if (shares.length === 0) return null;
 
-  const getPriority = ({ topic, margin }: (typeof margins)[number]) =>
-    topic === 'speed' ? rows.length : Math.abs(margin);
-  margins.sort((first, second) => getPriority(second) - getPriority(first));
-  return {
-    leads: margins.filter(({ margin }) => margin > 0).map(({ topic }) => topic),
-    trails: margins.filter(({ margin }) => margin < 0).map(({ topic }) => topic),
-  };
+  function listMajorityTopics(key: 'worseShare' | 'betterShare'): ComparisonTopic[] {
+    const getPriority = (share: (typeof shares)[number]) =>
+      share.topic === 'speed' ? Infinity : share[key];
+    return shares
+      .filter((share) => share[key] > 0.5)
+      .sort((first, second) => getPriority(second) - getPriority(first))
+      .map(({ topic }) => topic);
+  }
+  return { leads: listMajorityTopics('worseShare'), trails: listMajorityTopics('betterShare') };
 }
 
 function getTopicValue(entry: ComparisonEntry, topic: ComparisonTopic): number | null {

@@ -11,7 +11,7 @@ const MAX_NAMED_TOPIC_COUNT = 3;
 
 type Translate = TFunction<'competitors'>;
 
-/** "You rank 2nd of 5", or null while the site has no rank. */
+/** "You’re number 2 of 5.", or null while the site has no rank. */
 export function describeRank(t: Translate, rows: ComparisonRow[]): string | null {
   const rank = findOwnRow(rows)?.rank ?? null;
   if (rank === null) return null;

@@ -82,9 +82,9 @@ export default {
   },
   summary: {
     leadsAndTrails: 'You lead on {{leads}}, but trail on {{trails}}.',
-    leads: 'You lead on {{leads}}, and you’re level on the rest.',
-    trails: 'You trail on {{trails}}, and you’re level on the rest.',
-    level: 'You’re level with your competitors.',
+    leads: 'You lead on {{leads}}.',
+    trails: 'You trail on {{trails}}.',
+    level: 'You’re roughly level with your competitors.',
     list: '{{others}} and {{last}}',
     otherTopics_one: '{{count, integer}} more check',
     otherTopics_other: '{{count, integer}} more checks',

@@ -1,6 +1,6 @@
 export default {
   title: 'Setup guide',
-  headline: 'Show Google that you own this site.',
+  headline: 'Prove to Google that this site is yours.',
   caption: 'Search Console is free, and you only set it up once.',
   platforms: {
     wordpress: 'WordPress',
@@ -77,7 +77,7 @@ export default {
     note: 'This works on every platform, and covers all the site’s addresses, with and without www.',
     steps: [
       'Sign in where your domain is managed, usually where you bought it, and open its **DNS** settings.',
-      'Add a **TXT** record. For its name, enter **@**, or the first part of a subdomain, such as **shop**.',
+      'Add a **TXT** record. Name it **@**. For a subdomain such as shop.example.com, name it **shop**.',
       'Paste Google’s text as the value and save. Leave the other records as they are.',
     ],
   },

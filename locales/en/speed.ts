@@ -8,7 +8,7 @@ export default {
     running: 'Testing your home page…',
     runningHint: 'This can take a minute. It carries on if you switch tabs.',
     overdueHint: 'Still going. Slow pages can take up to two minutes.',
-    elapsed: '{{count, integer}} s',
+    elapsed: '{{count, integer}}\u00A0s so far',
   },
   empty: {
     title: { mobile: 'How fast is it on a phone?', desktop: 'How fast is it on a computer?' },

@@ -25,7 +25,7 @@ export default {
   titles: {
     valid: 'The site is up and secure',
     expiring_one: 'The certificate expires within a day',
-    expiring_other: 'The certificate expires in {{count}} days',
+    expiring_other: 'The certificate expires in {{count}}\u00A0days',
     wasExpiring: 'The certificate was about to expire',
     expired: 'The certificate has expired',
     notYetValid: 'The certificate isn’t valid yet',
@@ -96,7 +96,7 @@ export default {
   notices: {
     offline: 'Your phone is offline. Connect to the internet to check again.',
     readOnly: 'This site is read-only, so it isn’t checked. Pro turns checks back on.',
-    failed: '{{cause}}. The check didn’t run, which says nothing about your site.',
+    failed: '{{cause}}. The check didn’t run, so this doesn’t mean your site is down.',
   },
   checkNow: 'Check now',
 } as const;

@@ -2,7 +2,7 @@ import type english from '../en/audit';
 import type { Translation } from '../translation';
 
 export default {
-  run: 'Denetimi başlat',
+  run: 'Siteyi denetle',
   severities: { fail: 'Hata', warn: 'Uyarı', pass: 'Geçti' },
   groups: { fail: 'Önce bunları düzeltin', warn: 'İyileştirmeye değer', pass: 'Sorunsuz' },
   changes: { new: 'Yeni', fixed: 'Düzeldi' },

@@ -87,9 +87,9 @@ export default {
   summary: {
     leadsAndTrails:
       'Rakiplerinize göre {{leads}} konusunda önde, {{trails}} konusunda geridesiniz.',
-    leads: 'Rakiplerinize göre {{leads}} konusunda önde, diğerlerinde başa başsınız.',
-    trails: 'Rakiplerinize göre {{trails}} konusunda geride, diğerlerinde başa başsınız.',
-    level: 'Rakiplerinizle başa başsınız.',
+    leads: 'Rakiplerinize göre {{leads}} konusunda öndesiniz.',
+    trails: 'Rakiplerinize göre {{trails}} konusunda geridesiniz.',
+    level: 'Rakiplerinizle aşağı yukarı başa başsınız.',
     list: '{{others}} ve {{last}}',
     otherTopics_one: '{{count, integer}} başka kontrol',
     otherTopics_other: '{{count, integer}} başka kontrol',

@@ -80,7 +80,7 @@ export default {
     note: 'Bu yöntem her altyapıda çalışır ve www olsun olmasın sitenin tüm adreslerini kapsar.',
     steps: [
       'Alan adınızın yönetildiği firmanın (genellikle satın aldığınız yer) sitesine giriş yapıp **DNS** ayarlarına gidin.',
-      'Bir **TXT** kaydı ekleyin. Ad olarak **@** yazın; alt alan adıysa **magaza** gibi ilk bölümünü yazın.',
+      'Bir **TXT** kaydı ekleyin. Ad olarak **@** yazın. Siteniz magaza.ornek.com gibi bir alt alan adındaysa **magaza** yazın.',
       'Google’ın verdiği metni değer olarak yapıştırıp kaydedin. Diğer kayıtlara dokunmayın.',
     ],
   },

@@ -7,11 +7,11 @@ export default {
   notMeasured: 'Ölçülemedi',
   exactMilliseconds: '{{value, integer}}\u00A0ms',
   run: {
-    start: 'Hız testini başlat',
+    start: 'Hızı ölç',
     running: 'Ana sayfanız test ediliyor…',
     runningHint: 'Bir dakika kadar sürebilir. Sekme değiştirseniz de devam eder.',
     overdueHint: 'Test sürüyor. Yavaş sayfalarda iki dakikayı bulabilir.',
-    elapsed: '{{count, integer}} sn.',
+    elapsed: '{{count, integer}}\u00A0sn. geçti',
   },
   empty: {
     title: {

@@ -28,7 +28,7 @@ export default {
   titles: {
     valid: 'Site açık ve güvenli',
     expiring_one: 'Sertifikanın süresi bir gün içinde doluyor',
-    expiring_other: 'Sertifikanın süresi {{count}} gün sonra doluyor',
+    expiring_other: 'Sertifikanın süresi {{count}}\u00A0gün sonra doluyor',
     wasExpiring: 'Sertifikanın süresi dolmak üzereydi',
     expired: 'Sertifikanın süresi dolmuş',
     notYetValid: 'Sertifika henüz geçerli değil',

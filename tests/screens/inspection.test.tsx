@@ -45,7 +45,8 @@ it('shows the verdict for a typed path and adds it to the history', async () => 
   await submitAddress('/about');
   expect(await screen.findByText('This page is on Google')).toBeOnTheScreen();
   expect(screen.getByText('Submitted and indexed')).toBeOnTheScreen();
-  expect(screen.getByText('The page you checked is on Google.')).toBeOnTheScreen();
+  await pressButton('Close');
+  expect(await screen.findByText('The page you checked is on Google.')).toBeOnTheScreen();
 });
 
 it('rejects a URL outside the property with the reason', async () => {

@@ -13,7 +13,7 @@ export default {
       label: 'Title too short',
       headline_one: '1 title is too short',
       headline_other: '{{count}} titles are too short',
-      why: 'A title under 10 characters, such as “Home”, doesn’t tell searchers what they’ll find.',
+      why: 'A title under 10 characters doesn’t tell searchers what they’ll find.',
       action: 'Add what the page offers and your site’s name, in 10–60 characters.',
     },
     titleTooLong: {

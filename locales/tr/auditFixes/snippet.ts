@@ -14,7 +14,7 @@ export default {
       label: 'Başlık çok kısa',
       headline_one: '{{count}} başlık çok kısa',
       headline_other: '{{count}} başlık çok kısa',
-      why: '“Ürünler” gibi 10 karakterden kısa bir başlık, arayan kişiye sayfada ne bulacağını anlatmaz.',
+      why: '10 karakterden kısa bir başlık, arayan kişiye sayfada ne bulacağını anlatmaz.',
       action: 'Sayfanın ne sunduğunu ve markanızı ekleyip 10–60 karaktere tamamlayın.',
     },
     titleTooLong: {
