@@ -13,7 +13,7 @@ export const DESCRIPTION_LENGTH = { min: 50, max: 160 };
 /** Internal links that are followed besides the home page. */
 export const MAX_LINK_COUNT = 20;
 
-export const auditCheckSchema = z.enum([
+const auditCheckSchema = z.enum([
   'title',
   'meta',
   'headings',
@@ -27,7 +27,7 @@ export const auditCheckSchema = z.enum([
 export type AuditCheck = z.infer<typeof auditCheckSchema>;
 export const AUDIT_CHECKS = auditCheckSchema.options;
 
-export const severitySchema = z.enum(['pass', 'warn', 'fail']);
+const severitySchema = z.enum(['pass', 'warn', 'fail']);
 export type Severity = z.infer<typeof severitySchema>;
 
 const SEVERITY_WEIGHTS: Record<Severity, number> = { pass: 1, warn: 0.5, fail: 0 };
@@ -47,7 +47,7 @@ const url = z.string();
 const outcome = { httpStatus: integerSchema.nullable(), error: fetchErrorSchema.nullable() };
 
 /** `url` is the page or file to change. */
-export const evidenceSchema = z.discriminatedUnion('kind', [
+const evidenceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('page'), url }),
   z.object({ kind: z.literal('text'), url, text: z.string(), length: integerSchema }),
   z.object({ kind: z.literal('value'), url, value: z.string() }),
@@ -68,7 +68,7 @@ export const evidenceSchema = z.discriminatedUnion('kind', [
 ]);
 export type Evidence = z.infer<typeof evidenceSchema>;
 
-export const auditIssueSchema = z.object({
+const auditIssueSchema = z.object({
   reason: auditReasonSchema,
   /** Occurrences (pages, links or files); `evidence` may hold fewer. */
   totalCount: integerSchema,
@@ -76,7 +76,7 @@ export const auditIssueSchema = z.object({
 });
 export type AuditIssue = z.infer<typeof auditIssueSchema>;
 
-export const auditFindingSchema = z.object({
+const auditFindingSchema = z.object({
   check: auditCheckSchema,
   /** The worst severity among `issues`. */
   severity: severitySchema,
@@ -89,7 +89,7 @@ export const auditFindingSchema = z.object({
 });
 export type AuditFinding = z.infer<typeof auditFindingSchema>;
 
-export const pageStateSchema = z.enum([
+const pageStateSchema = z.enum([
   // The on-page checks ran.
   'checked',
   // An inner page that forbids indexing; its on-page checks are skipped.
@@ -107,7 +107,7 @@ export const pageStateSchema = z.enum([
 ]);
 export type PageState = z.infer<typeof pageStateSchema>;
 
-export const auditPageSchema = z.object({
+const auditPageSchema = z.object({
   url,
   state: pageStateSchema,
   ...outcome,
@@ -122,7 +122,7 @@ export const auditPageSchema = z.object({
 export type AuditPage = z.infer<typeof auditPageSchema>;
 
 /** Information that does not change the score. */
-export const auditNoteCodeSchema = z.enum([
+const auditNoteCodeSchema = z.enum([
   // These inner pages forbid indexing, so their on-page checks were skipped.
   'noindexPages',
   // Scripts fill in these pages, and the audit runs none.
@@ -134,7 +134,7 @@ export const auditNoteCodeSchema = z.enum([
 ]);
 export type AuditNoteCode = z.infer<typeof auditNoteCodeSchema>;
 
-export const auditResultSchema = z.object({
+const auditResultSchema = z.object({
   score: integerSchema.min(0).max(100),
   platform: platformSchema,
   /** Pages whose state is `checked`. */
@@ -148,7 +148,7 @@ export const auditResultSchema = z.object({
 export type AuditResult = z.infer<typeof auditResultSchema>;
 
 /** Sent once the home page is read, then after each link. `totalCount` grows as links are found. */
-export const auditProgressSchema = z.object({
+const auditProgressSchema = z.object({
   completedCount: integerSchema,
   totalCount: integerSchema,
   /** The page that was just read. */

@@ -7,7 +7,7 @@ import { propertyIdSchema } from './search';
 
 export const MAX_INSPECTION_URL_LENGTH = 2048;
 
-export const indexStatusSchema = z.object({
+const indexStatusSchema = z.object({
   /** `excluded` includes URLs that Google has never seen; `unknown` means that it gave no verdict. */
   verdict: z.enum(['indexed', 'excluded', 'error', 'unknown']),
   /** Google's free text in the requested language. Display it, never branch on it. */

@@ -22,7 +22,7 @@ const labMetricsSchema = z.object({
   speedIndex: metricValueSchema,
 });
 export type LabMetrics = z.infer<typeof labMetricsSchema>;
-export type LabMetric = keyof LabMetrics;
+type LabMetric = keyof LabMetrics;
 export const LAB_METRICS = labMetricsSchema.keyof().options;
 
 /** The 75th percentile of real Chrome visits to the whole origin. */
@@ -32,7 +32,7 @@ const fieldMetricsSchema = z.object({
   inp: metricValueSchema,
 });
 export type FieldMetrics = z.infer<typeof fieldMetricsSchema>;
-export type FieldMetric = keyof FieldMetrics;
+type FieldMetric = keyof FieldMetrics;
 export const FIELD_METRICS = fieldMetricsSchema.keyof().options;
 
 export type SpeedMetric = LabMetric | FieldMetric;

@@ -4,7 +4,7 @@ import { defineCallable } from './callable';
 import { domainSchema } from './domain';
 import { integerSchema } from './schemas';
 
-export const certificateProblemSchema = z.enum([
+const certificateProblemSchema = z.enum([
   'expired',
   'notYetValid',
   'selfSigned',
@@ -39,7 +39,7 @@ export type FetchError = z.infer<typeof fetchErrorSchema>;
  * Reachable with a null `certExpiresAt` means that the site answers over plain HTTP only.
  * The app derives the days left, and a later expiry, from `certExpiresAt`.
  */
-export const sslResultSchema = z.object({
+const sslResultSchema = z.object({
   reachable: z.boolean(),
   httpStatus: integerSchema.nullable(),
   certExpiresAt: z.string().datetime().nullable(),

@@ -9,7 +9,7 @@ function repeatIndexed(count: number, render: (index: number) => string): string
   return Array.from({ length: count }, (_, index) => render(index)).join('');
 }
 
-const sendSlowDrip: Handler = (_request, response) => {
+const sendSlowBody: Handler = (_request, response) => {
   response.writeHead(200, { 'content-type': 'text/html' }).write(HEAD);
   const timer = setInterval(() => response.write(' '), 20);
   response.on('close', () => clearInterval(timer));
@@ -34,7 +34,7 @@ function createCompressionBomb(prefix: string, filler: string): Route {
 
 /** Responses that exhaust a careless crawler's time or memory. */
 export const HOSTILE_ROUTES = {
-  slowDrip: () => sendSlowDrip,
+  slowBody: () => sendSlowBody,
   endlessBody: () => sendEndlessBody,
   compressionBomb: () => createCompressionBomb('<body>', 'a'),
   endlessAttribute: () => createCompressionBomb('<a href="/', 'a>b'),

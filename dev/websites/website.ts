@@ -2,7 +2,7 @@ import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:
 
 import type { CertificateOptions } from './certificateAuthority';
 
-export interface Reply {
+interface Reply {
   status?: number;
   /** Content-Type defaults to UTF-8 HTML; set it to undefined to send none. */
   headers?: OutgoingHttpHeaders;

@@ -33,6 +33,11 @@ describe('canonical', () => {
 
   it.each([
     ['fails when missing', { canonical: '' }, 'fail canonicalMissing'],
+    [
+      'warns about an empty link in a page that scripts fill in',
+      { canonical: toLink(''), heading: '<script src="a.js"></script>' },
+      'warn canonicalNeedsJavaScript',
+    ],
     ['passes two identical links', { head: SELF }, 'pass'],
     ['fails two different links', { head: toLink(`${ORIGIN}/a`) }, 'fail canonicalConflicting'],
     ['fails a link in the body', { canonical: '', body: SELF }, 'fail canonicalInBody'],

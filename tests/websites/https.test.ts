@@ -1,5 +1,5 @@
 import { DAY_MS } from '~/contracts/duration';
-import { sslResultSchema } from '~/contracts/ssl';
+import { checkSslContract } from '~/contracts/ssl';
 import { createRedirect } from '~/dev/websites/website';
 import { checkSsl } from '~/functions/src/ssl/checkSsl';
 
@@ -22,7 +22,7 @@ async function getHttpsVerdict(website) {
 
 async function checkWebsites(websites, timeouts) {
   const { dependencies } = await serveWebsites(websites, timeouts);
-  const result = sslResultSchema.parse(await checkSsl(dependencies, new URL(ORIGIN)));
+  const result = checkSslContract.output.parse(await checkSsl(dependencies, new URL(ORIGIN)));
   const dayCount = Math.ceil((Date.parse(result.certExpiresAt) - Date.now()) / DAY_MS);
   return { ...result, dayCount };
 }

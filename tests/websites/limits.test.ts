@@ -63,9 +63,9 @@ describe('limits', () => {
     const redirectSlowly = (request, response) =>
       setTimeout(() => redirectToNewPath(request, response), 400).unref();
     const routes = {
-      '/': createPage({ links: ['/silent', '/drip', '/chain'] }),
+      '/': createPage({ links: ['/silent', '/slow', '/chain'] }),
       '/silent': () => {},
-      '/drip': HOSTILE_ROUTES.slowDrip(),
+      '/slow': HOSTILE_ROUTES.slowBody(),
       '*': redirectSlowly,
     };
     const { pages } = await auditOverHttp(routes, SHORT_TIMEOUTS);

@@ -129,11 +129,13 @@ describe('response formats', () => {
   });
 
   it('does not call an H1 missing from a page that was cut off', async () => {
-    const cutOff = (request, response) => {
+    const sendPartialBody = (request, response) => {
       response.writeHead(200, { 'content-type': 'text/html', 'content-length': 9999 });
       response.write(`<title>${TITLE}</title>`, () => request.socket.end());
     };
-    expect(getVerdict(await auditRoutes({ '/': cutOff }), 'headings')).toBe('warn h1Unverified');
+    expect(getVerdict(await auditRoutes({ '/': sendPartialBody }), 'headings')).toBe(
+      'warn h1Unverified'
+    );
   });
 });
 

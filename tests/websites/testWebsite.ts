@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 
-import { auditResultSchema } from '~/contracts/audit';
+import { auditSiteContract } from '~/contracts/audit';
 import { createWebsiteServerNetwork } from '~/dev/websites/networks';
 import { renderSitemap } from '~/dev/websites/renderSite';
 import { createFileReply, sendRoute } from '~/dev/websites/website';
 import { startWebsiteServer } from '~/dev/websites/websiteServer';
 import { auditSite } from '~/functions/src/audit/auditSite';
-import { createFindings, runPageChecks } from '~/functions/src/audit/runChecks';
+import { createFindings } from '~/functions/src/audit/createFindings';
+import { runPageChecks } from '~/functions/src/audit/runChecks';
 import { DEFAULT_TIMEOUTS } from '~/functions/src/website/limits';
 import { readResource } from '~/functions/src/website/resource';
 import { addCleanup } from '~/tests/support/cleanups';
@@ -108,7 +109,7 @@ export async function auditWebsites(websites, { timeouts, url = ORIGIN } = {}) {
   const progress = [];
   const onProgress = (chunk) => progress.push(chunk);
   const result = await auditSite(dependencies, new URL(url), { onProgress });
-  return { ...auditResultSchema.parse(result), traffic, progress };
+  return { ...auditSiteContract.output.parse(result), traffic, progress };
 }
 
 export function auditRoutes(routes, timeouts) {

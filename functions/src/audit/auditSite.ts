@@ -3,8 +3,10 @@ import { calculateScore, type AuditProgress, type AuditResult } from '~/contract
 import { getVisitPlatform } from '../platform/detectPlatform';
 import { runWithClient, type WebsiteDependencies } from '../website/websiteClient';
 import { crawlSite } from './crawlSite';
-import { describePages, listNotes } from './describePages';
-import { createFindings, listCheckedPages, runChecks } from './runChecks';
+import { createFindings } from './createFindings';
+import { describePages } from './describePages';
+import { listNotes } from './listNotes';
+import { listCheckedPages, runChecks } from './runChecks';
 
 interface AuditOptions {
   onProgress?: (progress: AuditProgress) => void;

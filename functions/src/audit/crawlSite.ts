@@ -7,11 +7,11 @@ import type { Visit, WebsiteClient } from '../website/websiteClient';
 import { crawlLinks, type CrawledLink } from './crawlLinks';
 import { createHomeError } from './homeError';
 import { createLinkPolicy } from './linkPolicy';
-import { listUsualSitemapUrls, loadSitemaps, type Sitemap } from './loadSitemaps';
+import { listDefaultSitemapUrls, loadSitemaps, type Sitemap } from './loadSitemaps';
 import { getRobotsUrl, loadRobotsFile, type RobotsFile } from './robotsFile';
 
 /** The site's address under each scheme. One is null when a custom port leaves it unknown. */
-export interface SchemeVisits {
+interface SchemeVisits {
   http: Visit | null;
   https: Visit | null;
 }
@@ -42,7 +42,7 @@ async function visitSchemes(client: WebsiteClient, url: URL): Promise<SchemeVisi
  * loads a URL once, so the later steps find them ready.
  */
 function prefetchSiteFiles(client: WebsiteClient, url: URL) {
-  const fileUrls = [getRobotsUrl(url), ...listUsualSitemapUrls(url)];
+  const fileUrls = [getRobotsUrl(url), ...listDefaultSitemapUrls(url)];
   void Promise.allSettled([
     visitSchemes(client, url),
     ...fileUrls.map((fileUrl) => client.visitUrl(fileUrl, { ignoresRefresh: true })),

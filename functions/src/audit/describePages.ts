@@ -1,4 +1,4 @@
-import type { AuditNoteCode, AuditPage, AuditResult, PageState } from '~/contracts/audit';
+import type { AuditPage, PageState } from '~/contracts/audit';
 
 import { truncateText } from '../html/text';
 import { isPageResource } from '../website/resource';
@@ -6,7 +6,6 @@ import { getVisitOutcome, type Visit } from '../website/websiteClient';
 import { getCanonicalHref } from './checks/checkCanonical';
 import type { Crawl } from './crawlSite';
 import type { Problem } from './problem';
-import { listCheckedPages } from './runChecks';
 
 const MAX_PAGE_TEXT_LENGTH = 2000;
 
@@ -39,18 +38,4 @@ export function describePages({ homeVisit, links }: Crawl, problems: Problem[]):
     describePage(homeVisit, 'checked', problems),
     ...links.map(({ visit, state }) => describePage(visit, state, problems)),
   ];
-}
-
-export function listNotes(crawl: Crawl): AuditResult['notes'] {
-  const pages = listCheckedPages(crawl);
-  const noindexLinks = crawl.links.filter(({ state }) => state === 'noindex');
-  const subjectsByCode: [AuditNoteCode, { url: URL }[]][] = [
-    ['noindexPages', noindexLinks.flatMap(({ visit }) => visit.resource ?? [])],
-    ['needsJavaScript', pages.filter(({ page }) => page.needsJavaScript)],
-    ['truncatedPages', pages.filter(({ page }) => page.isTruncated)],
-    ['deadlineReached', crawl.links.filter((link) => link.wasCutByDeadline)],
-  ];
-  return subjectsByCode
-    .filter(([, subjects]) => subjects.length > 0)
-    .map(([code, subjects]) => ({ code, urls: subjects.map(({ url }) => url.href) }));
 }

@@ -5,7 +5,7 @@ import { decodeFileText, isSuccessStatus, type Resource } from '../website/resou
 import { getVisitOutcome, type Visit, type WebsiteClient } from '../website/websiteClient';
 import { parseSitemap, type SitemapContent } from './parseSitemap';
 
-const USUAL_PATHS = ['/sitemap.xml', '/sitemap_index.xml', '/wp-sitemap.xml'];
+const DEFAULT_PATHS = ['/sitemap.xml', '/sitemap_index.xml', '/wp-sitemap.xml'];
 const MAX_DECLARED_COUNT = 5;
 
 export type SitemapState =
@@ -18,8 +18,8 @@ export interface Sitemap {
   isDeclared: boolean;
 }
 
-export function listUsualSitemapUrls(siteUrl: URL): URL[] {
-  return USUAL_PATHS.map((path) => new URL(path, siteUrl));
+export function listDefaultSitemapUrls(siteUrl: URL): URL[] {
+  return DEFAULT_PATHS.map((path) => new URL(path, siteUrl));
 }
 
 async function readContent({ body }: Resource): Promise<SitemapContent> {
@@ -32,28 +32,29 @@ async function readContent({ body }: Resource): Promise<SitemapContent> {
 /** With `isListed`, the site itself names `url` as a sitemap. */
 async function loadFile(client: WebsiteClient, url: URL, isListed: boolean) {
   const visit = await client.visitUrl(url, { ignoresRefresh: true, wasPrefetched: true });
-  const withState = (state: SitemapState) => ({ state, visit, childUrl: null });
+  const createResult = (state: SitemapState) => ({ state, visit, childUrl: null });
   const { resource } = visit;
   const { httpStatus, error } = getVisitOutcome(visit);
-  // Some sites serve their sitemap to verified crawlers only. At a guessed location a 403 says
+  // Some sites serve their sitemap to verified crawlers only. At a default location a 403 says
   // nothing, since storage buckets send it for any missing file.
   const isRefused = resource?.isBlocked || (isListed && httpStatus === 403);
   if (isRefused || error === 'timeout' || error === 'connectionFailed') {
-    return withState('unverified');
+    return createResult('unverified');
   }
-  if (!resource || error) return withState('absent');
+  if (!resource || error) return createResult('absent');
 
   const content = await readContent(resource);
   // A blank HTML response is a catch-all route, not an empty sitemap.
   const isBlankPage = resource.page !== null && resource.body.bytes.length === 0;
-  if (content.kind === 'notSitemap' || isBlankPage) return withState('absent');
+  if (content.kind === 'notSitemap' || isBlankPage) return createResult('absent');
   if (!isSuccessStatus(resource.status)) {
-    return withState(
+    return createResult(
       content.kind === 'urls' || content.kind === 'index' ? 'errorStatus' : 'absent'
     );
   }
-  if (content.kind === 'index') return { ...withState('working'), childUrl: content.firstChildUrl };
-  return withState(content.kind === 'urls' ? 'working' : content.kind);
+  if (content.kind === 'index')
+    return { ...createResult('working'), childUrl: content.firstChildUrl };
+  return createResult(content.kind === 'urls' ? 'working' : content.kind);
 }
 
 async function loadSitemap(client: WebsiteClient, url: URL, isDeclared: boolean): Promise<Sitemap> {
@@ -66,7 +67,7 @@ async function loadSitemap(client: WebsiteClient, url: URL, isDeclared: boolean)
   return { state: childState, visit: child.visit, isDeclared };
 }
 
-/** Loads the sitemaps that robots.txt declares, then the usual locations until one works. */
+/** Loads the sitemaps that robots.txt declares, then the default locations until one works. */
 export async function loadSitemaps(client: WebsiteClient, siteUrl: URL, declaredUrls: URL[]) {
   const declaredUrlsByKey = new Map(declaredUrls.map((url) => [getUrlKey(url), url]));
   const sitemaps = await Promise.all(
@@ -74,7 +75,7 @@ export async function loadSitemaps(client: WebsiteClient, siteUrl: URL, declared
       .slice(0, MAX_DECLARED_COUNT)
       .map((url) => loadSitemap(client, url, true))
   );
-  for (const url of listUsualSitemapUrls(siteUrl)) {
+  for (const url of listDefaultSitemapUrls(siteUrl)) {
     if (sitemaps.some((sitemap) => sitemap.state === 'working')) break;
     const isLoaded = sitemaps.some(({ visit }) => getUrlKey(visit.url) === getUrlKey(url));
     if (!isLoaded) sitemaps.push(await loadSitemap(client, url, false));

@@ -1,8 +1,8 @@
+import type { Engine } from '~/contracts/engine';
+
 import type { Resource } from '../website/resource';
 
-type SearchEngine = 'google' | 'bing' | 'yandex';
-
-const AGENT_NAMES: Record<SearchEngine, string> = {
+const AGENT_NAMES: Record<Engine, string> = {
   google: 'googlebot',
   bing: 'bingbot',
   yandex: 'yandex',
@@ -24,7 +24,7 @@ function hasNoindex(content: string, initialAgent: string, agentName: string): b
 }
 
 /** The meta tag or header that keeps `engine` from indexing the page; null when it may. */
-export function findNoindexDirective({ headers, page }: Resource, engine: SearchEngine) {
+export function findNoindexDirective({ headers, page }: Resource, engine: Engine) {
   const agentName = AGENT_NAMES[engine];
   const tag = page?.robotsTags.find(({ name, content }) => hasNoindex(content, name, agentName));
   if (tag) return `<meta name="${tag.name}" content="${tag.content}">`;

@@ -53,8 +53,8 @@ export function createAbsenceProblem(
   tag: 'title' | 'meta' | 'h1' | 'canonical'
 ): Problem {
   const evidence = createPageEvidence(url);
-  const mayComeLater = page.isTruncated && (tag === 'h1' || !page.hasBodyContent);
-  if (mayComeLater) return { reason: `${tag}Unverified`, evidence };
+  const mayFollowTruncation = page.isTruncated && (tag === 'h1' || !page.hasBodyContent);
+  if (mayFollowTruncation) return { reason: `${tag}Unverified`, evidence };
   if (page.needsJavaScript) return { reason: `${tag}NeedsJavaScript`, evidence };
   return { reason: `${tag}Missing`, evidence };
 }

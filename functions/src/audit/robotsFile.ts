@@ -14,7 +14,7 @@ const CRAWLER_TOKENS = {
   yandex: ['yandexbot', 'yandex'],
   audit: [USER_AGENT_TOKEN.toLowerCase()],
 };
-export type Crawler = keyof typeof CRAWLER_TOKENS;
+type Crawler = keyof typeof CRAWLER_TOKENS;
 
 /** Google's parser accepts these misspellings, and a missing colon. */
 const FIELD_SPELLINGS: [string, RegExp][] = [

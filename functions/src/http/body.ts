@@ -23,7 +23,7 @@ export function readBody(stream: Readable, maxBytes: number): Promise<Body> {
   return new Promise((resolve) => {
     const chunks: Buffer[] = [];
     let byteCount = 0;
-    const finish = (isTruncated: boolean) => {
+    const resolveBody = (isTruncated: boolean) => {
       const bytes = Buffer.concat(chunks.splice(0), Math.min(byteCount, maxBytes));
       byteCount = 0;
       resolve({ bytes, isTruncated });
@@ -32,11 +32,11 @@ export function readBody(stream: Readable, maxBytes: number): Promise<Body> {
       chunks.push(chunk);
       byteCount += chunk.length;
       if (byteCount <= maxBytes) return;
-      finish(true);
+      resolveBody(true);
       stream.destroy();
     });
-    stream.on('end', () => finish(false));
-    stream.on('error', () => finish(true));
+    stream.on('end', () => resolveBody(false));
+    stream.on('error', () => resolveBody(true));
   });
 }
 

@@ -43,17 +43,17 @@ export function getMaxBodyBytes(status: number, headers: ResponseHeaders): numbe
 
 function getBodyError({ status, headers, body, hasBodyTimedOut }: HttpResponse): FetchError | null {
   if (hasBodyTimedOut) return 'timeout';
-  const isLost = body.isTruncated && body.bytes.length === 0;
-  return isLost && getMaxBodyBytes(status, headers) > 0 ? 'invalidBody' : null;
+  const hasFailedBeforeFirstByte = body.isTruncated && body.bytes.length === 0;
+  return hasFailedBeforeFirstByte && getMaxBodyBytes(status, headers) > 0 ? 'invalidBody' : null;
 }
 
 export function readResource(response: HttpResponse, parseTimeoutMs: number): Resource {
   const { url, status, headers, certificate, body } = response;
   const bodyError = getBodyError(response);
   // An error page is parsed only to recognize a challenge.
-  const isWorthParsing = isSuccessStatus(status) || (status >= 400 && status !== 404);
+  const needsParsing = isSuccessStatus(status) || (status >= 400 && status !== 404);
   const page =
-    isWorthParsing && !bodyError && isHtmlResponse(response)
+    needsParsing && !bodyError && isHtmlResponse(response)
       ? readPage(response, parseTimeoutMs)
       : null;
   const isBlocked = isBlockedResponse(response, page);

@@ -75,13 +75,13 @@ export function createResourceLoader(options: LoaderOptions, signal: AbortSignal
     if (typeof load.outcome === 'string' || !needsRetry(load.outcome) || skipsBodies) return load;
     limitRequests.concurrency = THROTTLED_CONCURRENCY;
     const delayMs = parseRetryAfterMs(load.outcome.headers) ?? timeouts.retryDelayMs;
-    const spentMs = load.durationMs + delayMs;
-    if (spentMs >= timeoutMs) return load;
+    const elapsedMs = load.durationMs + delayMs;
+    if (elapsedMs >= timeoutMs) return load;
     const hasWaited = await setTimeout(delayMs, true, { signal }).catch(() => false);
     if (!hasWaited) return load;
-    const retry = await loadOnce(url, timeoutMs - spentMs);
+    const retry = await loadOnce(url, timeoutMs - elapsedMs);
     const outcome = typeof retry.outcome === 'string' ? load.outcome : retry.outcome;
-    return { outcome, durationMs: spentMs + retry.durationMs };
+    return { outcome, durationMs: elapsedMs + retry.durationMs };
   }
 
   /**

@@ -38,7 +38,7 @@ function hasOwnPage({ resource }: Visit): boolean {
 }
 
 /**
- * Reaches a site as a visitor would: at `url`, at its `www` twin when only that name resolves, and
+ * Reaches a site as a visitor would: at `url`, at its `www` variant when only that name resolves, and
  * under the other scheme when the first visit is not usable.
  */
 export async function visitHome(

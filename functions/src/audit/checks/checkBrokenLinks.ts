@@ -20,10 +20,10 @@ function findReason({ state, visit }: CrawledLink) {
 
 function areLinksDisallowed({ url, page }: Crawl['home'], { rules }: Crawl['robots']): boolean {
   const unlistedUrl = new URL(UNLISTED_PATH, url);
-  const isSiteClosed = LINK_CRAWLERS.some((crawler) =>
+  const isSiteDisallowed = LINK_CRAWLERS.some((crawler) =>
     rules?.findBlockingRule(unlistedUrl, crawler)
   );
-  return isSiteClosed && page.links.length > 0;
+  return isSiteDisallowed && page.links.length > 0;
 }
 
 export function checkBrokenLinks({ home, links, robots }: Crawl): Problem[] {

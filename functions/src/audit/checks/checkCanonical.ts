@@ -10,8 +10,6 @@ import {
   type Problem,
 } from '../problem';
 
-type Site = Pick<Crawl, 'home' | 'links'>;
-
 const HOME_ALIAS_SEGMENT = /\/(?:index|default|home(?:page)?|ana-?sayfa)(?:\.\w+)?\/?$/i;
 const LANGUAGE_ROOT_PATH = /^\/[a-z]{2}(?:[-_][a-z]{2})?$/i;
 
@@ -42,7 +40,10 @@ function parseAbsoluteUrl(href: string): URL | null {
   return isWellFormed ? parseHttpUrl(href) : null;
 }
 
-function describeBadHref(url: URL, href: string): Problem {
+function createBadHrefProblem(resource: PageResource, href: string): Problem {
+  const { url, page } = resource;
+  // A single-page app often ships an empty link for its script to fill in.
+  if (href === '' && page.needsJavaScript) return createAbsenceProblem(resource, 'canonical');
   if (href === '') return { reason: 'canonicalEmpty', evidence: createPageEvidence(url) };
   const hasScheme = /^[a-z][a-z0-9+-]*:/i.test(href);
   const reason = hasScheme ? 'canonicalInvalid' : 'canonicalRelative';
@@ -65,7 +66,7 @@ function isHomeAlias({ url, page }: PageResource, home: PageResource): boolean {
   return hasHomeTitle && LANGUAGE_ROOT_PATH.test(getDirectoryPath(url));
 }
 
-function findTargetReason(resource: PageResource, target: URL, { home, links }: Site) {
+function findTargetReason(resource: PageResource, target: URL, { home, links }: Crawl) {
   const isBroken = links.some(
     ({ state, visit }) =>
       state === 'broken' && visit.chain.some(({ url }) => getPageKey(url) === getPageKey(target))
@@ -78,12 +79,12 @@ function findTargetReason(resource: PageResource, target: URL, { home, links }: 
   return isSecure(resource.url) && !isSecure(target) ? 'canonicalInsecure' : null;
 }
 
-export function checkCanonical(resource: PageResource, site: Site): Problem[] {
+export function checkCanonical(resource: PageResource, crawl: Crawl): Problem[] {
   const { url } = resource;
   const targetsByKey = new Map<string, URL>();
   for (const href of listHonouredHrefs(resource).map((rawHref) => rawHref.trim())) {
     const target = parseAbsoluteUrl(href);
-    if (!target) return [describeBadHref(url, href)];
+    if (!target) return [createBadHrefProblem(resource, href)];
     targetsByKey.set(getUrlKey(target), target);
   }
 
@@ -93,6 +94,6 @@ export function checkCanonical(resource: PageResource, site: Site): Problem[] {
     const hrefs = [...targetsByKey.values()].map(({ href }) => href);
     return [{ reason: 'canonicalConflicting', evidence: createCountEvidence(url, hrefs) }];
   }
-  const reason = findTargetReason(resource, target, site);
+  const reason = findTargetReason(resource, target, crawl);
   return reason ? [{ reason, evidence: createValueEvidence(url, target.href) }] : [];
 }

@@ -1,10 +1,10 @@
+import type { Engine } from '~/contracts/engine';
+
 import { getVisitOutcome } from '../../website/websiteClient';
 import type { Crawl } from '../crawlSite';
 import { findNoindexDirective } from '../noindex';
 import { createResponseEvidence, createValueEvidence, type Problem } from '../problem';
 import type { RobotsFile } from '../robotsFile';
-
-type Site = Pick<Crawl, 'home' | 'robots'>;
 
 function checkAvailability({ visit, rules }: RobotsFile): Problem[] {
   if (rules) return [];
@@ -17,7 +17,7 @@ function checkAvailability({ visit, rules }: RobotsFile): Problem[] {
   return [{ reason: isUnreachable ? 'robotsUnreachable' : 'robotsMissing', evidence }];
 }
 
-function findBlocks({ home, robots }: Site, engine: 'google' | 'bing' | 'yandex') {
+function findBlocks({ home, robots }: Crawl, engine: Engine) {
   const directive = findNoindexDirective(home, engine);
   const rule = robots.rules?.findBlockingRule(home.url, engine);
   return {
@@ -26,15 +26,15 @@ function findBlocks({ home, robots }: Site, engine: 'google' | 'bing' | 'yandex'
   };
 }
 
-function checkHomeAccess(site: Site): Problem[] {
+function checkHomeAccess(crawl: Crawl): Problem[] {
   const problems: Problem[] = [];
-  const google = findBlocks(site, 'google');
+  const google = findBlocks(crawl, 'google');
   if (google.noindex) problems.push({ reason: 'homeNoindex', evidence: google.noindex });
   if (google.disallow) problems.push({ reason: 'robotsBlocksGoogle', evidence: google.disallow });
   if (problems.length > 0) return problems;
 
   for (const engine of ['bing', 'yandex'] as const) {
-    const { noindex, disallow } = findBlocks(site, engine);
+    const { noindex, disallow } = findBlocks(crawl, engine);
     const evidence = disallow ?? noindex;
     const reason = engine === 'bing' ? 'robotsBlocksBing' : 'robotsBlocksYandex';
     if (evidence) problems.push({ reason, evidence });
@@ -42,6 +42,6 @@ function checkHomeAccess(site: Site): Problem[] {
   return problems;
 }
 
-export function checkRobots(site: Site): Problem[] {
-  return [...checkHomeAccess(site), ...checkAvailability(site.robots)];
+export function checkRobots(crawl: Crawl): Problem[] {
+  return [...checkHomeAccess(crawl), ...checkAvailability(crawl.robots)];
 }

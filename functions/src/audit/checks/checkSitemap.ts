@@ -28,7 +28,7 @@ function listProblems(sitemaps: Sitemap[], reasons: Reasons): Problem[] {
   });
 }
 
-export function checkSitemap({ sitemaps, robots }: Pick<Crawl, 'sitemaps' | 'robots'>): Problem[] {
+export function checkSitemap({ sitemaps, robots }: Crawl): Problem[] {
   if (sitemaps.some(({ state }) => state === 'working')) {
     const declaredSitemaps = sitemaps.filter(({ isDeclared }) => isDeclared);
     return listProblems(declaredSitemaps, REASONS_BESIDE_WORKING);
