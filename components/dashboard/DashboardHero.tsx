@@ -34,7 +34,10 @@ export function DashboardHero({ summaries, children }: DashboardHeroProps) {
   const lastUpdatedText = useLastUpdatedText(getLastUpdatedAtMs(summaries));
   const attentionCount = countSitesNeedingAttention(summaries);
 
-  const siteCountText = t('totals.sites', { count: summaries.length });
+  const siteCountText =
+    totals && totals.siteCount < summaries.length
+      ? t('totals.countedSites', { countedCount: totals.siteCount, siteCount: summaries.length })
+      : t('totals.sites', { count: summaries.length });
   const captionParts = totals
     ? [siteCountText, totals.range ? formatDayRange(totals.range) : t('totals.latestWeek')]
     : [t(isAwaitingFigures ? 'search:loading.title' : 'totals.noFigures')];

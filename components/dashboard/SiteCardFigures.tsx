@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -18,35 +19,48 @@ const TREND_COLORS = { better: 'success', worse: 'danger' } as const;
 
 export function SiteCardFigures({ summary }: { summary: SiteSummary }) {
   const { t } = useTranslation('dashboard');
-  const { figures, links, speedScore, actions } = summary;
-  const isLoading = useIsAwaitingFigures(links) && !figures;
+  const { figures, links, auditScore, speedScore, actions } = summary;
+  const isAwaitingFigures = useIsAwaitingFigures(links);
 
-  return (
-    <>
-      {figures && (
-        <ClicksRow
-          figures={figures}
-          hasRealDrop={actions.some(({ kind }) => kind === 'trafficDrop')}
-        />
-      )}
-      {isLoading && <ClicksRowSkeleton />}
-      <View className={figures || isLoading ? 'mt-0' : 'mt-1.5'}>
+  function renderRows(clicksRow: ReactNode, secondaryFigures: ReactNode) {
+    return (
+      <>
+        {clicksRow}
         <Separator />
-      </View>
-      <View className="flex-row items-center gap-2">
-        {figures && <SecondaryFigures figures={figures} />}
-        {isLoading && <Skeleton className="mr-auto h-3.5 w-2/5 rounded-full" />}
-        {!figures && !isLoading && (
-          <Text variant="caption" color="muted" className="flex-1 pr-4">
-            {t(links.length > 0 ? 'card.noFigures' : 'card.notConnected')}
-          </Text>
-        )}
-        <ScoreRing score={speedScore} size="small" />
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.15}>
-          {t('card.speed')}
-        </Text>
-      </View>
-    </>
+        <View className="flex-row items-center justify-between gap-2">
+          {secondaryFigures}
+          <Score label={t('card.speed')} score={speedScore} />
+        </View>
+      </>
+    );
+  }
+
+  if (figures) {
+    const hasRealDrop = actions.some(({ kind }) => kind === 'trafficDrop');
+    return renderRows(
+      <ClicksRow figures={figures} hasRealDrop={hasRealDrop} />,
+      <SecondaryFigures figures={figures} />
+    );
+  }
+  if (isAwaitingFigures) {
+    return renderRows(<ClicksRowSkeleton />, <Skeleton className="h-3.5 w-2/5 rounded-full" />);
+  }
+  return renderRows(
+    <Text variant="caption" color="muted">
+      {t(links.length > 0 ? 'card.noFigures' : 'card.notConnected')}
+    </Text>,
+    <Score label={t('card.audit')} score={auditScore} />
+  );
+}
+
+function Score({ label, score }: { label: string; score: number | null }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <ScoreRing score={score} size="small" />
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </View>
   );
 }
 

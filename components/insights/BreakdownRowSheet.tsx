@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,6 +32,7 @@ export function BreakdownRowSheet({ dimension, ranges, row, onClose }: Breakdown
   const siteId = useSite().id;
   const getLabel = useRowLabel(dimension);
   const trackQuery = useTrackQuery();
+  const isInTabs = useSegments().some((segment) => segment === '(tabs)');
   const key = row?.key ?? '';
 
   function trackKeyword() {
@@ -41,7 +42,10 @@ export function BreakdownRowSheet({ dimension, ranges, row, onClose }: Breakdown
 
   function inspectPage() {
     onClose();
-    router.dismissTo({ pathname: '/sites/[siteId]/inspect', params: { siteId, url: key } });
+    const href = { pathname: '/sites/[siteId]/inspect', params: { siteId, url: key } } as const;
+    // A tab navigator ignores `dismissTo`, and `navigate` would push a second one over a list.
+    if (isInTabs) router.navigate(href);
+    else router.dismissTo(href);
   }
 
   return (

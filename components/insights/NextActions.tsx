@@ -15,8 +15,10 @@ import { ListCard } from '~/components/ui/Card';
 import { IconTile } from '~/components/ui/IconTile';
 import { ListRow } from '~/components/ui/ListRow';
 import { SectionHeader } from '~/components/ui/SectionHeader';
+import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSite } from '~/contexts/SiteContext';
 import { SEVERITY_TONES } from '~/lib/audit/findings';
+import { runAudit } from '~/lib/audit/runAudit';
 import type { SiteChecks } from '~/lib/dashboard/siteChecks';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import {
@@ -27,6 +29,8 @@ import {
 } from '~/lib/insights/nextActions';
 import { describeNextAction, NEXT_ACTION_NAMESPACES } from '~/lib/insights/nextActionText';
 import type { SearchView } from '~/lib/search/searchView';
+import { runSpeedTest } from '~/lib/speed/runSpeedTest';
+import { useRunBlocker } from '~/lib/tasks/useRunBlocker';
 
 /** `path` is where to act, under the site's route. Availability opens its sheet instead. */
 const APPEARANCES = {
@@ -49,28 +53,22 @@ interface NextActionsProps {
 export function NextActions({ checks, search, opportunity }: NextActionsProps) {
   const { t } = useTranslation(NEXT_ACTION_NAMESPACES);
   const formatter = useFormatter();
+  const runtime = useRuntime();
   const site = useSite();
+  const canRun = useRunBlocker() === null;
   const [isSslSheetOpen, setIsSslSheetOpen] = useState(false);
   const actions = listNextActions({ ...checks, search }, opportunity).slice(
     0,
     MAX_NEXT_ACTION_COUNT
   );
 
-  function getRowProps(action: NextAction) {
-    if (action.kind === 'availability') {
-      return {
-        leading: <IconTile icon={ShieldAlert} tone={SEVERITY_TONES[action.sslStatus.severity]} />,
-        onPress: () => setIsSslSheetOpen(true),
-      };
-    }
-    const { icon, tone } = APPEARANCES[action.kind];
+  function openAction({ kind }: NextAction) {
+    if (kind === 'availability') return setIsSslSheetOpen(true);
+    if (canRun && kind === 'firstAudit') void runAudit(runtime, { site });
+    if (canRun && kind === 'firstSpeedTest') void runSpeedTest(runtime, { site }, 'mobile');
     // Only Google says which pages lost clicks.
-    const hasNoBreakdown = action.kind === 'trafficDrop' && !search?.engines.includes('google');
-    const path = hasNoBreakdown ? 'keywords' : APPEARANCES[action.kind].path;
-    return {
-      leading: <IconTile icon={icon} tone={tone} />,
-      onPress: () => router.navigate(`/sites/${site.id}/${path}`),
-    };
+    const hasNoBreakdown = kind === 'trafficDrop' && !search?.engines.includes('google');
+    router.navigate(`/sites/${site.id}/${hasNoBreakdown ? 'keywords' : APPEARANCES[kind].path}`);
   }
 
   return (
@@ -81,7 +79,8 @@ export function NextActions({ checks, search, opportunity }: NextActionsProps) {
           <ListRow
             key={action.kind}
             {...describeNextAction(t, formatter, action)}
-            {...getRowProps(action)}
+            leading={<ActionIcon action={action} />}
+            onPress={() => openAction(action)}
           />
         ))}
         {actions.length === 0 && (
@@ -100,4 +99,12 @@ export function NextActions({ checks, search, opportunity }: NextActionsProps) {
       />
     </>
   );
+}
+
+function ActionIcon({ action }: { action: NextAction }) {
+  if (action.kind === 'availability') {
+    return <IconTile icon={ShieldAlert} tone={SEVERITY_TONES[action.sslStatus.severity]} />;
+  }
+  const { icon, tone } = APPEARANCES[action.kind];
+  return <IconTile icon={icon} tone={tone} />;
 }

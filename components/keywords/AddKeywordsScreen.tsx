@@ -124,7 +124,10 @@ export function AddKeywordsScreen({
               autoCorrect={false}
             />
           </Card>
-          <ParsedListPreview parsedList={parsedList} />
+          <ParsedListPreview
+            parsedList={parsedList}
+            onChangeSeparatorMode={(value) => form.setFieldValue('separatorMode', value)}
+          />
         </ScrollBody>
       )}
       <DiscardSheet guard={guard} />

@@ -1,20 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '~/components/ui/Button';
 import { Card } from '~/components/ui/Card';
 import { Chip } from '~/components/ui/Chip';
 import { Text } from '~/components/ui/Text';
 import { MAX_KEYWORD_LENGTH } from '~/contracts/keyword';
 import { useFormatter } from '~/lib/i18n/useFormatter';
-import { SKIP_REASONS, type ParsedKeywordList } from '~/lib/keywords/parseKeywordList';
+import {
+  SKIP_REASONS,
+  type ParsedKeywordList,
+  type SeparatorMode,
+} from '~/lib/keywords/parseKeywordList';
 
 const MAX_VISIBLE_TEXT_COUNT = 12;
 
+interface ParsedListPreviewProps {
+  parsedList: ParsedKeywordList;
+  onChangeSeparatorMode: (separatorMode: SeparatorMode) => void;
+}
+
 /** What the text was read as, so that nothing is dropped or changed unseen. */
-export function ParsedListPreview({ parsedList }: { parsedList: ParsedKeywordList }) {
+export function ParsedListPreview({ parsedList, onChangeSeparatorMode }: ParsedListPreviewProps) {
   const { t } = useTranslation('keywords');
   const { formatInteger } = useFormatter();
-  const { keywords, skippedLines, hasIgnoredColumns } = parsedList;
+  const { keywords, skippedLines, hasIgnoredColumns, separatorMode } = parsedList;
+  const otherMode = separatorMode === 'split' ? 'keep' : 'split';
 
   return (
     <>
@@ -33,6 +44,14 @@ export function ParsedListPreview({ parsedList }: { parsedList: ParsedKeywordLis
             </Text>
           )}
         </Card>
+      )}
+      {separatorMode && (
+        <Button
+          label={t(`add.separatorModes.${otherMode}`)}
+          variant="link"
+          size="compact"
+          onPress={() => onChangeSeparatorMode(otherMode)}
+        />
       )}
       {skippedLines.length > 0 && (
         <Card className="gap-2.5">

@@ -71,7 +71,7 @@ function LegendItem({
         />
       </Svg>
       <Text variant="caption" color="muted" className="shrink">
-        {label}
+        {`${label}:`}
       </Text>
       <Text variant="captionStrong">{value}</Text>
     </View>

@@ -114,16 +114,17 @@ describe('getSearchTotals', () => {
   it('adds up the sites that have figures', async () => {
     expect(await getTotals(END_DAY)).toEqual({
       clicks: 77,
+      siteCount: 2,
       range: { startDay: '2027-01-01', endDay: END_DAY },
     });
   });
 
   it('names no dates when the weeks differ', async () => {
-    expect(await getTotals('2027-01-06')).toEqual({ clicks: 77, range: null });
+    expect(await getTotals('2027-01-06')).toEqual({ clicks: 77, siteCount: 2, range: null });
   });
 
   it('leaves out a site whose figures are long out of date', async () => {
-    expect((await getTotals('2026-11-01')).clicks).toBe(70);
+    expect(await getTotals('2026-11-01')).toMatchObject({ clicks: 70, siteCount: 1 });
   });
 
   it('is null, not zero, without figures', async () => {

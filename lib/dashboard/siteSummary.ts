@@ -27,6 +27,7 @@ export interface SiteSummary {
   links: PropertyLinkWithStatus[];
   figures: CardFigures | null;
   sslCheck: SslCheck | null;
+  auditScore: number | null;
   speedScore: number | null;
   actions: NextAction[];
 }
@@ -48,6 +49,7 @@ export async function listSiteSummaries(reader: SqlReader, nowMs: number): Promi
       links: links.get(site.id) ?? [],
       figures,
       sslCheck: checks.sslCheck,
+      auditScore: checks.audit?.score ?? null,
       speedScore: checks.speed?.score ?? null,
       actions: listNextActions({
         ...checks,

@@ -6,6 +6,8 @@ import type { SiteSummary } from './siteSummary';
 
 interface SearchTotals {
   clicks: number;
+  /** How many sites `clicks` counts. */
+  siteCount: number;
   /** Null when the sites' last complete weeks end on different days. */
   range: DayRange | null;
 }
@@ -29,6 +31,7 @@ export function getSearchTotals(summaries: readonly SiteSummary[]): SearchTotals
   );
   return {
     clicks: weeks.reduce((sum, { clicks }) => sum + clicks, 0),
+    siteCount: weeks.length,
     range: isSharedRange ? range : null,
   };
 }

@@ -72,6 +72,15 @@ describe('getHeadline', () => {
     });
   });
 
+  it.each([
+    [1, 5, 'fewClicks'],
+    [45, 49, 'fewClicks'],
+    [45, 50, 'drop'],
+    [1, 20, 'drop'],
+  ])('reports %i clicks after %i as %s', (clicks, previousClicks, kind) => {
+    expect(getHeadline(createFigures(clicks), createFigures(previousClicks)).kind).toBe(kind);
+  });
+
   it('calls out a real drop', () => {
     expect(getHeadline(createFigures(300), createFigures(400))).toMatchObject({
       kind: 'drop',

@@ -3,6 +3,8 @@ import { getPercentChange } from '~/lib/search/metrics';
 
 const MIN_SIGNIFICANT_DIFFERENCE = 5;
 const STANDARD_DEVIATION_COUNT = 2;
+/** Under this many previous clicks, chance alone gives percentages that look alarming. */
+const MIN_PERCENT_BASE_CLICKS = 50;
 const MIN_POSITION_SHIFT_RATIO = 0.1;
 
 /** A position averaged over fewer impressions than this is marked as based on little data. */
@@ -17,6 +19,8 @@ export type Headline =
   | { kind: 'noComparison'; clicks: number }
   /** The change rounds to 0%. */
   | { kind: 'unchanged' }
+  /** A change within normal variation, on counts too small for a percentage. */
+  | { kind: 'fewClicks'; clicks: number; previousClicks: number }
   | { kind: 'new'; clicks: number; isSignificant: boolean }
   /** `percent` is unsigned and rounded. `driver` is null within normal variation. */
   | { kind: 'rise' | 'drop'; percent: number; isSignificant: boolean; driver: ChangeDriver | null };
@@ -44,6 +48,9 @@ export function getHeadline(current: SearchFigures, previous: SearchFigures | nu
 
   const percent = Math.abs(getPercentChange(clicks, previous.clicks));
   if (percent === 0) return { kind: 'unchanged' };
+  if (!isSignificant && previous.clicks < MIN_PERCENT_BASE_CLICKS) {
+    return { kind: 'fewClicks', clicks, previousClicks: previous.clicks };
+  }
   return {
     kind: clicks > previous.clicks ? 'rise' : 'drop',
     percent,

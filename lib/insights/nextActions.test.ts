@@ -1,4 +1,4 @@
-import { compareByAttention, listNextActions, needsAttention } from './nextActions';
+import { compareByAttention, isProblem, listNextActions, needsAttention } from './nextActions';
 
 const createSearch = (clicks, previousClicks, isStale = false) => ({
   isStale,
@@ -87,6 +87,15 @@ describe('needsAttention', () => {
     ['a healthy site', {}, false],
   ])('judges %s', (_name, signals, expected) => {
     expect(needsAttention(listActions(signals))).toBe(expected);
+  });
+});
+
+describe('isProblem', () => {
+  it.each([
+    ['a poor speed score', { speed: { score: 20 } }, true],
+    ['a check that never ran', { audit: null }, false],
+  ])('judges %s', (_name, signals, expected) => {
+    expect(isProblem(listActions(signals)[0])).toBe(expected);
   });
 });
 

@@ -78,6 +78,11 @@ export function listNextActions(
   return actions;
 }
 
+/** Something to fix, unlike an opportunity or a check that never ran. */
+export function isProblem(action: NextAction): boolean {
+  return getKindRank(action) <= PRIORITY_ORDER.indexOf('poorSpeed');
+}
+
 /** The site is losing visitors now or soon will, which is what the Dashboard counts. */
 export function needsAttention([action]: readonly NextAction[]): boolean {
   return getKindRank(action) <= PRIORITY_ORDER.indexOf('trafficDrop');

@@ -26,11 +26,35 @@ describe('parseKeywordList', () => {
     '☕',
     '404',
     '1,000 cranes',
-    'mugs, blue',
     '2. el araba',
     'keywords',
     'top 1,000,000 sites',
   ])('keeps %s as text', (text) => expect(getKeywords(text)).toEqual([text]));
+
+  it.each(['mug, vase, bowl', 'mug;vase;bowl;', 'mug, vase,\nbowl'])(
+    'splits the list %j',
+    (input) => {
+      expect(getKeywords(input)).toEqual(['mug', 'vase', 'bowl']);
+    }
+  );
+
+  it('splits a list that is longer than one keyword may be', () => {
+    const texts = Array.from({ length: 40 }, (_, index) => `mug ${index}`);
+    expect(getKeywords(texts.join(', '))).toEqual(texts);
+  });
+
+  it.each([
+    ['among lines without one', 'vase\nparis, france', {}],
+    ['in a spreadsheet cell', 'paris, france\t12', {}],
+    ['on request', 'paris, france', { separatorMode: 'keep' }],
+  ])('keeps a comma %s', (_name, input, options) => {
+    expect(parseKeywordList(input, options).keywords).toContain('paris, france');
+  });
+
+  it('splits at a comma among lines without one on request', () => {
+    const { keywords } = parseKeywordList('vase\nmug, bowl', { separatorMode: 'split' });
+    expect(keywords).toEqual(['vase', 'mug', 'bowl']);
+  });
 
   it('reports a repeat in another case', () => {
     expect(parseKeywordList('İzmir\nizmir').skippedLines).toEqual([
@@ -63,6 +87,7 @@ describe('parseKeywordList', () => {
       keywords: ['blue mug'],
       skippedLines: [{ text: 'Top queries', reason: 'header' }],
       hasIgnoredColumns: true,
+      separatorMode: null,
     });
   });
 

@@ -2,18 +2,20 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { useMemo } from 'react';
 
 import type { Keyword } from './keywordStore';
-import { parseKeywordList, type ParsedKeywordList } from './parseKeywordList';
+import { parseKeywordList, type ParsedKeywordList, type SeparatorMode } from './parseKeywordList';
 
 interface KeywordFormValues {
   text: string;
   selectedQueries: string[];
+  /** Null until the user overrides how the text was read. */
+  separatorMode: SeparatorMode | null;
 }
 
-const DEFAULT_VALUES: KeywordFormValues = { text: '', selectedQueries: [] };
+const DEFAULT_VALUES: KeywordFormValues = { text: '', selectedQueries: [], separatorMode: null };
 
-function parseValues({ text, selectedQueries }: KeywordFormValues, tracked: readonly Keyword[]) {
+function parseValues({ text, ...options }: KeywordFormValues, tracked: readonly Keyword[]) {
   const trackedTexts = tracked.map((keyword) => keyword.text);
-  return parseKeywordList(text, { trackedTexts, selectedQueries });
+  return parseKeywordList(text, { ...options, trackedTexts });
 }
 
 /** The typed text and the picked queries, which together make one list. */

@@ -73,6 +73,14 @@ export function createSearchText(t: TFunction<['search', 'common']>, formatter: 
           title: t('headline.visits', { ...subject, count: headline.clicks }),
           detail: t(headline.isSignificant ? 'headline.new' : 'headline.newWithinVariation'),
         };
+      case 'fewClicks':
+        return {
+          title:
+            headline.clicks > 0
+              ? t('headline.visits', { ...subject, count: headline.clicks })
+              : t('headline.noClicks', subject),
+          detail: t('headline.fewClicks', { previousClicks: headline.previousClicks }),
+        };
       case 'unchanged':
         return {
           title: t('headline.unchanged', subject),

@@ -84,7 +84,7 @@ export default {
     topQueries: 'Top queries',
     label: 'Keywords',
     placeholder: 'One keyword a line',
-    hint: 'Paste a column from a spreadsheet to add many at once.',
+    hint: 'Commas work too, or paste a column from a spreadsheet.',
     required: 'Type a keyword, or paste a list.',
     nothingNew: 'There’s nothing new to add. See why below.',
     submitEmpty: 'Add keyword',
@@ -98,6 +98,7 @@ export default {
     skipped: 'Skipped',
     more: '+{{remainingCount, integer}} more',
     ignoredColumns: 'Only the first text column of each row is used.',
+    separatorModes: { split: 'Split at the commas', keep: 'Don’t split at the commas' },
     skipReasons: {
       tooLong: 'Longer than {{maxLength}} characters',
       csvRow: 'Rows of a CSV file: paste only the keyword column',

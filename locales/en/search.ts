@@ -6,7 +6,7 @@ export default {
     impressions_one: '{{count, integer}} impression',
     impressions_other: '{{count, integer}} impressions',
     ctr: '{{value}} click rate',
-    position: 'position {{value}}',
+    position: 'position\u00A0{{value}}',
     none: 'no data',
   },
   change: { new: 'new', points: '{{value}} pt' },
@@ -27,6 +27,8 @@ export default {
     noComparison: 'There’s no full week before it to compare with yet.',
     new: 'That’s new: the week before had none.',
     newWithinVariation: 'The week before had none. That’s within this site’s normal variation.',
+    fewClicks:
+      'The week before had {{previousClicks}}. That’s within this site’s normal variation.',
     withinVariation: 'That’s within this site’s normal variation.',
     drivers: {
       rise: {
@@ -51,6 +53,13 @@ export default {
   notConnected: {
     title: 'See what search sends you.',
     caption: 'Speed, Audit and SSL already work without connecting.',
+  },
+  checks: {
+    hasProblem: 'Your site has something to fix.',
+    noProblem: 'No urgent problem so far.',
+    audit: 'SEO audit score',
+    speed: 'Speed score',
+    notRun: 'Not run yet',
   },
   chart: {
     titles: {

@@ -87,7 +87,7 @@ export default {
     topQueries: 'Listeden seç',
     label: 'Anahtar kelimeler',
     placeholder: 'Her satıra bir tane',
-    hint: 'Toplu eklemek için tablodan bir sütun yapıştırın.',
+    hint: 'Virgülle de ayırabilir ya da tablodan bir sütun yapıştırabilirsiniz.',
     required: 'Bir kelime yazın ya da bir liste yapıştırın.',
     nothingNew: 'Eklenecek yeni kelime yok. Nedeni aşağıda.',
     submitEmpty: 'Kelime ekle',
@@ -101,6 +101,7 @@ export default {
     skipped: 'Atlananlar',
     more: '+{{remainingCount, integer}} tane daha',
     ignoredColumns: 'Her satırın yalnızca ilk metin sütunu kullanılır.',
+    separatorModes: { split: 'Virgüllerden ayır', keep: 'Virgülleri koru' },
     skipReasons: {
       tooLong: '{{maxLength}} karakterden uzun',
       csvRow: 'CSV satırları: yalnızca kelime sütununu yapıştırın',

@@ -9,7 +9,7 @@ export default {
     impressions_one: '{{count, integer}} gösterim',
     impressions_other: '{{count, integer}} gösterim',
     ctr: 'tıklama oranı {{value}}',
-    position: 'konum {{value}}',
+    position: 'konum\u00A0{{value}}',
     none: 'veri yok',
   },
   change: { new: 'yeni', points: '{{value}} puan' },
@@ -30,6 +30,7 @@ export default {
     noComparison: 'Karşılaştırılacak tam bir hafta henüz yok.',
     new: 'Bu yeni: önceki hafta hiç ziyaret yoktu.',
     newWithinVariation: 'Önceki hafta hiç yoktu. Bu site için olağan bir dalgalanma.',
+    fewClicks: 'Önceki hafta {{previousClicks}} ziyaret vardı. Bu site için olağan bir dalgalanma.',
     withinVariation: 'Bu site için olağan bir dalgalanma.',
     drivers: {
       rise: {
@@ -54,6 +55,13 @@ export default {
   notConnected: {
     title: 'Aramadan gelen ziyaretleri görün.',
     caption: 'Hız, Denetim ve SSL, hesap bağlamadan da çalışır.',
+  },
+  checks: {
+    hasProblem: 'Sitenizde düzeltilecek noktalar var.',
+    noProblem: 'Şimdilik acil bir sorun yok.',
+    audit: 'SEO denetimi puanı',
+    speed: 'Performans puanı',
+    notRun: 'Henüz ölçülmedi',
   },
   chart: {
     titles: {

@@ -127,6 +127,15 @@ describe('adding', () => {
     expect(await readTexts()).toEqual(['blue mug', 'vase', 'c++']);
   });
 
+  it('splits a line at its commas until the user keeps them', async () => {
+    const { readTexts } = await renderKeywords({ path: 'add-keywords', engines: [], texts: [] });
+    await typeKeywords('paris, france');
+    await findButton('Add 2 keywords');
+    await pressButton('Don’t split at the commas');
+    await pressButton('Add 1 keyword');
+    await waitFor(async () => expect(await readTexts()).toEqual(['paris, france']));
+  });
+
   it('saves a list once on a double tap', async () => {
     const { runtime } = await renderKeywords({ path: 'add-keywords', engines: [] });
     await typeKeywords('vase');

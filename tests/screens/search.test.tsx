@@ -6,6 +6,7 @@ import { DAY_MS } from '~/contracts/duration';
 import { AppError } from '~/contracts/errors';
 import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { createFlatSeries, insertLink } from '~/dev/samples/searchSeries';
+import { getAuditTaskKey } from '~/lib/audit/runAudit';
 import { unlinkProperty } from '~/lib/connections/propertyLinks';
 import { refreshSites } from '~/lib/dashboard/refreshSites';
 import { saveSeries } from '~/lib/search/seriesStore';
@@ -211,11 +212,24 @@ describe('Overview', () => {
     expect(await screen.findByText('Daily clicks')).toBeOnTheScreen();
   });
 
-  it('leads to the next action without an engine', async () => {
-    const { seeded, getPathname } = await openCachedOverview({});
-    await findButton('Connect Google');
+  it('starts the first speed test from its action, and then leads with its score', async () => {
+    await renderApp({
+      seed: (runtime) => createSite(runtime, { domain: 'kahvedukkani.example', displayName: null }),
+      url: (site) => `/sites/${site.id}`,
+    });
+    await pressButton('Test your site’s speed');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Overview' }));
+
+    expect(await screen.findByText('No urgent problem so far.')).toBeOnTheScreen();
+    expect(await findButton('Speed score')).toHaveTextContent(/^\d+Speed score/);
+    expect(await findButton('Connect Google')).toBeOnTheScreen();
+  });
+
+  it('opens the tab of the next action offline, without a run', async () => {
+    const { runtime, seeded, getPathname } = await openCachedOverview({});
     await pressButton('Run your first audit');
 
     expect(getPathname()).toBe(`/sites/${seeded.site.id}/audit`);
+    expect(runtime.tasks.getState(getAuditTaskKey(seeded))).toEqual({ status: 'idle' });
   });
 });

@@ -147,6 +147,15 @@ const KEYWORD_SCENARIOS: KeywordScenario[] = [
       page.getByLabel(t('keywords:add.label'), { exact: true }).fill(PASTED_LIST),
   },
   {
+    name: 'add-commas',
+    options: { texts: [] },
+    path: 'add-keywords',
+    steps: ({ page, t }) =>
+      page
+        .getByLabel(t('keywords:add.label'), { exact: true })
+        .fill('türk kahvesi, filtre kahve, dibek'),
+  },
+  {
     name: 'add-top-queries',
     options: { texts: TEXTS.slice(0, 2) },
     path: 'add-keywords?mode=topQueries',

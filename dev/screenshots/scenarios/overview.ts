@@ -111,6 +111,14 @@ export const scenarios = [
     seed: async (runtime) => ({ site: await createSite(runtime, LUNA) }),
   }),
   defineOverview({
+    name: 'not-connected-with-scores',
+    async seed(runtime) {
+      const site = await createSite(runtime, { domain: 'kahvedukkani.example', displayName: null });
+      await Promise.all([runAudit(runtime, { site }), runSpeedTest(runtime, { site }, 'mobile')]);
+      return { site };
+    },
+  }),
+  defineOverview({
     name: 'loading',
     seed: (runtime) => addLinkedSites(runtime, [LUNA]),
     functionFaults: { getDailyFigures: 'pending' },

@@ -1,5 +1,8 @@
+import { ConnectCard } from '~/components/connections/ConnectCard';
 import { NextActions } from '~/components/insights/NextActions';
 import { WinnersAndLosers } from '~/components/insights/WinnersAndLosers';
+import { CheckScores } from '~/components/search/CheckScores';
+import { ChecksHero } from '~/components/search/ChecksHero';
 import { OverviewHero } from '~/components/search/OverviewHero';
 import { OverviewSkeleton } from '~/components/search/OverviewSkeleton';
 import { SearchFigures } from '~/components/search/SearchFigures';
@@ -32,16 +35,19 @@ export default function OverviewScreen() {
   const { combinedView } = search;
   const isCurrent = combinedView && !isOutdated(combinedView, runtime.clock.getTimeMs());
   const isGoogleShown = search.option === 'all' || search.option === 'google';
+  // Without an engine, the results of the checks matter more than the offer to connect one.
+  const isChecksFirst = search.option === null && Boolean(checks.audit ?? checks.speed);
   return (
     <ScrollBody
-      hero={<OverviewHero search={search} />}
+      hero={isChecksFirst ? <ChecksHero checks={checks} /> : <OverviewHero search={search} />}
       onRefresh={() => Promise.all([refreshSites(runtime, site.id), insightsState.refresh()])}>
-      <SearchFigures search={search} />
+      {isChecksFirst ? <CheckScores checks={checks} /> : <SearchFigures search={search} />}
       <NextActions
         checks={checks}
         search={isCurrent ? combinedView : null}
         opportunity={opportunities && getFirstOpportunity(opportunities)}
       />
+      {isChecksFirst && <ConnectCard />}
       {isGoogleShown && <WinnersAndLosers state={insightsState} />}
       <SiteStatus sslCheck={checks.sslCheck} links={search.links} />
     </ScrollBody>
