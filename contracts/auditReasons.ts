@@ -91,7 +91,7 @@ export const AUDIT_REASONS = {
   // Bot protection or throttling kept the audit from robots.txt.
   robotsUnverified: { check: 'robots', severity: 'warn', evidence: 'response' },
 
-  // No sitemap at a declared or a usual location. The evidence lists what was tried.
+  // No sitemap at a declared or a default location. The evidence lists what was tried.
   sitemapMissing: { check: 'sitemap', severity: 'fail', evidence: 'response' },
   // A valid sitemap is served with an error status, so search engines ignore it.
   sitemapErrorStatus: { check: 'sitemap', severity: 'fail', evidence: 'response' },

@@ -62,7 +62,7 @@ describe('sitemap location', () => {
     expect(await getSitemapVerdict(routes)).toBe('warn sitemapUnverified');
   });
 
-  it('takes a 403 at a usual location for a missing file', async () => {
+  it('takes a 403 at a default location for a missing file', async () => {
     expect(await getSitemapVerdict({ '/sitemap.xml': { status: 403 } })).toBe(
       'fail sitemapMissing'
     );
