@@ -15,7 +15,7 @@ import {
   View,
   type Text as NativeText,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { useOpenSheetRegistration } from './SheetProvider';
@@ -24,6 +24,9 @@ import { useSheetFooter } from './useSheetFooter';
 
 /** Without these offsets a drag in any direction pans the sheet, and cancels a chart's scrubbing. */
 const PAN_OFFSETS: [number, number] = [-10, 10];
+
+/** Not part of `topInset`: after a window resize the library does not move a sheet to position 0. */
+const TOP_GAP_PT = 12;
 
 interface SheetProps {
   isOpen: boolean;
@@ -56,6 +59,7 @@ export function Sheet(props: SheetProps) {
 function SheetModal(props: SheetProps) {
   const { isOpen, onClose } = props;
   const { t } = useTranslation();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<NativeText>(null);
@@ -102,7 +106,8 @@ function SheetModal(props: SheetProps) {
       onChange={focusTitle}
       onDismiss={handleDismiss}
       stackBehavior="push"
-      topInset={insets.top + 12}
+      topInset={insets.top}
+      maxDynamicContentSize={frame.height - insets.top - TOP_GAP_PT}
       activeOffsetY={PAN_OFFSETS}
       failOffsetX={PAN_OFFSETS}
       accessible={false}
