@@ -6,7 +6,7 @@ import { TEST_LOGINS } from '~/dev/accounts/testLogins';
 import { LOOPBACK_HOST, PORTS } from '~/dev/ports';
 import { getProviderAccount } from '~/dev/providers/client';
 import { runInForeground } from '~/dev/stack/childProcess';
-import { assertPortsAreFree } from '~/dev/stack/devService';
+import { assertPortsAreFree, waitForPort } from '~/dev/stack/devService';
 import { findLanAddress, forwardPort } from '~/dev/stack/lan';
 import { LOG_DIRECTORY } from '~/dev/stack/paths';
 import { runCommand, startServices } from '~/dev/stack/runCommand';
@@ -25,7 +25,7 @@ function printInstructions(host: string): void {
   const phoneHint =
     host === LOOPBACK_HOST
       ? 'press i for the iOS simulator; for a phone or Android: npm run dev -- --lan'
-      : `scan the QR code below, or open exp://${host}:${PORTS.metro}`;
+      : `scan the QR code, or open exp://${host}:${PORTS.metro}`;
   const logins = TEST_LOGINS.map(({ email, password }) => `${email} / ${password}`);
   console.log(`
 Sitepano is ready. Ctrl-C stops everything.
@@ -51,7 +51,7 @@ runCommand(async () => {
   if (lan) await Promise.all(DEVICE_PORTS.map((port) => forwardPort(host, port)));
   await seedTestLogins();
 
-  printInstructions(host);
+  void waitForPort(PORTS.metro).then(() => printInstructions(host));
   return runInForeground({
     command: 'expo',
     args: [...EXPO_START_ARGS, lan ? '--lan' : '--localhost'],

@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import net from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { LOOPBACK_HOST } from '~/dev/ports';
+
+const POLL_INTERVAL_MS = 200;
 
 export interface DevService {
   name: string;
@@ -11,7 +14,7 @@ export interface DevService {
   start(): Promise<void>;
 }
 
-/** A failure that the developer can mend. Commands print its message without a stack trace. */
+/** A failure that the developer can fix. Commands print its message without a stack trace. */
 export class SetupError extends Error {}
 
 async function isPortListening(port: number): Promise<boolean> {
@@ -24,6 +27,10 @@ async function isPortListening(port: number): Promise<boolean> {
   } finally {
     socket.destroy();
   }
+}
+
+export async function waitForPort(port: number): Promise<void> {
+  while (!(await isPortListening(port))) await sleep(POLL_INTERVAL_MS);
 }
 
 export async function listStoppedServices(services: DevService[]): Promise<DevService[]> {

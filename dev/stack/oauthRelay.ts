@@ -1,15 +1,13 @@
-import { once } from 'node:events';
-import http from 'node:http';
-
 import { OAUTH_RETURN_URI } from '~/contracts/oauth';
 import { LOOPBACK_HOST, PORTS } from '~/dev/ports';
+import { startHttpServer } from '~/dev/startHttpServer';
 
 /**
  * Production returns from OAuth to one fixed URI, which neither Expo Go nor a browser can receive.
  * So a dev client opens `/start` with its own return URI, and the dev callback function forwards to
  * `/return`, which finds that URI by the `state` parameter.
  */
-export async function startOAuthRelay(): Promise<http.Server> {
+export function startOAuthRelay() {
   const returnUrisByState = new Map<string | null, string>();
 
   function getRedirectUrl({ pathname, search, searchParams }: URL): string | null {
@@ -24,11 +22,12 @@ export async function startOAuthRelay(): Promise<http.Server> {
     return url.href;
   }
 
-  const server = http.createServer((request, response) => {
-    const location = getRedirectUrl(new URL(`http://relay${request.url}`));
-    if (location) response.writeHead(302, { location }).end();
-    else response.writeHead(404).end();
-  });
-  await once(server.listen(PORTS.oauthRelay, LOOPBACK_HOST), 'listening');
-  return server;
+  return startHttpServer(
+    (request, response) => {
+      const location = getRedirectUrl(new URL(`http://relay${request.url}`));
+      if (location) response.writeHead(302, { location }).end();
+      else response.writeHead(404).end();
+    },
+    { port: PORTS.oauthRelay, host: LOOPBACK_HOST }
+  );
 }

@@ -1,3 +1,4 @@
+import { fetchBundle } from '~/dev/browser/previewBundle';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '~/dev/ports';
 import { startProviderServer } from '~/dev/providers/server';
 import { startSpeedServer } from '~/dev/speed/server';
@@ -55,12 +56,15 @@ export const BACKEND_SERVICES = [emulators, standIns];
 export const METRO_SERVICE: DevService = {
   name: 'Metro',
   ports: [PORTS.metro],
-  start: () =>
-    startInBackground({
+  async start() {
+    await startInBackground({
       command: 'expo',
       args: [...EXPO_START_ARGS, '--localhost'],
       env: { ...EXPO_ENV, EXPO_UNSTABLE_HEADLESS: '1' },
       logFileName: 'metro.log',
       readyText: 'Waiting on',
-    }),
+    });
+    // Starts the first bundle ahead of the first page, whose own request reports a failure.
+    fetchBundle().catch(() => undefined);
+  },
 };
