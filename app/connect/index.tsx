@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EngineChooser } from '~/components/connections/EngineChooser';
 import { Hero } from '~/components/ui/Hero';
-import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { Screen } from '~/components/ui/Screen';
 import { engineSchema } from '~/contracts/engine';
 
@@ -15,7 +14,6 @@ export default function ConnectScreen() {
     <Screen
       title={t('chooser.title')}
       hero={<Hero headline={t('chooser.headline')} caption={t('caption')} />}>
-      <OfflineBanner />
       <EngineChooser purpose={siteId ? { siteId } : {}} engines={onlyEngine && [onlyEngine]} />
     </Screen>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EngineChooser } from '~/components/connections/EngineChooser';
 import { ImportScreen } from '~/components/connections/ImportScreen';
 import { Hero } from '~/components/ui/Hero';
-import { OfflineBanner } from '~/components/ui/OfflineBanner';
 import { Screen } from '~/components/ui/Screen';
 import { useConnections } from '~/lib/connections/useConnections';
 import { useDatabaseQuery } from '~/lib/database/useDatabaseQuery';
@@ -24,7 +23,6 @@ export default function ImportRoute() {
     <Screen
       title={t('title')}
       hero={<Hero headline={t('connectHeadline')} caption={t('connectCaption')} />}>
-      <OfflineBanner />
       <EngineChooser purpose={{ next: 'import' }} />
     </Screen>
   );

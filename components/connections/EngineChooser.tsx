@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '~/components/ui/Button';
 import { Card, Separator } from '~/components/ui/Card';
 import { Chip } from '~/components/ui/Chip';
+import { ErrorBanner } from '~/components/ui/ErrorBanner';
 import { ListRow } from '~/components/ui/ListRow';
 import { Text } from '~/components/ui/Text';
 import { ENGINES, type Engine } from '~/contracts/engine';
@@ -40,7 +41,7 @@ export function EngineChooser({ purpose, engines = ENGINES }: EngineChooserProps
         <ListRow
           title={accountLabel}
           subtitle={
-            link ? addBreakPoints(getPropertyName(link.propertyId)) : t('chooser.useAccount')
+            link ? addBreakPoints(getPropertyName(link.propertyId), 0) : t('chooser.useAccount')
           }
           trailing={link ? <Chip label={t('chooser.linked')} tone="success" /> : null}
           onPress={() => openAccount(id)}
@@ -49,7 +50,7 @@ export function EngineChooser({ purpose, engines = ENGINES }: EngineChooserProps
     );
   }
 
-  return engines.map((engine) => {
+  const engineCards = engines.map((engine) => {
     const accounts = connections.filter((connection) => connection.engine === engine);
     const isFirstAccount = accounts.length === 0;
     return (
@@ -77,4 +78,11 @@ export function EngineChooser({ purpose, engines = ENGINES }: EngineChooserProps
       </Card>
     );
   });
+
+  return (
+    <>
+      {!isOnline && <ErrorBanner errorCode="offline" />}
+      {engineCards}
+    </>
+  );
 }

@@ -65,7 +65,7 @@ export function PropertyPickerScreen({ connection }: { connection: Connection })
         {matching.length > 0 && <ListCard>{matching.map(renderProperty)}</ListCard>}
         {query.data && matching.length === 0 && (
           <NoMatchingProperty
-            engine={engine}
+            connection={connection}
             isChecking={query.isFetching}
             onCheck={query.refetch}
           />

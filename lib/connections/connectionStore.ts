@@ -30,7 +30,7 @@ const SELECT_CONNECTIONS = `
   FROM connections`;
 
 export function listConnections(reader: SqlReader): Promise<Connection[]> {
-  return reader.getAll(`${SELECT_CONNECTIONS} ORDER BY connected_at_ms, rowid`);
+  return reader.getAll(`${SELECT_CONNECTIONS} ORDER BY rowid`);
 }
 
 export function findConnection(reader: SqlReader, id: string): Promise<Connection | null> {
@@ -55,6 +55,13 @@ export async function updateConnectionStatus(
     status,
     id,
   ]);
+}
+
+export async function recordReconnect(transaction: Transaction, id: string, nowMs: number) {
+  await transaction.run(
+    "UPDATE connections SET status = 'active', connected_at_ms = ? WHERE id = ?",
+    [nowMs, id]
+  );
 }
 
 export async function updateConnectionLabel(transaction: Transaction, id: string, label: string) {

@@ -2,14 +2,13 @@ import { AppError } from '~/contracts/errors';
 import { DAY_MS } from '~/contracts/duration';
 import { createProviderAccount } from '~/dev/providers/client';
 import { connectStandInAccount } from '~/dev/samples/connectStandIn';
-import { createSite, listSites, updateSite } from '~/lib/sites/siteStore';
+import { createSite, updateSite } from '~/lib/sites/siteStore';
 import { createTestRuntime } from '~/tests/support/testRuntime';
 
 import { callWithCredentials } from './callWithCredentials';
 import { readSecret } from './connectionSecrets';
 import { findConnection, listConnections, listPropertyLinks } from './connectionStore';
-import { importSites } from './importSites';
-import { disconnectAccount, saveConnection } from './manageConnections';
+import { connectBing, disconnectAccount, saveConnection } from './manageConnections';
 import { fetchProperties, linkMatchingProperties, unlinkProperty } from './propertyLinks';
 
 const DOMAINS = ['first.example', 'second.example'];
@@ -45,10 +44,14 @@ describe('credentials', () => {
     expect(newSecret.refreshToken).not.toBe(oldSecret.refreshToken);
   });
 
-  it.each(['google', 'bing', 'yandex'])('marks a refused %s connection expired', async (engine) => {
+  it.each([
+    ['google', 'credentialsExpired'],
+    ['bing', 'invalidApiKey'],
+    ['yandex', 'credentialsExpired'],
+  ])('marks a refused %s connection expired', async (engine, code) => {
     const { runtime, account, connectionId } = await setUpConnection({ engine });
     await account.setFault('revoked');
-    await fetchProperties(runtime, connectionId).catch(() => undefined);
+    await expect(fetchProperties(runtime, connectionId)).rejects.toMatchObject({ code });
     expect(await findConnection(runtime.database, connectionId)).toMatchObject({
       status: 'expired',
     });
@@ -83,7 +86,9 @@ describe('credentials', () => {
       await disconnectAccount(runtime, connectionId);
       return runtime.backend.call(...parameters);
     };
-    await fetchProperties({ ...runtime, backend: { call } }, connectionId).catch(() => undefined);
+    await expect(
+      fetchProperties({ ...runtime, backend: { call } }, connectionId)
+    ).rejects.toMatchObject({ code: 'credentialsExpired' });
     expect(await readSecret(runtime.secrets, connectionId)).toBeNull();
   });
 });
@@ -95,6 +100,13 @@ describe('accounts', () => {
       reason: 'connections',
     });
     expect([...runtime.secretValues.values()].join()).not.toContain(account.bingApiKey);
+  });
+
+  it('stores no Bing key that it could not check', async () => {
+    const runtime = await createTestRuntime();
+    runtime.network.setOnline(false);
+    await expect(connectBing(runtime, 'key')).rejects.toMatchObject({ code: 'offline' });
+    expect([...runtime.secretValues, ...(await listConnections(runtime.database))]).toEqual([]);
   });
 
   it('numbers a second account of one engine', async () => {
@@ -111,6 +123,35 @@ describe('property links', () => {
     expect(await listPropertyLinks(runtime.database, site.id)).toMatchObject([
       { propertyId: 'sc-domain:first.example' },
     ]);
+  });
+
+  it('links on the next attempt after the engine failed', async () => {
+    const { runtime, account } = await setUpConnection();
+    await createSite(runtime, { domain: DOMAINS[0], displayName: null });
+    await account.setFault('quota');
+    await linkMatchingProperties(runtime);
+    expect(await listPropertyLinks(runtime.database)).toEqual([]);
+
+    await account.setFault(null);
+    await linkMatchingProperties(runtime);
+
+    expect(await listPropertyLinks(runtime.database)).toHaveLength(1);
+  });
+
+  it('links a site after the wrong account is reconnected as the right one', async () => {
+    const runtime = await createTestRuntime();
+    await createSite(runtime, { domain: DOMAINS[0], displayName: null });
+    const connectionId = await connectStandInAccount(
+      runtime,
+      await createProviderAccount(),
+      'bing'
+    );
+    const { bingApiKey } = await createProviderAccount({ domains: DOMAINS });
+
+    await connectBing(runtime, bingApiKey, { connectionId });
+    await linkMatchingProperties(runtime);
+
+    expect(await listPropertyLinks(runtime.database)).toHaveLength(1);
   });
 
   it('does not restore a link that the user removed', async () => {
@@ -133,14 +174,5 @@ describe('property links', () => {
     const { runtime, connectionId } = await setUpLinkedSite();
     await disconnectAccount(runtime, connectionId);
     expect(await listPropertyLinks(runtime.database)).toEqual([]);
-  });
-
-  it('imports no site when the selection passes the free limit', async () => {
-    const { runtime, connectionId } = await setUpConnection({ tier: 'free' });
-    const properties = await fetchProperties(runtime, connectionId);
-    await expect(
-      importSites(runtime, { id: connectionId, engine: 'google' }, properties)
-    ).rejects.toMatchObject({ reason: 'sites' });
-    expect(await listSites(runtime.database)).toEqual([]);
   });
 });

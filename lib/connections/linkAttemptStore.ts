@@ -33,3 +33,12 @@ export async function recordLinkAttempts(
     [JSON.stringify(siteIds), JSON.stringify(connectionIds)]
   );
 }
+
+/** A connection that links no site counts as new: its next sign-in may be another account's. */
+export async function resetAttemptsIfUnused(transaction: Transaction, connectionId: string) {
+  await transaction.run(
+    `DELETE FROM link_attempts WHERE connection_id = ?1
+       AND NOT EXISTS (SELECT 1 FROM property_links WHERE connection_id = ?1)`,
+    [connectionId]
+  );
+}

@@ -10,11 +10,11 @@ import {
   findConnection,
   insertConnection,
   listConnections,
+  recordReconnect,
   updateConnectionLabel,
-  updateConnectionStatus,
   type Connection,
 } from './connectionStore';
-import { recordLinkAttempts } from './linkAttemptStore';
+import { recordLinkAttempts, resetAttemptsIfUnused } from './linkAttemptStore';
 
 export const MAX_ACCOUNT_LABEL_LENGTH = 60;
 
@@ -67,9 +67,10 @@ async function renewConnection(runtime: ConnectionRuntime, id: string, secret: C
     throw new AppError('recordNotFound', `No ${secret.engine} connection has the id ${id}.`);
   }
   await writeSecret(runtime.secrets, id, secret);
-  await runtime.database.runTransaction((transaction) =>
-    updateConnectionStatus(transaction, id, 'active')
-  );
+  await runtime.database.runTransaction(async (transaction) => {
+    await recordReconnect(transaction, id, runtime.clock.getTimeMs());
+    await resetAttemptsIfUnused(transaction, id);
+  });
   return id;
 }
 

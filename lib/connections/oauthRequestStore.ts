@@ -13,7 +13,7 @@ const SECRET_KEY = 'oauthRequest';
 export const OAUTH_REQUEST_LIFETIME_MS = HOUR_MS / 2;
 
 /** What finishes a sign-in. It is in the keychain because the system can end the app during consent. */
-export interface OAuthRequest {
+interface OAuthRequest {
   engine: OAuthEngine;
   state: string;
   codeVerifier: string;

@@ -36,7 +36,8 @@ export function usePropertyLinks(siteId?: string) {
 export function useProperties(connection: Connection) {
   const runtime = useRuntime();
   return useQuery({
-    queryKey: ['properties', connection.id],
+    // A reconnect changes `connectedAtMs`, and may have changed the account.
+    queryKey: ['properties', connection.id, connection.connectedAtMs],
     queryFn: () => fetchProperties(runtime, connection.id),
     enabled: connection.status === 'active',
   });

@@ -26,7 +26,7 @@ export default {
   access: {
     google: 'Sign in with read-only access.',
     bing: 'Paste your API key. Sitepano only reads with it.',
-    yandex: 'Yandex asks for wider rights. Sitepano only reads.',
+    yandex: 'Yandex has no read-only sign-in, but Sitepano only reads.',
   },
   connect: {
     google: 'Connect Google',
@@ -40,7 +40,7 @@ export default {
   },
   chooser: {
     title: 'Search engines',
-    headline: 'Where should figures come from?',
+    headline: 'Where should figures come\u00A0from?',
     useAccount: 'Choose from this account',
     linked: 'Linked',
   },

@@ -71,7 +71,7 @@ export default {
     connectCaption: 'Choose the account that has them.',
     headline_one: '{{count, integer}} site found',
     headline_other: '{{count, integer}} sites found',
-    caption: 'Each arrives linked to its figures.',
+    caption: 'Their search figures come with them.',
     freeCaption: 'The free plan has room for one site.',
     selectAll: 'Select all',
     selectNone: 'Clear',

@@ -30,7 +30,7 @@ export default {
   access: {
     google: 'Salt okunur erişimle giriş yapın.',
     bing: 'API anahtarınızı yapıştırın. Sitepano yalnızca veri okur.',
-    yandex: 'Yandex daha geniş izin ister. Sitepano yalnızca veri okur.',
+    yandex: 'Yandex’te salt okunur giriş yok, ama Sitepano yalnızca veri okur.',
   },
   connect: {
     google: 'Google’ı bağla',

@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { redirectSystemPath } from '~/app/+native-intent';
 import { createProviderAccount } from '~/dev/providers/client';
+import { connectStandInAccount } from '~/dev/samples/connectStandIn';
 import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { listConnections, listPropertyLinks } from '~/lib/connections/connectionStore';
 import { refreshSearchFigures } from '~/lib/search/refreshSearchFigures';
 import { createSite } from '~/lib/sites/siteStore';
-import { pressButton, typeInto } from '~/tests/support/interactions';
+import { findButton, pressButton, pressButtonTwice, typeInto } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
 const SITE = { domain: 'shop.example', displayName: null };
@@ -52,6 +54,18 @@ it('lists matching properties first and leaves out unverified ones', async () =>
   ]);
 });
 
+it('lets a free user replace an account that does not have the site', async () => {
+  const { runtime } = await openUnlinkedSite({ domains: [] });
+  await pressButton('Connect Google');
+  await screen.findByText('This site isn’t in that account');
+  runtime.oauthBrowser.signInAs(await createProviderAccount({ domains: [SITE.domain] }));
+
+  await pressButton('Use another account');
+
+  expect(await screen.findByRole('radio', { name: SITE.domain })).toBeChecked();
+  expect(await listConnections(runtime.database)).toHaveLength(1);
+});
+
 it('stores nothing when the user denies access', async () => {
   const { runtime } = await openUnlinkedSite({}, 'deny');
   await pressButton('Connect Google');
@@ -68,6 +82,41 @@ it('refuses a return URL with another state', async () => {
   await pressButton('Connect Google');
   expect(await screen.findByText('Sign-in didn’t finish')).toBeOnTheScreen();
   expect(await listConnections(runtime.database)).toEqual([]);
+});
+
+it('finishes the sign-in when the return link starts the app again', async () => {
+  const { runtime, account } = await openUnlinkedSite();
+  const authorize = jest.spyOn(runtime.oauthBrowser, 'authorize').mockResolvedValue(null);
+  await pressButton('Connect Google');
+  await waitFor(() => expect(authorize).toHaveBeenCalled());
+  screen.unmount();
+  const path = await account.authorize(authorize.mock.lastCall[0]);
+
+  await renderApp({ runtime, url: redirectSystemPath({ path, initial: true }) });
+  await pressButton('Use this property');
+
+  expect(await screen.findByText('shop.example')).toBeOnTheScreen();
+  expect(await listPropertyLinks(runtime.database)).toHaveLength(1);
+});
+
+it('opens the Dashboard for a return link that was used already', async () => {
+  await renderApp({ url: '/connect/return?code=used&returnedState=used' });
+  expect(await screen.findByText('Add your first site')).toBeOnTheScreen();
+});
+
+it('links a site that was added offline once the network is back', async () => {
+  const { runtime } = await renderApp({
+    async seed(device) {
+      await connectStandInAccount(device, await createProviderAccount({ domains: [SITE.domain] }));
+      device.network.setOnline(false);
+      await createSite(device, SITE);
+    },
+  });
+  await screen.findByText(SITE.domain);
+
+  runtime.network.setOnline(true);
+
+  await waitFor(async () => expect(await listPropertyLinks(runtime.database)).toHaveLength(1));
 });
 
 it('removes the reconnect banner after a new consent', async () => {
@@ -114,13 +163,29 @@ it('renames an account', async () => {
   expect(await screen.findByRole('heading', { name: 'Client work' })).toBeOnTheScreen();
 });
 
-it('removes the secret when an account is disconnected', async () => {
+it('removes the secret and leaves the screen once on a double tap of Disconnect', async () => {
   const { runtime } = await openLinkedSite('/settings/connections');
   await pressButton('Google');
   await pressButton('Disconnect');
-  await pressButton('Disconnect account');
+  await pressButtonTwice('Disconnect account');
   expect(await screen.findByText('No account connected')).toBeOnTheScreen();
   expect([...runtime.secretValues.keys()]).toEqual([]);
+});
+
+it('lists the properties on a retry after the network was cut', async () => {
+  const { runtime } = await renderApp({
+    async seed(device) {
+      await connectStandInAccount(device, await createProviderAccount({ domains: [SITE.domain] }));
+      device.network.setOnline(false);
+    },
+    url: '/sites/import',
+  });
+  await findButton(/Try again/);
+  runtime.network.setOnline(true);
+
+  await pressButton(/Try again/);
+
+  expect(await screen.findByText('1 site found')).toBeOnTheScreen();
 });
 
 it("turns 40 properties into 40 linked sites in one tap after Google's consent", async () => {
