@@ -1,8 +1,9 @@
 import { DAY_MS } from '~/contracts/duration';
+import { AppError } from '~/contracts/errors';
 import { createTestRuntime } from '~/tests/support/testRuntime';
 
 import { readEntitlement } from './entitlementStore';
-import { purchasePro, restorePurchases, verifyEntitlement } from './subscription';
+import { fetchProduct, purchasePro, restorePurchases, verifyEntitlement } from './subscription';
 
 const YEAR_MS = 365 * DAY_MS;
 const readIsPro = async (runtime) => (await readEntitlement(runtime.database)).isPro;
@@ -60,4 +61,40 @@ it('keeps a purchase that completes during a slower verification', async () => {
   }
   await verifyEntitlement({ ...runtime, billing: { ...runtime.billing, getEntitlement } });
   expect(await readIsPro(runtime)).toBe(true);
+});
+
+it('becomes Pro at the next verification when the store charged but its answer was lost', async () => {
+  const runtime = await createTestRuntime();
+  async function purchase() {
+    await runtime.billing.purchase();
+    throw new AppError('storeUnavailable', 'The test dropped the connection.');
+  }
+  await expect(purchasePro({ ...runtime, billing: { purchase } })).rejects.toThrow('dropped');
+
+  await verifyEntitlement(runtime);
+
+  expect(await readIsPro(runtime)).toBe(true);
+});
+
+it('keeps a purchase when the device goes offline before the store answers', async () => {
+  const runtime = await createTestRuntime();
+  const purchase = purchasePro(runtime);
+  runtime.network.setOnline(false);
+  await purchase;
+  expect(await readIsPro(runtime)).toBe(true);
+});
+
+describe('with a store that never answers', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it.each([fetchProduct, verifyEntitlement])('ends %p with a timeout', async (operation) => {
+    const runtime = await createTestRuntime();
+    runtime.billing.setOutcome('hang');
+    jest.useFakeTimers();
+
+    const failure = operation(runtime).catch((error) => error);
+    await jest.runAllTimersAsync();
+
+    expect(await failure).toMatchObject({ code: 'timeout' });
+  });
 });

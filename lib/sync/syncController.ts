@@ -16,7 +16,7 @@ import {
 } from './syncSession';
 import { readSyncSettings } from './syncSettings';
 
-export type SyncStatus =
+type SyncStatus =
   | { type: 'off' }
   /** Sync is on, but the account's session ended: it was deleted, or its password changed. */
   | { type: 'signedOut' }

@@ -85,6 +85,17 @@ describe('the site form', () => {
   });
 });
 
+it('stays on a site when sync gives it a new id', async () => {
+  const { runtime } = await renderApp({ seed: addSiteOffline, url: ({ id }) => `/sites/${id}` });
+  await screen.findByRole('heading', { name: 'My Shop' });
+
+  await runtime.database.runTransaction((transaction) =>
+    transaction.run("UPDATE sites SET id = 'merged', display_name = 'Merged Shop'")
+  );
+
+  expect(await screen.findByRole('heading', { name: 'Merged Shop' })).toBeOnTheScreen();
+});
+
 it('deletes a site and its keywords after a confirmation', async () => {
   const { runtime, seeded: site } = await renderApp({
     seed: addSiteOffline,

@@ -20,7 +20,7 @@ export async function createDevice({ timeoutMs = undefined, ...runtimeOptions } 
     interceptUpload: (upload, _documentId) => upload(),
     getUid: () => runtime.firebase.auth.currentUser.uid,
     getStatus: () => controller.getState().status,
-    retry: () => controller.retry(),
+    getEmail: () => controller.getState().email,
     restart() {
       stop();
       controller = createController();

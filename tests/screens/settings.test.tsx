@@ -12,13 +12,15 @@ import { signOutOfAccount } from '~/lib/account/account';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
 import { listSites } from '~/lib/sites/siteStore';
 import { findSslCheck } from '~/lib/ssl/sslCheckStore';
-import { findButton, pressButton, typeInto } from '~/tests/support/interactions';
+import { findButton, pressButton, pressButtonTwice, typeInto } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 import { addSite, createSyncedDevice, listServerDomains } from '~/tests/sync/syncDevice';
 
 const SWITCH_NAME = 'Sync across devices';
 // The emulator starts a process for each concurrent function call, which is slow on a busy machine.
 const FUNCTION_WAIT = { timeout: 120_000 };
+
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function typeCredentials({ email, password }) {
   await typeInto('E-mail', email);
@@ -77,6 +79,18 @@ it('offers a password reset for the typed address after a refused sign-in', asyn
   expect(
     await screen.findByText(new RegExp(`If ${credentials.email} has an account`))
   ).toBeVisible();
+});
+
+it('offers to sign in with the typed address when it already has an account', async () => {
+  const { credentials } = await createSyncedDevice();
+  await renderApp({ url: '/settings/account/create' });
+  await typeCredentials(credentials);
+  await pressButton('Create account and sync');
+
+  await pressButton(/This address already has an account/);
+
+  await findButton('Sign in and sync');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(credentials.email);
 });
 
 it('asks before merging into another account', async () => {
@@ -154,4 +168,74 @@ it('returns to onboarding after erasing the data on the phone', async () => {
 
   await findButton('Get started');
   expect(await listSites(runtime.database)).toEqual([]);
+});
+
+describe('the Paywall', () => {
+  const renderPaywall = (outcome) =>
+    renderApp({ url: '/paywall', seed: async ({ billing }) => billing.setOutcome(outcome) });
+
+  it.each([
+    ['fail', 'The purchase didn’t go through'],
+    ['cancel', 'You haven’t been charged.'],
+  ])('stays open and explains the outcome "%s"', async (outcome, expectedText) => {
+    const { getPathname } = await renderPaywall(outcome);
+    await pressButton(/^Subscribe/);
+    await expectText(expectedText);
+    expect(getPathname()).toBe('/paywall');
+  });
+
+  it('offers a purchase only once the store is available', async () => {
+    const { runtime } = await renderPaywall('unavailable');
+    await expectText('The store isn’t available');
+    expect(screen.queryByText(/^Subscribe/)).toBeNull();
+    runtime.billing.setOutcome('succeed');
+    await pressButton('Try again');
+    await expectText('Subscribe for $4.99 a month');
+  });
+
+  it('says when there is nothing to restore', async () => {
+    await renderPaywall('succeed');
+    await pressButton('Restore purchases');
+    await expectText('Nothing to restore');
+  });
+
+  it('starts one purchase on a double tap', async () => {
+    const { runtime } = await renderPaywall('succeed');
+    const purchase = jest.spyOn(runtime.billing, 'purchase');
+    await pressButtonTwice(/^Subscribe/);
+    await expectText('Pro is active');
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the subscription card', () => {
+  it('restores a subscription bought on another device', async () => {
+    const { runtime } = await renderApp({ url: '/settings' });
+    await expectText('Free plan');
+    runtime.billing.setTier('pro');
+    await pressButton('Restore purchases');
+    await expectText('Sitepano Pro');
+  });
+
+  it('opens the store account to manage the subscription', async () => {
+    const { runtime } = await renderApp({ url: '/settings', tier: 'pro' });
+    await pressButton('Manage subscription');
+    await waitFor(() =>
+      expect(runtime.openedUrls).toEqual(['https://apps.apple.com/account/subscriptions'])
+    );
+  });
+
+  it('shows a purchase that the store completed after the app was ended', async () => {
+    await renderApp({ url: '/settings', tier: 'free', seed: ({ billing }) => billing.purchase() });
+    await expectText('Sitepano Pro');
+  });
+
+  it('shows that Pro ended while the app was closed', async () => {
+    await renderApp({
+      url: '/settings',
+      tier: 'pro',
+      seed: async ({ billing }) => billing.setTier('expired'),
+    });
+    await expectText(/^Pro ended on/);
+  });
 });
