@@ -12,7 +12,7 @@ declare module 'firebase/auth' {
 }
 
 /** Android's HTTP client queues the requests beyond this, and all functions share one host. */
-const OKHTTP_MAX_REQUESTS_PER_HOST = 5;
+export const MAX_CONCURRENT_CALL_COUNT = Platform.select({ android: 5 });
 
 /** Keeps the Firebase session in the keychain, which refuses the `:` and `[]` in Firebase's keys. */
 export function createAuthPersistence(secrets: SecretStore): Persistence {
@@ -32,7 +32,7 @@ export function connectToFirebase(
   return {
     auth: initializeAuth(app, { persistence: createAuthPersistence(secrets) }),
     functions: getFunctions(app),
-    maxConcurrentCallCount: Platform.select({ android: OKHTTP_MAX_REQUESTS_PER_HOST }),
+    maxConcurrentCallCount: MAX_CONCURRENT_CALL_COUNT,
     getFirestore: () => getFirestore(app),
   };
 }
