@@ -53,7 +53,7 @@ function renderRun({ i18n, language, formatter }: ReportContext, run: SpeedRun):
   const improvements = run.improvements.map((improvement) => {
     const { title, advice, savings } = speedText.describeImprovement(improvement);
     return html`<b>${title}</b>
-      <p class="savings">${savings.join(' · ')}</p>
+      <p class="savings">${savings.map((text) => html`${text}<br />`)}</p>
       ${renderCaption(advice)}`;
   });
 
