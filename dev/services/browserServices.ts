@@ -77,6 +77,7 @@ export function createBrowserServices() {
     secrets,
     documents,
     authPersistence: browserLocalPersistence,
+    maxConcurrentCallCount: Infinity,
     imagePicker: createImagePicker(URL.revokeObjectURL),
     network: createBrowserNetwork(),
     oauthReturnUri: `${window.location.origin}/oauth.html`,

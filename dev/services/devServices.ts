@@ -19,7 +19,7 @@ const TIER_KEY = 'dev.tier';
 export type DevServices = Awaited<ReturnType<typeof createDevServices>>;
 
 export async function createDevServices(options: LaunchOptions) {
-  const { authPersistence, oauthReturnUri, ...host } =
+  const { authPersistence, maxConcurrentCallCount, oauthReturnUri, ...host } =
     Platform.OS === 'web' ? createBrowserServices() : createNativeServices();
   const { databaseScript, pendingRead, pickedImage, clockOffsetMs = 0 } = options;
 
@@ -30,7 +30,10 @@ export async function createDevServices(options: LaunchOptions) {
     ...deviceServices,
     ...host,
     network,
-    firebase: connectToEmulators(DEV_FIREBASE_APP_NAME, authPersistence),
+    firebase: {
+      ...connectToEmulators(DEV_FIREBASE_APP_NAME, authPersistence),
+      maxConcurrentCallCount,
+    },
     billing: await createStoredBilling(host.secrets, options),
     oauthBrowser: routeThroughRelay(host.oauthBrowser, oauthReturnUri),
     clock: { getTimeMs: () => Date.now() + clockOffsetMs },

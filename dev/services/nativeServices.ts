@@ -1,7 +1,7 @@
 import { createURL } from 'expo-linking';
 
 import { documentService } from '~/lib/services/phone/documents';
-import { createAuthPersistence } from '~/lib/services/phone/firebase';
+import { createAuthPersistence, MAX_CONCURRENT_CALL_COUNT } from '~/lib/services/phone/firebase';
 import { createImagePicker } from '~/lib/services/phone/imagePicker';
 import { createKeychainSecretStore } from '~/lib/services/phone/keychain';
 import { createNetworkStatus } from '~/lib/services/phone/network';
@@ -15,6 +15,7 @@ export function createNativeServices() {
     secrets,
     documents: documentService,
     authPersistence: createAuthPersistence(secrets),
+    maxConcurrentCallCount: MAX_CONCURRENT_CALL_COUNT,
     imagePicker: createImagePicker(),
     network: createNetworkStatus(),
     oauthReturnUri,
