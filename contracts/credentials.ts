@@ -3,7 +3,8 @@ import { z } from 'zod/v3';
 export const MAX_API_KEY_LENGTH = 512;
 
 /** Visible ASCII only, because a token is sent in an HTTP header. */
-export const tokenSchema = z.string().regex(/^[\x21-\x7e]{1,4096}$/);
+export const TOKEN_PATTERN = /^[\x21-\x7e]{1,4096}$/;
+export const tokenSchema = z.string().regex(TOKEN_PATTERN);
 
 export const googleCredentialsSchema = z.object({
   engine: z.literal('google'),

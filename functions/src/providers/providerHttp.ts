@@ -1,6 +1,7 @@
+import type { z } from 'zod';
+
 import type { Engine } from '~/contracts/engine';
 import { AppError, type ErrorCode } from '~/contracts/errors';
-import type { Schema } from '~/contracts/schemas';
 
 type Provider = Engine | 'pagespeed' | 'crux';
 
@@ -42,7 +43,7 @@ export function createProviderError(response: ProviderResponse, code?: ErrorCode
   return new AppError(errorCode, message);
 }
 
-export function parseProviderBody<Body>(response: ProviderResponse, schema: Schema<Body>): Body {
+export function parseProviderBody<Body>(response: ProviderResponse, schema: z.ZodType<Body>): Body {
   const result = schema.safeParse(response.body);
   if (result.success) return result.data;
   const path = result.error.issues[0]?.path.join('.') || '(root)';

@@ -1,10 +1,12 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { Property } from '~/contracts/search';
 import type { SearchFigures } from '~/contracts/searchFigures';
 
 /** Google and Yandex send counts as doubles. */
 export const countSchema = z.number().nonnegative().transform(Math.round);
+
+export const daySchema = z.iso.date();
 
 /** Ranks start at 1. The engines send 0, -1, null or nothing where there is no position. */
 export function createFigures(

@@ -1,19 +1,15 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
-import { integerSchema } from '~/contracts/schemas';
 import type { FieldData, FieldMetrics } from '~/contracts/speed';
 
 // CrUX sends CLS as a decimal string and times as integers.
-const decimalStringSchema = z
-  .string()
-  .regex(/^-?\d+(\.\d+)?$/)
-  .transform(Number);
+const decimalStringSchema = z.string().regex(z.regexes.number).transform(Number);
 const cruxMetricSchema = z
   .object({ percentiles: z.object({ p75: z.union([z.number(), decimalStringSchema]) }).optional() })
   .optional();
 
 const cruxDateSchema = z
-  .object({ year: integerSchema, month: integerSchema, day: integerSchema })
+  .object({ year: z.int(), month: z.int(), day: z.int() })
   .transform(({ year, month, day }) =>
     new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10)
   );

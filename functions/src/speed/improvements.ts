@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { MAX_IMPROVEMENT_COUNT, type Improvement } from '~/contracts/speed';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { AppError, type ErrorCode } from '~/contracts/errors';
 import type { FieldData, SpeedResult } from '~/contracts/speed';
@@ -43,10 +43,7 @@ const runtimeErrorBodySchema = z.object({
 const resultBodySchema = z.object({
   originLoadingExperience: loadingExperienceSchema.nullable().catch(null),
   lighthouseResult: z.object({
-    finalUrl: z
-      .string()
-      .url()
-      .regex(/^https?:/i),
+    finalUrl: z.url({ protocol: /^https?$/ }),
     // There are over 40 audits, and a new shape in one of them must not discard the run.
     audits: z.record(z.string(), auditSchema.catch({})),
     categories: z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { countSchema, createFigures, createProperty } from '../rowValues';
 import type { AdapterOptions, QueryWindows, SearchAdapter } from '../searchAdapter';

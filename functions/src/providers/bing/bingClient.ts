@@ -1,7 +1,6 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { ErrorCode } from '~/contracts/errors';
-import type { Schema } from '~/contracts/schemas';
 
 import {
   createProviderError,
@@ -30,7 +29,7 @@ const errorBodySchema = z.object({ ErrorCode: z.number() });
 export function createBingClient(apiKey: string, options: AdapterOptions) {
   return async function fetchRows<Row>(
     method: string,
-    rowSchema: Schema<Row>,
+    rowSchema: z.ZodType<Row>,
     parameters: { siteUrl?: string } = {}
   ): Promise<Row[]> {
     const query = new URLSearchParams({ ...parameters, apikey: apiKey });

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { IndexStatus } from '~/contracts/inspection';
 import { DOMAIN_PROPERTY_PREFIX, type Property } from '~/contracts/search';

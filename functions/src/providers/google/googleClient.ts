@@ -1,7 +1,6 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { ErrorCode } from '~/contracts/errors';
-import type { Schema } from '~/contracts/schemas';
 
 import {
   createProviderError,
@@ -33,7 +32,7 @@ const FORBIDDEN_REASONS: [ErrorCode, string[]][] = [
 /** Sends a GET request, or a POST request when `requestBody` is given. */
 export type GoogleClient = <Body>(
   path: string,
-  schema: Schema<Body>,
+  schema: z.ZodType<Body>,
   requestBody?: object
 ) => Promise<Body>;
 

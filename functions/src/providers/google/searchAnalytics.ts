@@ -1,9 +1,9 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
-import { calendarDaySchema, type CalendarDay, type DayRange } from '~/contracts/calendarDay';
+import { type CalendarDay, type DayRange } from '~/contracts/calendarDay';
 import type { SearchFigures } from '~/contracts/searchFigures';
 
-import { countSchema, createFigures } from '../rowValues';
+import { countSchema, createFigures, daySchema } from '../rowValues';
 import type { GoogleClient } from './googleClient';
 
 const MAX_PAGE_SIZE = 25_000;
@@ -77,15 +77,15 @@ function createPageSchema(dimensions: Dimension[]) {
   const keysSchema = z
     .array(z.string())
     .length(dimensions.length)
-    .refine((keys) => dateIndex === -1 || calendarDaySchema.safeParse(keys[dateIndex]).success);
+    .refine((keys) => dateIndex === -1 || daySchema.safeParse(keys[dateIndex]).success);
   const rowSchema = z.object({
-    keys: keysSchema.default([]),
+    keys: keysSchema.prefault([]),
     clicks: countSchema,
     impressions: countSchema,
     position: z.number().optional(),
   });
   return z.object({
     rows: z.array(rowSchema).default([]),
-    metadata: z.object({ firstIncompleteDate: calendarDaySchema.optional() }).optional(),
+    metadata: z.object({ firstIncompleteDate: daySchema.optional() }).optional(),
   });
 }

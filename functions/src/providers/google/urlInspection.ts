@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { IndexStatus } from '~/contracts/inspection';
 import type { Language } from '~/contracts/language';
@@ -30,7 +30,7 @@ const optionalTextSchema = z.string().default('');
 const statusResultSchema = z.object({
   verdict: optionalTextSchema,
   coverageState: optionalTextSchema,
-  lastCrawlTime: z.string().datetime({ offset: true }).optional(),
+  lastCrawlTime: z.iso.datetime({ offset: true }).optional(),
   crawledAs: optionalTextSchema,
   googleCanonical: optionalTextSchema,
   userCanonical: optionalTextSchema,
@@ -41,7 +41,7 @@ const statusResultSchema = z.object({
 const responseSchema = z.object({
   inspectionResult: z.object({
     inspectionResultLink: optionalTextSchema,
-    indexStatusResult: statusResultSchema.default({}),
+    indexStatusResult: statusResultSchema.prefault({}),
   }),
 });
 

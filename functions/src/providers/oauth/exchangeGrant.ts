@@ -1,6 +1,6 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
-import { tokenSchema } from '~/contracts/credentials';
+import { TOKEN_PATTERN } from '~/contracts/credentials';
 import { AppError, type ErrorCode } from '~/contracts/errors';
 import type { OAuthEngine, OAuthGrant, OAuthTokens } from '~/contracts/oauth';
 
@@ -23,6 +23,7 @@ const REFRESH_LIFETIME_FRACTION: Record<OAuthEngine, number> = { google: 0.9, ya
 const REFUSED_GRANT_ERRORS = ['invalid_grant', 'bad_verification_code'];
 const REFUSED_CLIENT_ERRORS = ['invalid_client', 'unauthorized_client', 'redirect_uri_mismatch'];
 
+const tokenSchema = z.string().regex(TOKEN_PATTERN);
 const errorBodySchema = z.object({ error: z.string() });
 const tokenBodySchema = z.object({
   access_token: tokenSchema,

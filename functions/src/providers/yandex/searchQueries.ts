@@ -1,10 +1,9 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
-import { calendarDaySchema, type DayRange } from '~/contracts/calendarDay';
-import type { Schema } from '~/contracts/schemas';
+import { type DayRange } from '~/contracts/calendarDay';
 import type { DailyFigures } from '~/contracts/search';
 
-import { countSchema, createFigures } from '../rowValues';
+import { countSchema, createFigures, daySchema } from '../rowValues';
 import type { QueryRow, QueryWindow } from '../searchAdapter';
 import type { YandexClient } from './yandexClient';
 
@@ -17,9 +16,9 @@ const MAX_QUERY_COUNT = 3000;
 const daySchema = z
   .string()
   .transform((timestamp) => timestamp.slice(0, 10))
-  .pipe(calendarDaySchema);
+  .pipe(daySchema);
 
-const createSeriesSchema = (valueSchema: Schema<number>) =>
+const createSeriesSchema = (valueSchema: z.ZodType<number>) =>
   z
     .array(z.object({ date: daySchema, value: valueSchema.nullish() }))
     .nullish()

@@ -1,7 +1,6 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { ErrorCode } from '~/contracts/errors';
-import { integerSchema, type Schema } from '~/contracts/schemas';
 
 import {
   createProviderError,
@@ -23,14 +22,14 @@ const ERROR_CODE_BY_NAME: Record<string, ErrorCode> = {
   QUOTA_EXCEEDED: 'quotaExceeded',
 };
 
-const userIdSchema = z.union([integerSchema, z.string().regex(/^\d+$/)]);
+const userIdSchema = z.union([z.int(), z.string().regex(/^\d+$/)]);
 const errorBodySchema = z.object({
   error_code: z.string(),
   available_user_id: userIdSchema.optional(),
 });
 
 /** Gets `path` under `/user/{user_id}`. Resolves to null when Yandex has no data for the host yet. */
-export type YandexClient = <Body>(path: string, schema: Schema<Body>) => Promise<Body | null>;
+export type YandexClient = <Body>(path: string, schema: z.ZodType<Body>) => Promise<Body | null>;
 
 export function createYandexClient(accessToken: string, options: AdapterOptions): YandexClient {
   let pendingUserId: Promise<number | string> | undefined;
@@ -63,7 +62,7 @@ function readError(response: ProviderResponse) {
   return errorBodySchema.safeParse(response.body).data;
 }
 
-function readBody<Body>(response: ProviderResponse, schema: Schema<Body>): Body {
+function readBody<Body>(response: ProviderResponse, schema: z.ZodType<Body>): Body {
   if (response.status === 401) throw createProviderError(response, 'credentialsExpired');
   const error = readError(response);
   if (error || response.status !== 200) {
