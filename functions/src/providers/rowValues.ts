@@ -6,7 +6,7 @@ import type { SearchFigures } from '~/contracts/searchFigures';
 /** Google and Yandex send counts as doubles. */
 export const countSchema = z.number().nonnegative().transform(Math.round);
 
-export const daySchema = z.iso.date();
+export const isoDateSchema = z.iso.date();
 
 /** Ranks start at 1. The engines send 0, -1, null or nothing where there is no position. */
 export function createFigures(

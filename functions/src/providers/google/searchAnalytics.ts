@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type CalendarDay, type DayRange } from '~/contracts/calendarDay';
 import type { SearchFigures } from '~/contracts/searchFigures';
 
-import { countSchema, createFigures, daySchema } from '../rowValues';
+import { countSchema, createFigures, isoDateSchema } from '../rowValues';
 import type { GoogleClient } from './googleClient';
 
 const MAX_PAGE_SIZE = 25_000;
@@ -77,7 +77,7 @@ function createPageSchema(dimensions: Dimension[]) {
   const keysSchema = z
     .array(z.string())
     .length(dimensions.length)
-    .refine((keys) => dateIndex === -1 || daySchema.safeParse(keys[dateIndex]).success);
+    .refine((keys) => dateIndex === -1 || isoDateSchema.safeParse(keys[dateIndex]).success);
   const rowSchema = z.object({
     keys: keysSchema.prefault([]),
     clicks: countSchema,
@@ -86,6 +86,6 @@ function createPageSchema(dimensions: Dimension[]) {
   });
   return z.object({
     rows: z.array(rowSchema).default([]),
-    metadata: z.object({ firstIncompleteDate: daySchema.optional() }).optional(),
+    metadata: z.object({ firstIncompleteDate: isoDateSchema.optional() }).optional(),
   });
 }

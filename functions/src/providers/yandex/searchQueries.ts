@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type DayRange } from '~/contracts/calendarDay';
 import type { DailyFigures } from '~/contracts/search';
 
-import { countSchema, createFigures, daySchema } from '../rowValues';
+import { countSchema, createFigures, isoDateSchema } from '../rowValues';
 import type { QueryRow, QueryWindow } from '../searchAdapter';
 import type { YandexClient } from './yandexClient';
 
@@ -16,7 +16,7 @@ const MAX_QUERY_COUNT = 3000;
 const daySchema = z
   .string()
   .transform((timestamp) => timestamp.slice(0, 10))
-  .pipe(daySchema);
+  .pipe(isoDateSchema);
 
 const createSeriesSchema = (valueSchema: z.ZodType<number>) =>
   z
