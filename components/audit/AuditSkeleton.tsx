@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
-import { Card } from '~/components/ui/Card';
+import { Card, ListCard } from '~/components/ui/Card';
 import { Skeleton, SkeletonGroup } from '~/components/ui/Skeleton';
+
+const ROW_COUNT = 4;
 
 export function AuditSkeleton() {
   return (
@@ -17,6 +19,17 @@ export function AuditSkeleton() {
         <Skeleton className="h-2 rounded-full" />
         <Skeleton className="h-14 rounded-button" />
       </Card>
+      <ListCard>
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
+          <View key={index} className="flex-row items-center gap-3 py-3">
+            <Skeleton className="h-9 w-9 rounded-tile" />
+            <View className="flex-1 gap-2">
+              <Skeleton className="h-3.5 w-2/5 rounded-full" />
+              <Skeleton className="h-3 w-3/5 rounded-full" />
+            </View>
+          </View>
+        ))}
+      </ListCard>
     </SkeletonGroup>
   );
 }

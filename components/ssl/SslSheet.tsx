@@ -7,6 +7,7 @@ import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
 import { useIsSiteReadOnly } from '~/contexts/EntitlementContext';
 import { useRuntime } from '~/contexts/RuntimeContext';
+import { openPaywall } from '~/lib/billing/openPaywall';
 import { useIsOnline } from '~/lib/network/useIsOnline';
 import type { Site } from '~/lib/sites/site';
 import { checkSites, getSslTaskKey } from '~/lib/ssl/checkSites';
@@ -25,7 +26,7 @@ interface SslSheetProps {
 }
 
 export function SslSheet({ site, check, isOpen, onClose }: SslSheetProps) {
-  const { t } = useTranslation(['ssl', 'errors']);
+  const { t } = useTranslation(['ssl', 'billing', 'errors']);
   const runtime = useRuntime();
   const task = useTaskState(getSslTaskKey(site));
   const isOnline = useIsOnline();
@@ -41,6 +42,11 @@ export function SslSheet({ site, check, isOpen, onClose }: SslSheetProps) {
   }
   const notice = getNotice();
 
+  function showPaywall() {
+    onClose();
+    openPaywall('readOnlySite');
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
@@ -54,13 +60,17 @@ export function SslSheet({ site, check, isOpen, onClose }: SslSheetProps) {
               {notice}
             </Text>
           )}
-          <Button
-            label={t('checkNow')}
-            icon={RefreshCw}
-            isLoading={isChecking}
-            isDisabled={isReadOnly || !isOnline}
-            onPress={() => void checkSites(runtime, [site], { force: true })}
-          />
+          {isReadOnly ? (
+            <Button label={t('billing:readOnly.action')} onPress={showPaywall} />
+          ) : (
+            <Button
+              label={t('checkNow')}
+              icon={RefreshCw}
+              isLoading={isChecking}
+              isDisabled={!isOnline}
+              onPress={() => void checkSites(runtime, [site], { force: true })}
+            />
+          )}
         </>
       }>
       <Text color="muted">{message}</Text>
@@ -68,9 +78,11 @@ export function SslSheet({ site, check, isOpen, onClose }: SslSheetProps) {
         <>
           <SslFacts site={site} check={check} />
           <SslSteps check={check} platform={site.platform} />
-          <Text variant="caption" color="muted">
-            {t('schedule')}
-          </Text>
+          {!isReadOnly && (
+            <Text variant="caption" color="muted">
+              {t('schedule')}
+            </Text>
+          )}
         </>
       )}
     </Sheet>

@@ -61,7 +61,7 @@ it('names no number of days for an old check of an expiring certificate', () => 
   const t = createI18n('en').getFixedT('en', 'ssl');
   const check = createCheck(createExpiry(10 * DAY_MS));
 
-  expect(describeSslCheck(t, check, NOW_MS + 8 * DAY_MS).badge).toBe('Recheck SSL');
+  expect(describeSslCheck(t, check, NOW_MS + 8 * DAY_MS).badge).toBe('SSL unknown');
 });
 
 it.each([

@@ -11,7 +11,7 @@ export default {
     valid: 'SSL',
     expiring_one: 'SSL {{count}} day',
     expiring_other: 'SSL {{count}} days',
-    wasExpiring: 'Recheck SSL',
+    wasExpiring: 'SSL unknown',
     expired: 'SSL expired',
     notYetValid: 'SSL invalid',
     selfSigned: 'SSL invalid',
