@@ -31,7 +31,7 @@ const MANAGE_SUBSCRIPTION_URL =
 export function SubscriptionCard() {
   const { t } = useTranslation('billing');
   const colors = useColors();
-  const { productId } = useEntitlement();
+  const { isPro, productId } = useEntitlement();
   const { runAction, pendingAction, problem } = useStoreAction(() => toast.success(t('restored')));
   const openWebUrl = useOpenWebUrl();
 
@@ -48,6 +48,7 @@ export function SubscriptionCard() {
         )}
         <ListRow
           title={t('restorePurchases')}
+          subtitle={isPro ? null : t('restoreHint')}
           leading={<IconTile icon={RotateCcw} />}
           trailing={pendingAction && <ActivityIndicator color={colors.muted} />}
           hasChevron={false}

@@ -32,7 +32,7 @@ export function SiteMenuSheet({ isOpen, onClose, onDelete }: SiteMenuSheetProps)
   ] as const;
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={addBreakPoints(getSiteName(site))}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={addBreakPoints(getSiteName(site), 0)}>
       <View>
         <SeparatedRows>
           {destinations.map(({ key, icon, path }) => (

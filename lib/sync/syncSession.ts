@@ -42,7 +42,9 @@ interface SessionOptions extends SessionTiming {
 /** Pulls and pushes one account's documents until `signal` aborts. */
 export async function runSyncSession(runtime: Runtime, options: SessionOptions): Promise<void> {
   const { user, server, signal, timeoutMs, retryDelayMs, onState } = options;
-  const uploader = createUploader(runtime, { user, server, timeoutMs, signal });
+  // A failure is no longer reported once a retry gets through, however many uploads remain.
+  const onUpload = () => onState({ type: 'syncing' });
+  const uploader = createUploader(runtime, { user, server, timeoutMs, signal, onUpload });
   const unreadableIds = new Set<DocumentId>();
   const trigger = createTrigger();
   let connection: ServerConnection | null = null;

@@ -19,10 +19,13 @@ interface UploaderOptions {
   server: SyncServer;
   timeoutMs: number;
   signal: AbortSignal;
+  /** Called for each document whose changes the server acknowledged. */
+  onUpload(): void;
 }
 
 /** Pushes one account's pending documents, and remembers which are held back. */
-export function createUploader(runtime: Runtime, { user, server, ...deadline }: UploaderOptions) {
+export function createUploader(runtime: Runtime, options: UploaderOptions) {
+  const { user, server, onUpload, ...deadline } = options;
   const holds = new Map<DocumentId, { reason: HoldReason; lastSequence: number }>();
   let claimRequestedForMs: number | null = null;
 
@@ -41,12 +44,13 @@ export function createUploader(runtime: Runtime, { user, server, ...deadline }: 
   /** One document's failure does not stop the others; the first is thrown when all have ended. */
   async function pushDocuments(documents: { documentId: DocumentId; lastSequence: number }[]) {
     const hasProClaim = await runWithDeadline(() => checkProClaim(user, false), deadline);
-    const options = { ...deadline, uid: user.uid, server, hasProClaim };
+    const pushOptions = { ...deadline, uid: user.uid, server, hasProClaim };
     const errors: unknown[] = [];
     await pLimit(MAX_CONCURRENT_UPLOADS).map(documents, async ({ documentId, lastSequence }) => {
       try {
-        const reason = await pushDocument(runtime, documentId, options);
+        const reason = await pushDocument(runtime, documentId, pushOptions);
         if (reason) holds.set(documentId, { reason, lastSequence });
+        else onUpload();
       } catch (error) {
         errors.push(error);
       }

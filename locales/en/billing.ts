@@ -1,6 +1,7 @@
 export default {
   restore: 'Restore',
   restorePurchases: 'Restore purchases',
+  restoreHint: 'If you bought Pro on another device',
   purchased: 'Pro is active',
   restored: 'Pro is restored',
   nothingToRestore: {

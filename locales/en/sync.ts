@@ -65,7 +65,7 @@ export default {
       },
       results: { title: 'Figures, audits and reports', message: 'Each device fetches its own' },
     },
-    note: 'Requests for figures pass through our server, which keeps none of them. With Pro, your account may also hold the date your subscription ends.',
+    note: 'Requests for figures pass through our server, which keeps none of them. Pro follows your App Store or Google Play account, not this one, which may hold only its end date.',
     createAccount: 'Create account',
     signIn: 'I already have an account',
   },

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export default {
   restore: 'Geri yükle',
   restorePurchases: 'Satın alımları geri yükle',
+  restoreHint: 'Pro’yu başka bir cihazda aldıysanız',
   purchased: 'Pro etkinleştirildi',
   restored: 'Pro geri yüklendi',
   nothingToRestore: {

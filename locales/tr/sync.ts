@@ -71,7 +71,7 @@ export default {
         message: 'Her cihaz kendi verisini alır',
       },
     },
-    note: 'Veri istekleri sunucumuzdan geçer ama saklanmaz. Pro kullanıyorsanız aboneliğinizin bitiş tarihi de hesabınızda tutulabilir.',
+    note: 'Veri istekleri sunucumuzdan geçer ama saklanmaz. Pro bu hesaba değil, App Store ya da Google Play hesabınıza bağlıdır; burada yalnızca bitiş tarihi tutulabilir.',
     createAccount: 'Hesap oluştur',
     signIn: 'Zaten hesabım var',
   },

@@ -99,6 +99,21 @@ describe('with a failing connection', () => {
     expect((await readSyncedRecords(device)).sites).toHaveLength(1);
   });
 
+  it('stops reporting the failure as soon as one upload gets through', async () => {
+    const { device } = await createSyncedDevice();
+    device.interceptUpload = failUpload;
+    await disconnectDevices(device);
+    const slowSite = await addSite(device, 'slow.example');
+    await addSite(device, 'blog.example');
+    device.network.setOnline(true);
+    await waitForStatus(device, { type: 'failed' });
+
+    device.interceptUpload = (upload, documentId) =>
+      documentId.endsWith(slowSite.id) ? new Promise(() => undefined) : upload();
+
+    await waitForStatus(device, { type: 'syncing', pendingCount: 1 });
+  });
+
   it('uploads the other documents when one keeps failing', async () => {
     const { device } = await createSyncedDevice();
     await disconnectDevices(device);
