@@ -12,10 +12,11 @@ import {
   AccessibilityInfo,
   BackHandler,
   Keyboard,
+  useWindowDimensions,
   View,
   type Text as NativeText,
 } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { useOpenSheetRegistration } from './SheetProvider';
@@ -59,7 +60,7 @@ export function Sheet(props: SheetProps) {
 function SheetModal(props: SheetProps) {
   const { isOpen, onClose } = props;
   const { t } = useTranslation();
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<NativeText>(null);
@@ -107,7 +108,7 @@ function SheetModal(props: SheetProps) {
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top}
-      maxDynamicContentSize={frame.height - insets.top - TOP_GAP_PT}
+      maxDynamicContentSize={windowHeight - insets.top - TOP_GAP_PT}
       activeOffsetY={PAN_OFFSETS}
       failOffsetX={PAN_OFFSETS}
       accessible={false}
