@@ -37,8 +37,8 @@ export function useDeleteKeyword(): (deletion: Deletion) => Promise<boolean> {
         id: UNDO_TOAST_ID,
         description: deletion.keyword.text,
         duration: UNDO_DURATION_MS,
-        // The toast library's own button has no accessibility role.
-        action: (
+        // The toast library's action button has no accessibility role, and takes a row of its own.
+        close: (
           <Button
             label={t('common:undo')}
             variant="secondary"
