@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { PullToRefresh } from '~/components/ui/ScrollBody';
+import { useEntitlement } from '~/contexts/EntitlementContext';
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { filterSummaries } from '~/lib/dashboard/filterSummaries';
 import { refreshSites } from '~/lib/dashboard/refreshSites';
@@ -32,11 +33,12 @@ export function SiteList({ summaries, sort, onChangeSort }: SiteListProps) {
   const { t } = useTranslation(['dashboard', 'common']);
   const runtime = useRuntime();
   const language = useCurrentLanguage();
+  const tierState = useEntitlement();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const sortedSummaries = useMemo(
-    () => sortSummaries(summaries, sort, language),
-    [summaries, sort, language]
+    () => sortSummaries(summaries, sort, language, tierState),
+    [summaries, sort, language, tierState]
   );
   const hasControls = summaries.length >= MIN_SEARCHABLE_SITE_COUNT || searchText !== '';
 

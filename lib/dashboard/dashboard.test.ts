@@ -150,7 +150,12 @@ describe('sorting and filtering', () => {
     ['name', ['cumba', 'Çiçek Işığı', 'Dropping', 'Unlinked']],
     ['custom', ['Unlinked', 'Çiçek Işığı', 'Dropping', 'cumba']],
   ])('sorts by %s', (sort, expected) => {
-    expect(listNames(sortSummaries(summaries, sort, 'tr'))).toEqual(expected);
+    expect(listNames(sortSummaries(summaries, sort, 'tr', { isPro: true }))).toEqual(expected);
+  });
+
+  it('puts the one active site before the read-only ones that need attention', () => {
+    const tierState = { isPro: false, firstSiteId: 'cumba' };
+    expect(listNames(sortSummaries(summaries, 'attention', 'tr', tierState))[0]).toBe('cumba');
   });
 
   it.each([

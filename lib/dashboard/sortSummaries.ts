@@ -1,4 +1,5 @@
 import type { Language } from '~/contracts/language';
+import { isSiteReadOnly, type TierState } from '~/lib/billing/limits';
 import type { Setting } from '~/lib/database/settingsStore';
 import { compareByAttention } from '~/lib/insights/nextActions';
 import { getMetricChange } from '~/lib/search/metrics';
@@ -18,12 +19,20 @@ export const SITE_SORT_SETTING: Setting<SiteSort> = {
 export function sortSummaries(
   summaries: readonly SiteSummary[],
   sort: SiteSort,
-  language: Language
+  language: Language,
+  tierState: TierState
 ): SiteSummary[] {
   const sorted = [...summaries];
   switch (sort) {
-    case 'attention':
-      return sorted.sort((first, second) => compareByAttention(first.actions, second.actions));
+    case 'attention': {
+      // Nothing can be done about a read-only site, so the active one comes first.
+      const getTierRank = ({ site }: SiteSummary) => Number(isSiteReadOnly(tierState, site.id));
+      return sorted.sort(
+        (first, second) =>
+          getTierRank(first) - getTierRank(second) ||
+          compareByAttention(first.actions, second.actions)
+      );
+    }
     case 'clicks':
       return sorted.sort((first, second) => getClicks(second) - getClicks(first));
     case 'change':
