@@ -4,7 +4,7 @@ export default {
   empty: {
     title: 'Add your first site',
     message: 'All it takes is the address. Then see its search traffic, speed and health.',
-    import: 'Import from Search Console',
+    import: 'Import from a search engine',
   },
   totals: {
     clicks_one: '{{value}} click',
@@ -17,6 +17,10 @@ export default {
     attention_other: '{{count, integer}} need attention',
     noFigures: 'No search figures yet',
   },
+  activeSite: {
+    title: 'Pro isn’t active',
+    message: 'Only {{name}} updates. Your other sites keep what’s saved.',
+  },
   card: {
     clicks_one: 'clicks in {{count}} day',
     clicks_other: 'clicks in {{count}} days',
@@ -27,6 +31,7 @@ export default {
     notConnected: 'Connect a search engine to see its clicks.',
     noFigures: 'No search figures yet.',
     blocked: 'Blocked from search engines',
+    realDrop: 'A real drop, beyond normal variation',
     stale: 'Disconnected',
     readOnly: 'Read-only without Pro',
     needsReconnect: '{{engine}}: reconnect to update',

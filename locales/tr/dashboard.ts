@@ -7,7 +7,7 @@ export default {
   empty: {
     title: 'İlk sitenizi ekleyin',
     message: 'Adresini yazmanız yeterli. Arama trafiğini, hızını ve sağlığını görün.',
-    import: 'Search Console’dan içe aktar',
+    import: 'Arama motorundan içe aktar',
   },
   totals: {
     clicks_one: '{{value}} tıklama',
@@ -20,6 +20,10 @@ export default {
     attention_other: '{{count, integer}} sitede sorun var',
     noFigures: 'Henüz arama verisi yok',
   },
+  activeSite: {
+    title: 'Pro etkin değil',
+    message: 'Yalnızca {{name}} güncelleniyor. Diğer sitelerinizin kayıtları silinmez.',
+  },
   card: {
     clicks_one: '{{count}} günlük tıklama',
     clicks_other: '{{count}} günlük tıklama',
@@ -30,6 +34,7 @@ export default {
     notConnected: 'Tıklamaları görmek için bir arama motoru bağlayın.',
     noFigures: 'Henüz arama verisi yok.',
     blocked: 'Arama motorlarına kapalı',
+    realDrop: 'Olağan dışı, gerçek bir düşüş',
     stale: 'Bağlantı kesildi',
     readOnly: 'Pro olmadan salt okunur',
     needsReconnect: '{{engine}}: güncellemek için yeniden bağlayın',

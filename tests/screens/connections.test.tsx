@@ -193,7 +193,7 @@ it("turns 40 properties into 40 linked sites in one tap after Google's consent",
   const account = await createProviderAccount({ domains, prefixes: [`https://${domains[0]}/`] });
   const { runtime } = await renderApp({ tier: 'pro' });
   runtime.oauthBrowser.signInAs(account, 'allow');
-  await pressButton('Import from Search Console');
+  await pressButton('Import from a search engine');
   await pressButton('Connect Google');
   await screen.findByText('40 sites found');
   // The import is local. Offline, the 40 refreshes that follow it do not load the emulators.
