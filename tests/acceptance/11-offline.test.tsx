@@ -27,6 +27,13 @@ async function seedCachedResults(runtime) {
 
 const openTab = (name) => userEvent.press(screen.getByRole('tab', { name }));
 
+async function expectDisabledUntilOnline({ network }, name) {
+  expect(await findButton(name)).toBeDisabled();
+  act(() => network.setOnline(true));
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  act(() => network.setOnline(false));
+}
+
 it('shows cached values with "Last updated", and disables every Run button until it is online', async () => {
   const { runtime, seeded: site } = await renderApp({ tier: 'pro', seed: seedCachedResults });
   await userEvent.press(await screen.findByText(DOMAIN));
@@ -36,21 +43,18 @@ it('shows cached values with "Last updated", and disables every Run button until
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
 
   await openTab('Speed');
-  expect(await findButton('Run speed test')).toBeDisabled();
   expect(await screen.findByLabelText('82 out of 100')).toBeOnTheScreen();
   expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+  await expectDisabledUntilOnline(runtime, 'Run speed test');
 
   await openTab('Audit');
-  expect(await findButton('Run audit')).toBeDisabled();
   expect(await screen.findByLabelText('67 out of 100')).toBeOnTheScreen();
   expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
+  await expectDisabledUntilOnline(runtime, 'Run audit');
 
   await openTab('Inspect');
-  expect(await findButton('Inspect page')).toBeDisabled();
+  await expectDisabledUntilOnline(runtime, 'Inspect page');
 
   act(() => router.navigate(`/sites/${site.id}/competitors`));
-  expect(await findButton('Run all')).toBeDisabled();
-
-  act(() => runtime.network.setOnline(true));
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Run all' })).toBeEnabled());
+  await expectDisabledUntilOnline(runtime, 'Run all');
 });
