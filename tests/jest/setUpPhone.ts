@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { cleanup, configure } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { runCleanups } from '~/tests/support/cleanups';
 
@@ -49,5 +50,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
+  // Toasts live in a module, where they and their timers would outlast the test.
+  toast.dismiss();
   await runCleanups();
 });
