@@ -18,6 +18,8 @@ import { useLastUpdatedText } from '~/lib/i18n/useLastUpdatedText';
 import { refreshSearchFigures } from '~/lib/search/refreshSearchFigures';
 import { useIsAwaitingFigures } from '~/lib/search/useRefreshStatus';
 
+import { ActiveSiteBanner } from './ActiveSiteBanner';
+
 interface DashboardHeroProps {
   summaries: readonly SiteSummary[];
   /** The search and sort controls. */
@@ -59,6 +61,7 @@ export function DashboardHero({ summaries, children }: DashboardHeroProps) {
         </Text>
       ) : null}
       <OfflineBanner />
+      <ActiveSiteBanner summaries={summaries} />
       <ReconnectBanner />
       <ServerErrorBanner links={links} onRetry={() => void refreshSearchFigures(runtime)} />
       {children}

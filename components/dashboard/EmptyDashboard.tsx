@@ -13,13 +13,15 @@ import { IconTile } from '~/components/ui/IconTile';
 import { Skeleton } from '~/components/ui/Skeleton';
 import { Sparkline } from '~/components/ui/Sparkline';
 import { Text } from '~/components/ui/Text';
+import { useSyncStatus } from '~/contexts/SyncContext';
 
 import { SettingsButton } from './DashboardHeader';
 
 const ILLUSTRATION_LINE = [2, 4, 3, 6, 5, 8, 6, 9, 12, 10, 14];
 
 export function EmptyDashboard() {
-  const { t } = useTranslation(['dashboard', 'common']);
+  const { t } = useTranslation(['dashboard', 'common', 'sync']);
+  const isSignedIn = useSyncStatus().email !== null;
   return (
     <BrandScreen
       topBar={
@@ -43,6 +45,14 @@ export function EmptyDashboard() {
             variant="translucent"
             onPress={() => router.navigate('/sites/import')}
           />
+          {!isSignedIn && (
+            <Button
+              label={t('sync:intro.signIn')}
+              variant="plain"
+              size="compact"
+              onPress={() => router.navigate('/settings/account/sign-in')}
+            />
+          )}
         </>
       }
     />

@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +14,7 @@ import type { SiteSummary } from '~/lib/dashboard/siteSummary';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useLinkErrorCode } from '~/lib/search/useRefreshStatus';
 
-/** What the card's figures cannot show: a blocked home page, and why they are not current. */
+/** What the card's figures cannot show: why the site needs attention, and why they are not current. */
 export function SiteCardNotices({
   summary: { site, links, figures, actions },
 }: {
@@ -29,6 +30,9 @@ export function SiteCardNotices({
     <>
       {actions.some(({ kind }) => kind === 'indexingBlocked') && (
         <Notice icon={Ban} color="danger" text={t('card.blocked')} />
+      )}
+      {actions.some(({ kind }) => kind === 'trafficDrop') && (
+        <Notice icon={TrendingDown} color="danger" text={t('card.realDrop')} />
       )}
       {isReadOnly && <Notice icon={Lock} color="muted" text={addRange(t('card.readOnly'))} />}
       {!isReadOnly && figures?.isStale && (

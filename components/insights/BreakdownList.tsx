@@ -11,6 +11,7 @@ import { SearchField } from '~/components/ui/SearchField';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { ListSkeleton } from '~/components/ui/Skeleton';
 import { Text } from '~/components/ui/Text';
+import { getPreviousRange, type DayRange } from '~/contracts/calendarDay';
 import {
   breakdownDimensionSchema,
   type BreakdownDimension,
@@ -29,6 +30,8 @@ interface BreakdownListProps {
   insights: Insights;
   activeLink: PropertyLink | null;
   banner: ReactNode;
+  /** Compares this week with the one before, from Google, instead of the stored 28 days. */
+  week?: DayRange;
   initialDimension?: BreakdownDimension;
   initialView?: BreakdownView;
 }
@@ -37,6 +40,7 @@ export function BreakdownList({
   insights,
   activeLink,
   banner,
+  week,
   initialDimension = 'query',
   initialView = 'all',
 }: BreakdownListProps) {
@@ -45,8 +49,10 @@ export function BreakdownList({
   const [dimension, setDimension] = useState(initialDimension);
   const [view, setView] = useState(initialView);
   const [searchText, setSearchText] = useState('');
-  const { openSheet, sheet } = useBreakdownRowSheet(dimension, insights.ranges);
-  const list = useBreakdownList(insights, activeLink, { dimension, view, searchText });
+  const ranges = week ? { current: week, previous: getPreviousRange(week) } : insights.ranges;
+  const storedList = week ? null : insights.breakdowns[dimension][view];
+  const { openSheet, sheet } = useBreakdownRowSheet(dimension, ranges);
+  const list = useBreakdownList(storedList, activeLink, { ranges, dimension, view, searchText });
 
   function changeDimension(newDimension: BreakdownDimension) {
     setDimension(newDimension);
@@ -59,10 +65,10 @@ export function BreakdownList({
   const header = (
     <>
       <Hero
-        headline={t(`headlines.${dimension}`)}
+        headline={t(`headlines.${week ? 'week' : dimension}`)}
         caption={t('comparedRanges', {
-          current: formatDayRange(insights.ranges.current),
-          previous: formatDayRange(insights.ranges.previous),
+          current: formatDayRange(ranges.current),
+          previous: formatDayRange(ranges.previous),
         })}
         overlap={24}>
         {banner}

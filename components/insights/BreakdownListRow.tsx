@@ -10,6 +10,7 @@ import {
 } from '~/contracts/insights';
 import { useFormatter } from '~/lib/i18n/useFormatter';
 import { useRowLabel } from '~/lib/insights/useRowLabel';
+import { useKeywordText } from '~/lib/keywords/useKeywordText';
 import { useSearchText } from '~/lib/search/useSearchText';
 
 interface BreakdownListRowProps {
@@ -22,10 +23,11 @@ export function BreakdownListRow({ dimension, row, onPress }: BreakdownListRowPr
   const { t } = useTranslation('insights');
   const { formatSigned } = useFormatter();
   const { describeMetric } = useSearchText();
+  const { describeCount } = useKeywordText();
   const getLabel = useRowLabel(dimension);
   const change = getClickChange(row);
   const status = getRowStatus(row);
-  const clicks = describeMetric('clicks', row.current.clicks);
+  const clicks = describeCount('clicks', row.current.clicks);
   const detail = status ? t(`status.${status}`) : describeMetric('position', row.current.position);
 
   return (

@@ -35,7 +35,7 @@ import { useRunBlocker } from '~/lib/tasks/useRunBlocker';
 /** `path` is where to act, under the site's route. Availability opens its sheet instead. */
 const APPEARANCES = {
   indexingBlocked: { icon: Ban, tone: 'danger', path: 'audit?check=robots' },
-  trafficDrop: { icon: TrendingDown, tone: 'danger', path: 'breakdown?dimension=page&view=losers' },
+  trafficDrop: { icon: TrendingDown, tone: 'danger', path: 'keywords' },
   failedChecks: { icon: Wrench, tone: 'warning', path: 'audit' },
   poorSpeed: { icon: Gauge, tone: 'warning', path: 'speed' },
   opportunity: { icon: Lightbulb, tone: 'accent', path: 'opportunities' },
@@ -67,8 +67,11 @@ export function NextActions({ checks, search, opportunity }: NextActionsProps) {
     if (canRun && kind === 'firstAudit') void runAudit(runtime, { site });
     if (canRun && kind === 'firstSpeedTest') void runSpeedTest(runtime, { site }, 'mobile');
     // Only Google says which pages lost clicks.
-    const hasNoBreakdown = kind === 'trafficDrop' && !search?.engines.includes('google');
-    router.navigate(`/sites/${site.id}/${hasNoBreakdown ? 'keywords' : APPEARANCES[kind].path}`);
+    const path =
+      kind === 'trafficDrop' && search?.engines.includes('google')
+        ? `breakdown?dimension=page&view=losers&weekEndDay=${search.week.current.range.endDay}`
+        : APPEARANCES[kind].path;
+    router.navigate(`/sites/${site.id}/${path}`);
   }
 
   return (

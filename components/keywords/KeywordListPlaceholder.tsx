@@ -6,23 +6,32 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { ListSkeleton } from '~/components/ui/Skeleton';
+import { useTrackQuery } from '~/lib/insights/useTrackQuery';
 import type { KeywordListState } from '~/lib/keywords/useKeywordList';
 
 import type { KeywordInputMode } from './AddKeywordsScreen';
 
 interface KeywordListPlaceholderProps {
   state: KeywordListState;
+  filterText: string;
   onAdd: (mode: KeywordInputMode) => void;
 }
 
 /** What shows in place of the rows: while loading, without keywords, or without a match. */
-export function KeywordListPlaceholder({ state, onAdd }: KeywordListPlaceholderProps) {
-  const { t } = useTranslation('keywords');
+export function KeywordListPlaceholder({ state, filterText, onAdd }: KeywordListPlaceholderProps) {
+  const { t } = useTranslation(['keywords', 'insights']);
+  const trackQuery = useTrackQuery();
 
   if (!state.list) return <ListSkeleton rowCount={4} />;
   if (state.list.keywords.length > 0) {
     return (
-      <EmptyState icon={SearchX} title={t('list.noMatch')} message={t('list.noMatchMessage')} />
+      <EmptyState icon={SearchX} title={t('list.noMatch')} message={t('list.noMatchMessage')}>
+        <Button
+          label={t('insights:trackThis')}
+          variant="secondary"
+          onPress={() => trackQuery(filterText)}
+        />
+      </EmptyState>
     );
   }
   return (

@@ -109,7 +109,7 @@ export function KeywordsTab({ siteId }: { siteId: string }) {
         }
         ListEmptyComponent={
           <View className="px-4">
-            <KeywordListPlaceholder state={state} onAdd={openAddScreen} />
+            <KeywordListPlaceholder state={state} filterText={filterText} onAdd={openAddScreen} />
           </View>
         }
         ListFooterComponent={<KeywordListFooter state={state} />}

@@ -26,7 +26,7 @@ export interface OpportunitySignal {
 export type NextAction =
   | { kind: 'availability'; sslStatus: SslStatus }
   | { kind: 'indexingBlocked' }
-  | { kind: 'trafficDrop'; percent: number }
+  | { kind: 'trafficDrop'; percent: number; lostClicks: number }
   | { kind: 'failedChecks'; checks: AuditCheck[] }
   | { kind: 'poorSpeed'; score: number }
   | ({ kind: 'opportunity' } & OpportunitySignal)
@@ -59,7 +59,9 @@ export function listNextActions(
   const headline =
     search && !search.isStale && getHeadline(search.week.current, search.week.previous);
   if (headline && headline.kind === 'drop' && headline.isSignificant) {
-    actions.push({ kind: 'trafficDrop', percent: headline.percent });
+    const { current, previous } = search.week;
+    const lostClicks = (previous?.clicks ?? 0) - current.clicks;
+    actions.push({ kind: 'trafficDrop', percent: headline.percent, lostClicks });
   }
 
   // The blocker above is the robots check's failure, and is not listed twice.
@@ -88,7 +90,7 @@ export function needsAttention([action]: readonly NextAction[]): boolean {
   return getKindRank(action) <= PRIORITY_ORDER.indexOf('trafficDrop');
 }
 
-/** Orders sites by their first action. A failure comes before a warning, a larger drop before a smaller. */
+/** Orders sites by their first action. A failure comes before a warning, and more lost clicks before fewer. */
 export function compareByAttention(
   [first]: readonly NextAction[],
   [second]: readonly NextAction[]
@@ -111,7 +113,7 @@ function getSeverity(action: NextAction | undefined): number {
         Number(action.sslStatus.state === 'unreachable')
       );
     case 'trafficDrop':
-      return action.percent;
+      return action.lostClicks;
     case 'failedChecks':
       return action.checks.length;
     case 'poorSpeed':

@@ -7,9 +7,9 @@ import {
   BREAKDOWN_PAGE_SIZE,
   getBreakdownContract,
   MAX_SEARCH_TEXT_LENGTH,
+  type BreakdownList,
   type BreakdownQuery,
   type BreakdownRow,
-  type Insights,
 } from '~/contracts/insights';
 import { callWithGoogleCredentials } from '~/lib/connections/callWithCredentials';
 import type { PropertyLink } from '~/lib/connections/connectionStore';
@@ -20,17 +20,20 @@ import { debounceQuery } from '~/lib/tasks/debounceQuery';
 import { listCountryNames } from './countryNames';
 import { useRowLabel } from './useRowLabel';
 
-/** One list: its stored first rows at once, then Google's pages where there are more. */
+/**
+ * One list: its stored first rows at once, then Google's pages where there are more. `stored` is
+ * null for ranges other than those of the stored insights.
+ */
 export function useBreakdownList(
-  { ranges, breakdowns }: Insights,
+  stored: BreakdownList | null,
   activeLink: PropertyLink | null,
-  selection: Omit<BreakdownQuery, 'ranges'>
+  selection: BreakdownQuery
 ) {
-  const { dimension, view } = selection;
+  const { ranges, dimension, view } = selection;
   const searchText = selection.searchText.trim().slice(0, MAX_SEARCH_TEXT_LENGTH);
   const getLabel = useRowLabel(dimension);
-  const stored = breakdowns[dimension][view];
-  const isStoredWhole = stored.rows.length === stored.totalCount && !stored.isTruncated;
+  const isStoredWhole =
+    stored !== null && stored.rows.length === stored.totalCount && !stored.isTruncated;
   const canFetch = useIsOnline() && activeLink !== null && !isStoredWhole;
 
   // Google knows a country only by its code, so countries are searched on the phone.
@@ -53,16 +56,16 @@ export function useBreakdownList(
     return names.some((name) => createSearchKey(name).includes(createSearchKey(searchText)));
   }
 
-  const loadedRows = data?.pages.flatMap((page) => page.rows) ?? stored.rows;
+  const loadedRows = data?.pages.flatMap((page) => page.rows) ?? stored?.rows ?? [];
   const rows = isFilteredLocally ? loadedRows.filter(matchesSearch) : loadedRows;
   const isLoadedWhole = firstPage ? !hasNextPage : isStoredWhole;
   const matchCount = isLoadedWhole ? rows.length : null;
 
   return {
     rows,
-    /** Null while a search has not covered the whole list. */
-    totalCount: isFilteredLocally ? matchCount : (firstPage ?? stored).totalCount,
-    isTruncated: (firstPage ?? stored).isTruncated,
+    /** Null until the list, or all of it that a search covers, has loaded. */
+    totalCount: isFilteredLocally ? matchCount : ((firstPage ?? stored)?.totalCount ?? null),
+    isTruncated: (firstPage ?? stored)?.isTruncated ?? false,
     hasUnreachableRows: !isLoadedWhole && !canFetch,
     isLoading: isFetching,
     errorCode: canFetch && error && !isFetching ? getErrorCode(error) : null,

@@ -2,7 +2,7 @@ import { cleanKeyword } from '~/contracts/keyword';
 
 const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/g;
 const QUOTED_CELL_PATTERN = /^"([^"\t]*)"(?=\t|$)/gm;
-const QUOTED_TEXT_PATTERN = /^"((?:[^"]|"")*)"$/;
+const ENCLOSED_TEXT_PATTERN = /^(?:"((?:[^"]|"")*)"|[“[]([^“”[\]]*)[”\]])$/;
 const LIST_MARKER_PATTERN = /^([-*•–]|\d+[.)]) /;
 
 /** The cleaned, non-empty keyword cells of text that was typed or copied from a spreadsheet. */
@@ -15,7 +15,8 @@ export function extractKeywordColumn(input: string) {
   const columnIndex = findKeywordColumnIndex(rows);
   // In a single column a tab is only indentation.
   const cells = hasIgnoredColumns ? rows.map((row) => row[columnIndex] ?? '') : rows.flat();
-  return { texts: removeListMarkers(removeCellQuotes(cells.filter(Boolean))), hasIgnoredColumns };
+  const texts = removeListMarkers(cells.map(removeEnclosingQuotes).filter(Boolean));
+  return { texts, hasIgnoredColumns };
 }
 
 /** A spreadsheet quotes a copied cell that holds a line break. */
@@ -24,20 +25,10 @@ function unwrapMultilineCell(quotedCell: string, content: string): string {
   return singleLine === content ? quotedCell : singleLine;
 }
 
-/**
- * An export quotes every cell, or those with a quote inside, which it doubles. Any other quotes are
- * the user's.
- */
-function removeCellQuotes(texts: string[]): string[] {
-  const isEveryCellQuoted =
-    texts.length > 1 && texts.every((text) => QUOTED_TEXT_PATTERN.test(text));
-  return texts
-    .map((text) => {
-      const content = QUOTED_TEXT_PATTERN.exec(text)?.[1];
-      if (content === undefined || !(isEveryCellQuoted || content.includes('""'))) return text;
-      return cleanKeyword(content.replaceAll('""', '"'));
-    })
-    .filter(Boolean);
+/** Exports quote a cell and double the quotes inside it; Google Ads writes `[exact match]`. */
+export function removeEnclosingQuotes(text: string): string {
+  const [, quotedText, enclosedText] = ENCLOSED_TEXT_PATTERN.exec(text) ?? [];
+  return cleanKeyword(quotedText?.replaceAll('""', '"') ?? enclosedText ?? text);
 }
 
 /** The column where most rows have their first text, which passes over a column of row numbers. */

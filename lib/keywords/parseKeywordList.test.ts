@@ -21,7 +21,8 @@ describe('parseKeywordList', () => {
   it.each([
     'c++',
     'a|b',
-    '"exact phrase"',
+    '"blue" mug',
+    '[a] or [b]',
     '12" pan',
     '☕',
     '404',
@@ -111,6 +112,11 @@ describe('parseKeywordList', () => {
   it('removes the quotes of an export that quotes every cell', () => {
     expect(getKeywords('"blue mug"\r\n""\r\n"vase"')).toEqual(['blue mug', 'vase']);
   });
+
+  it.each(['"blue mug"', '“blue mug”', '[blue mug]', '"blue mug", "blue mug"'])(
+    'removes the quotes or brackets of %s',
+    (input) => expect(getKeywords(input)).toEqual(['blue mug'])
+  );
 
   it('reads a doubled quote inside a quoted cell as one', () => {
     expect(getKeywords('"12"" pan"\nvase')).toEqual(['12" pan', 'vase']);

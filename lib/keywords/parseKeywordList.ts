@@ -1,7 +1,7 @@
 import { cleanKeyword, createKeywordIndex, isKeywordTooLong } from '~/contracts/keyword';
 import { createSearchKey } from '~/lib/i18n/createSearchKey';
 
-import { extractKeywordColumn } from './extractKeywordColumn';
+import { extractKeywordColumn, removeEnclosingQuotes } from './extractKeywordColumn';
 
 export const SKIP_REASONS = ['tooLong', 'csvRow', 'tracked', 'repeated', 'header'] as const;
 type SkipReason = (typeof SKIP_REASONS)[number];
@@ -86,7 +86,7 @@ function getSeparatorMode(
 }
 
 function splitLine(line: string): string[] {
-  return line.split(SEPARATOR_PATTERN).map(cleanKeyword).filter(Boolean);
+  return line.split(SEPARATOR_PATTERN).map(cleanKeyword).map(removeEnclosingQuotes).filter(Boolean);
 }
 
 /** The other fields of a CSV row are figures, not keywords, so the row is refused and never split. */

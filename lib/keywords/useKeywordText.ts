@@ -13,6 +13,8 @@ export function useKeywordText() {
     t('position', { value: formatMetric('position', position) });
 
   return {
+    /** `412 clicks`, `4.8M clicks` */
+    describeCount,
     /** `Position 7.4` */
     describePosition,
     /** `412 clicks · 9.8K impressions` */

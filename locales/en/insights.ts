@@ -22,6 +22,7 @@ export default {
     page: 'Where people land',
     country: 'Where people are',
     device: 'What people search on',
+    week: 'What changed this week',
   },
   counts: {
     query_one: '{{count, integer}} query',
@@ -43,7 +44,7 @@ export default {
   views: {
     all: {
       title: 'Most clicks',
-      rule: 'Everything that appeared in these 28 days.',
+      rule: 'Everything that appeared in these days.',
       empty: 'Google showed nothing from this site in these days.',
     },
     winners: {
@@ -58,7 +59,7 @@ export default {
     },
     new: {
       title: 'New',
-      rule: 'Has clicks now, and didn’t appear in the 28 days before.',
+      rule: 'Has clicks now, and didn’t appear in the period before.',
       empty: 'Nothing new brought clicks.',
     },
     lost: {

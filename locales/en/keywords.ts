@@ -15,7 +15,7 @@ export default {
   headline: {
     title: 'Your keywords',
     emptyCaption: 'The searches you want to be found for',
-    improved: '{{matchCount, integer}} of {{totalCount, integer}} moved up',
+    improved: '{{matchCount, integer}} of {{totalCount, integer}} moved\u00A0up',
     declined: '{{matchCount, integer}} of {{totalCount, integer}} slipped',
     unchanged: 'Holding steady',
     withData: '{{matchCount, integer}} of {{totalCount, integer}} in results',

@@ -25,6 +25,7 @@ export default {
     page: 'Hangi sayfaya geliyorlar?',
     country: 'Hangi ülkeden geliyorlar?',
     device: 'Hangi cihazla arıyorlar?',
+    week: 'Bu hafta ne değişti?',
   },
   counts: {
     query_one: '{{count, integer}} sorgu',
@@ -46,7 +47,7 @@ export default {
   views: {
     all: {
       title: 'En çok tıklanan',
-      rule: 'Bu 28 günde görünen her şey.',
+      rule: 'Bu dönemde görünen her şey.',
       empty: 'Google bu günlerde sitenizden bir şey göstermedi.',
     },
     winners: {

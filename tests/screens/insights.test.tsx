@@ -14,14 +14,14 @@ const KEYWORDS = {
   'tea pot': { current: { clicks: 0, impressions: 50, position: 14 } },
 };
 
-function openSite(path, { isOffline = false, queryCount = 0 } = {}) {
+function openSite(path, { isOffline = false, queryCount = 0, weeks } = {}) {
   return renderApp({
     async seed(runtime) {
       const { site } = await addLinkedSites(
         runtime,
         [{ domain: 'shop.example', displayName: null }],
         {
-          overrides: { 'shop.example': { queryCount, keywords: KEYWORDS } },
+          overrides: { 'shop.example': { queryCount, weeks, keywords: KEYWORDS } },
         }
       );
       if (isOffline) await refreshInsights(runtime, site.id);
@@ -64,8 +64,19 @@ it('finds a country by a name that its row does not show', async () => {
   expect(screen.getByText('United Kingdom')).toBeOnTheScreen();
 });
 
+it('explains a drop with the pages of the same two weeks', async () => {
+  await openSite('', { weeks: [{ clicks: 100 }, { clicks: 200 }] });
+  const { children } = await screen.findByText(/ against \d/);
+  await pressButton('Look into the 50% drop');
+  await screen.findByText('What changed this week');
+  expect(screen.getByText(children[0].replaceAll('\u00A0', ' '))).toBeOnTheScreen();
+  expect(await screen.findByText(/^\d+ pages?$/)).toBeOnTheScreen();
+});
+
 it('opens the default list for unknown route parameters', async () => {
-  await openSite('/breakdown?dimension=planet&view=all&view=lost', { isOffline: true });
+  await openSite('/breakdown?dimension=planet&view=all&view=lost&weekEndDay=2027-02-31', {
+    isOffline: true,
+  });
   expect(await findButton('Show: Most clicks')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Queries' })).toBeChecked();
 });

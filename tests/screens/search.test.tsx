@@ -7,6 +7,7 @@ import { AppError } from '~/contracts/errors';
 import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { createFlatSeries, insertLink } from '~/dev/samples/searchSeries';
 import { getAuditTaskKey } from '~/lib/audit/runAudit';
+import { verifyEntitlement } from '~/lib/billing/subscription';
 import { unlinkProperty } from '~/lib/connections/propertyLinks';
 import { refreshSites } from '~/lib/dashboard/refreshSites';
 import { saveSeries } from '~/lib/search/seriesStore';
@@ -57,6 +58,20 @@ describe('the Dashboard', () => {
 
     await waitFor(() => expect(queryNames()).toEqual(['Bravo']));
     expect(screen.getByText('70 clicks')).toBeOnTheScreen();
+  });
+
+  it('names the one site that updates after Pro ends', async () => {
+    await renderApp({
+      tier: 'pro',
+      async seed(runtime) {
+        await seedFourSites(runtime);
+        runtime.network.setOnline(true);
+        runtime.billing.setTier('expired');
+        await verifyEntitlement(runtime);
+        runtime.network.setOnline(false);
+      },
+    });
+    expect(await screen.findByText(/^Only Delta updates/)).toBeOnTheScreen();
   });
 
   it('lets the user move a site without a gesture', async () => {

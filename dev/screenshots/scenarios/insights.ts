@@ -29,6 +29,13 @@ export const scenarios = [
     url: getBreakdownUrl('dimension=page&view=losers'),
   }),
   defineScenario({
+    name: 'week-of-a-drop',
+    seed: (runtime) =>
+      seedInsights(runtime, { domain: 'northside.example', displayName: 'Northside Dental' }),
+    url: (site) => `/sites/${site.id}`,
+    steps: ({ page, t }) => page.getByText(t('search:nextActions.trafficDrop.subtitle')).click(),
+  }),
+  defineScenario({
     name: 'countries-huge',
     seed: (runtime) =>
       seedInsights(runtime, { domain: 'megamarket.example', displayName: 'Mega Market' }),
