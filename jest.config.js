@@ -38,6 +38,7 @@ function createPhoneProject(platform, testDirectories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.tsx`),
+    transform: { '\\.[jt]sx?$': ['<rootDir>/tests/jest/phoneTransformer.js', { platform }] },
     resolver: '<rootDir>/tests/jest/phoneResolver.js',
     transformIgnorePatterns: excludePackages([...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES]),
     moduleNameMapper: {
@@ -57,6 +58,7 @@ function createPhoneProject(platform, testDirectories) {
 module.exports = {
   // Jest's default is one worker on two cores, which would idle while its test waits for a server.
   maxWorkers: Math.max(2, availableParallelism() - 1),
+  testSequencer: '<rootDir>/tests/jest/cacheSequencer.js',
   reporters: ['default', '<rootDir>/tests/jest/totalsReporter.js'],
   projects: [
     createNodeProject('node', {

@@ -1,16 +1,22 @@
+const path = require('node:path');
+
 const { transformSync } = require('esbuild');
 
-/** Compiles a module for the Node projects. Unlike babel-jest, it does not hoist `jest.mock`. */
+const LOADERS = { '.ts': 'ts', '.tsx': 'tsx' };
+
+/** Compiles a module to CommonJS. Unlike babel-jest, it does not hoist `jest.mock`. */
 module.exports = {
-  process(source, filePath) {
-    return transformSync(source, {
-      sourcefile: filePath,
-      loader: filePath.endsWith('.ts') ? 'ts' : 'tsx',
-      jsx: 'automatic',
-      format: 'cjs',
-      target: 'node20',
-      supported: { 'dynamic-import': false },
-      sourcemap: 'both',
-    });
-  },
+  createTransformer: ({ define } = {}) => ({
+    process: (source, filePath) =>
+      transformSync(source, {
+        sourcefile: filePath,
+        loader: LOADERS[path.extname(filePath)] ?? 'jsx',
+        jsx: 'automatic',
+        format: 'cjs',
+        target: 'node20',
+        supported: { 'dynamic-import': false },
+        sourcemap: 'both',
+        define,
+      }),
+  }),
 };
