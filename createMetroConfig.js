@@ -13,6 +13,13 @@ module.exports = function createMetroConfig(projectDirectory) {
       experimentalImportSupport: false,
       // A module is evaluated on first use, which keeps Firestore out of a launch with sync off.
       inlineRequires: true,
+      // Every component uses these, and an inlined `require` would repeat at each use.
+      nonInlinedRequires: [
+        'react',
+        'react/jsx-runtime',
+        'react-native',
+        'react-native-css-interop/jsx-runtime',
+      ],
     },
   });
 
