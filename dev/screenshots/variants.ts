@@ -23,8 +23,7 @@ const BASE_VARIANTS = languageSchema.options.flatMap((language) =>
   )
 );
 
-// A language's variants share one page in this order. `full` is last, because an open sheet
-// stays off screen after its viewport shrinks from the full height.
+// A language's variants share one page in this order. `full` is last, because it resets scrolling.
 export const ALL_VARIANTS: Variant[] = [
   ...BASE_VARIANTS,
   { language: 'tr', colorScheme: 'light', width: 320, mode: 'large-text' },
