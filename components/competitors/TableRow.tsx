@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Crown from 'lucide-react-native/icons/crown';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
@@ -90,15 +91,18 @@ export function TableRow({ row, isLast, canRun, onPress }: TableRowProps) {
         ))}
       </Pressable>
       {state.status === 'failed' && (
-        <View className="flex-row items-center gap-2 pl-9 pr-2.5 pt-1">
-          <Text variant="caption" color="danger" className="flex-1" aria-live="polite">
+        <View className="mt-1 min-h-11 flex-row items-center gap-1.5 rounded-2xl bg-danger-fill pl-1.5 pr-2.5">
+          <View className="w-6 items-center">
+            <Icon icon={CircleAlert} size={16} color="danger" />
+          </View>
+          <Text variant="caption" color="danger" className="flex-1 py-1.5" aria-live="polite">
             {t(`errors:${state.errorCode}.title`)}
           </Text>
           {canRun && (
             <IconButton
               accessibilityLabel={t('run.retry', { domain })}
               icon={RotateCw}
-              variant="secondary"
+              variant="plain"
               onPress={retry}
             />
           )}

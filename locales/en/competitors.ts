@@ -72,7 +72,7 @@ export default {
     audit: 'SEO audit',
     remove: 'Remove competitor',
     removeTitle: 'Remove this competitor?',
-    removeMessage: '{{domain}} and its scores leave the comparison. You can add it again later.',
+    removeMessage: 'This removes {{domain}} and its scores. You can add it again later.',
     removeConfirm: 'Remove',
   },
   checks: {

@@ -4,7 +4,7 @@ const REQUEST_INDEXING = 'Open the page in Search Console and choose **Request i
 export default {
   hero: {
     question: 'Is your page on Google?',
-    caption: 'See what Google knows about any page of this site.',
+    caption: 'See what Google knows about any of your pages.',
     allIndexed_one: 'The page you checked is on Google.',
     allIndexed_other: 'All {{count, integer}} pages you checked are on Google.',
     noneIndexed_one: 'The page you checked isn’t on Google.',

@@ -3,7 +3,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createProviderAccount } from '~/dev/providers/client';
 import { connectStandInAccount } from '~/dev/samples/connectStandIn';
 import { listPropertyLinks } from '~/lib/connections/connectionStore';
-import { listInspectedPages } from '~/lib/inspection/inspectionStore';
 import { runInspection } from '~/lib/inspection/runInspection';
 import { setLanguage } from '~/lib/preferences/preferencesStore';
 import { updateSite } from '~/lib/sites/siteStore';
