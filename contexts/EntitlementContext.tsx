@@ -1,15 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, type ReactNode } from 'react';
 
-import { readTierState } from '~/lib/billing/assertAllowed';
-import type { Entitlement } from '~/lib/billing/entitlementStore';
-import { isSiteReadOnly, type TierState } from '~/lib/billing/limits';
+import { readTierState, type StoredTierState } from '~/lib/billing/assertAllowed';
+import { isSiteReadOnly } from '~/lib/billing/limits';
 import { useEntitlementVerification } from '~/lib/billing/useStore';
 import { getDatabaseQueryOptions } from '~/lib/database/databaseQueries';
 
 import { useRuntime } from './RuntimeContext';
 
-const EntitlementContext = createContext<(Entitlement & TierState) | null>(null);
+const EntitlementContext = createContext<StoredTierState | null>(null);
 
 /** Renders its children once the stored entitlement is read, so no screen shows the wrong tier. */
 export function EntitlementProvider({ children }: { children: ReactNode }) {
@@ -23,7 +22,7 @@ export function EntitlementProvider({ children }: { children: ReactNode }) {
   return <EntitlementContext value={tierState}>{children}</EntitlementContext>;
 }
 
-export function useEntitlement(): Entitlement & TierState {
+export function useEntitlement(): StoredTierState {
   const entitlement = use(EntitlementContext);
   if (!entitlement) throw new Error('useEntitlement was called outside EntitlementProvider.');
   return entitlement;

@@ -23,6 +23,7 @@ import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 import { PropertyLoadState } from './PropertyLoadState';
 import { PropertyRow } from './PropertyRow';
+import { SwitchAccountButton } from './SwitchAccountButton';
 
 interface ImportScreenProps {
   connection: Connection;
@@ -81,6 +82,11 @@ export function ImportScreen({ connection, sites }: ImportScreenProps) {
           title={t('nothingNew.title')}
           message={t('nothingNew.message')}>
           <Button label={t('nothingNew.action')} onPress={() => router.replace('/sites/new')} />
+          <SwitchAccountButton
+            connection={connection}
+            purpose={{ next: 'import' }}
+            variant="secondary"
+          />
         </EmptyState>
       )}
     </View>

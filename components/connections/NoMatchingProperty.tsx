@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { useEntitlement } from '~/contexts/EntitlementContext';
 import { useSite } from '~/contexts/SiteContext';
 import type { Connection } from '~/lib/connections/connectionStore';
-import { useReconnect } from '~/lib/connections/useConnectFlow';
-import { usePropertyLinks } from '~/lib/connections/useConnections';
 import { getDisplayDomain } from '~/lib/sites/parseDomain';
 import { addBreakPoints } from '~/lib/text/addBreakPoints';
+
+import { SwitchAccountButton } from './SwitchAccountButton';
 
 interface NoMatchingPropertyProps {
   connection: Connection;
@@ -22,20 +21,10 @@ export function NoMatchingProperty({ connection, isChecking, onCheck }: NoMatchi
   const { t } = useTranslation('connections');
   const site = useSite();
   const { engine } = connection;
-  const { isPro } = useEntitlement();
-  const { reconnect, isReconnecting } = useReconnect(connection);
-  const isUnused = usePropertyLinks()?.every(({ connectionId }) => connectionId !== connection.id);
   const message = t('picker.noMatch.message', {
     domain: addBreakPoints(getDisplayDomain(site.domain)),
     service: t(`services.${engine}`),
   });
-
-  // The free tier has one connection, so a sign-in with the wrong account is replaced, not joined.
-  function switchAccount() {
-    if (!isPro && isUnused) reconnect();
-    else router.replace(`/connect?siteId=${site.id}&engine=${engine}`);
-  }
-
   return (
     <EmptyState icon={SearchX} title={t('picker.noMatch.title')} message={message}>
       {engine === 'google' && (
@@ -44,11 +33,10 @@ export function NoMatchingProperty({ connection, isChecking, onCheck }: NoMatchi
           onPress={() => router.replace(`/sites/${site.id}/setup-guide`)}
         />
       )}
-      <Button
-        label={t('picker.noMatch.useAnotherAccount')}
+      <SwitchAccountButton
+        connection={connection}
+        purpose={{ siteId: site.id }}
         variant={engine === 'google' ? 'secondary' : 'primary'}
-        isLoading={isReconnecting}
-        onPress={switchAccount}
       />
       <Button
         label={t('picker.noMatch.checkAgain')}

@@ -1,4 +1,5 @@
 import type { SqlReader } from '~/lib/database/database';
+import type { Site } from '~/lib/sites/site';
 
 import { readEntitlement, type Entitlement } from './entitlementStore';
 import {
@@ -11,13 +12,16 @@ import {
 } from './limits';
 
 type RecordCounts = Omit<Usage, keyof TierState>;
+type FirstSite = Pick<Site, 'id' | 'domain' | 'displayName'>;
 
-export async function readTierState(reader: SqlReader): Promise<Entitlement & TierState> {
+export type StoredTierState = Entitlement & TierState & { firstSite: FirstSite | null };
+
+export async function readTierState(reader: SqlReader): Promise<StoredTierState> {
   const entitlement = await readEntitlement(reader);
-  const firstSite = await reader.getFirst<{ id: string }>(
-    'SELECT id FROM sites ORDER BY created_at_ms, id LIMIT 1'
+  const firstSite = await reader.getFirst<FirstSite>(
+    'SELECT id, domain, display_name AS displayName FROM sites ORDER BY created_at_ms, id LIMIT 1'
   );
-  return { ...entitlement, firstSiteId: firstSite?.id ?? null };
+  return { ...entitlement, firstSite, firstSiteId: firstSite?.id ?? null };
 }
 
 /** The limit that forbids `action` on the stored records, or null if the action is allowed. */

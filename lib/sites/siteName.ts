@@ -7,8 +7,7 @@ export function getSiteName(site: NamedSite): string {
   return site.displayName ?? getDisplayDomain(getBareDomain(site.domain));
 }
 
-/** The domain to show under the name, or null when the name already is the domain. */
+/** The domain to show under the name, or null when the name comes from the domain. */
 export function getSiteSubtitle(site: NamedSite): string | null {
-  const domain = getDisplayDomain(site.domain);
-  return getSiteName(site) === domain ? null : domain;
+  return site.displayName === null ? null : getDisplayDomain(site.domain);
 }

@@ -61,7 +61,7 @@ export default {
   },
   readOnly: {
     title: 'This site is read-only',
-    message: 'Without Pro, only your first site updates. Everything saved here stays.',
+    message: 'Without Pro, only {{name}} updates. Everything saved here stays.',
     action: 'See Pro',
   },
   plan: {

@@ -4,6 +4,7 @@ export default {
   headline_other: '{{count, integer}} accounts connected',
   caption: 'Sign-ins and keys are kept only on this phone.',
   add: 'Connect an account',
+  useAnotherAccount: 'Use another account',
   finishingSignIn: 'Finishing your sign-in…',
   empty: {
     title: 'No account connected',
@@ -92,7 +93,6 @@ export default {
     noMatch: {
       title: 'This site isn’t in that account',
       message: 'Add and verify {{domain}} in {{service}}, or connect the account that has it.',
-      useAnotherAccount: 'Use another account',
       checkAgain: 'Check again',
     },
   },

@@ -1,6 +1,6 @@
 export default {
   title: 'Report',
-  headline: 'A PDF that’s ready to send.',
+  headline: 'A PDF that’s ready to\u00A0send.',
   period: 'Period',
   recent: 'Last 28 days',
   periodHints: {

@@ -67,7 +67,7 @@ export default {
     title: 'Import sites',
     entryTitle: 'Import from your account',
     entrySubtitle: 'Pick sites from Google, Bing or Yandex',
-    connectHeadline: 'Bring your sites in at once.',
+    connectHeadline: 'Add all your sites at\u00A0once.',
     connectCaption: 'Choose the account that has them.',
     headline_one: '{{count, integer}} site found',
     headline_other: '{{count, integer}} sites found',
@@ -80,7 +80,7 @@ export default {
     add_other: 'Add {{count, integer}} sites',
     nothingNew: {
       title: 'Nothing new to add',
-      message: 'This account has no verified site that isn’t in Sitepano yet.',
+      message: 'This account has no other verified site.',
       action: 'Type an address',
     },
   },

@@ -67,7 +67,7 @@ export default {
   },
   readOnly: {
     title: 'Bu site salt okunur',
-    message: 'Pro olmadan yalnızca ilk siteniz güncellenir. Buradaki kayıtlar silinmez.',
+    message: 'Pro olmadan yalnızca {{name}} güncellenir. Buradaki kayıtlar silinmez.',
     action: 'Pro’yu incele',
   },
   plan: {

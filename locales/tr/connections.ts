@@ -7,6 +7,7 @@ export default {
   headline_other: '{{count, integer}} hesap bağlı',
   caption: 'Giriş bilgileri ve anahtarlar yalnızca bu telefonda saklanır.',
   add: 'Hesap bağla',
+  useAnotherAccount: 'Başka bir hesap kullan',
   finishingSignIn: 'Girişiniz tamamlanıyor…',
   empty: {
     title: 'Bağlı hesap yok',
@@ -97,7 +98,6 @@ export default {
       title: 'Site bu hesapta yok',
       message:
         '{{domain}} adresini {{service}} hesabınıza ekleyip doğrulayın ya da sitenin bulunduğu hesabı bağlayın.',
-      useAnotherAccount: 'Başka bir hesap kullan',
       checkAgain: 'Yeniden kontrol et',
     },
   },

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export default {
   title: 'Rapor',
-  headline: 'Göndermeye hazır bir PDF.',
+  headline: 'Göndermeye hazır bir\u00A0PDF.',
   period: 'Dönem',
   recent: 'Son 28 gün',
   periodHints: {
