@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconTile } from '~/components/ui/IconTile';
 import { Text } from '~/components/ui/Text';
 import { useSyncStatus } from '~/contexts/SyncContext';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 
 /** The signed-in account's e-mail address under `label`, as a row of a `ListCard`. */
 export function AccountAddressRow({ label }: { label: string }) {
@@ -15,7 +16,7 @@ export function AccountAddressRow({ label }: { label: string }) {
         <Text variant="caption" color="muted">
           {label}
         </Text>
-        <Text variant="strong">{email}</Text>
+        <Text variant="strong">{addBreakPoints(email ?? '')}</Text>
       </View>
     </View>
   );

@@ -39,7 +39,7 @@ export function HeldDocumentRows({ heldDocuments }: { heldDocuments: HeldDocumen
     return { title: t(`held.${reason}.title`), message: t(`held.${reason}.message`, { names }) };
   }
 
-  const reasons = [...new Set(heldDocuments.map(({ reason }) => reason))];
+  const reasons = [...new Set(heldDocuments.map(({ reason }) => reason))].sort();
   return (
     <SeparatedRows>
       {reasons.map((reason) => (

@@ -99,7 +99,7 @@ export default {
   signOut: {
     action: 'Çıkış yap',
     subtitle: 'Verileriniz bu telefonda kalır.',
-    title: 'Çıkış yapılsın mı?',
+    title: 'Çıkış yapılsın\u00A0mı?',
     message: 'Eşitleme durur. Siteleriniz hem bu telefonda hem hesabınızda kalır.',
     done: 'Çıkış yapıldı',
   },

@@ -31,7 +31,7 @@ export default {
   },
   delete: {
     action: 'Siteyi sil',
-    title: 'Bu site silinsin mi?',
+    title: 'Bu site silinsin\u00A0mi?',
     message:
       '{{name}}; anahtar kelimeleri, rakipleri ve kayıtlı sonuçlarıyla birlikte Sitepano’dan ve eşitlediğiniz cihazlardan kaldırılır. Web sitesinin kendisi etkilenmez.',
     confirm: 'Kalıcı olarak sil',

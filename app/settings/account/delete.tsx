@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { toast } from 'sonner-native';
 import { z } from 'zod/v3';
 
@@ -35,6 +36,7 @@ export default function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const runtime = useRuntime();
   const { email } = useSyncStatus();
+  const passwordRef = useRef<TextInput>(null);
   const deletion = useExclusiveMutation({
     mutationFn: (password: string) => deleteAccount(runtime, password),
     onSuccess() {
@@ -47,6 +49,8 @@ export default function DeleteAccountScreen() {
     defaultValues: { password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: formSchema },
+    // On a small phone the field and its error are below the fold.
+    onSubmitInvalid: () => passwordRef.current?.focus(),
     onSubmit({ value }) {
       Keyboard.dismiss();
       deletion.mutate(value.password);
@@ -79,7 +83,12 @@ export default function DeleteAccountScreen() {
       <Card>
         <form.Field name="password">
           {(field) => (
-            <PasswordField field={field} hint={t('delete.passwordHint')} returnKeyType="done" />
+            <PasswordField
+              ref={passwordRef}
+              field={field}
+              hint={t('delete.passwordHint')}
+              returnKeyType="done"
+            />
           )}
         </form.Field>
       </Card>
