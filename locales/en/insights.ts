@@ -21,7 +21,7 @@ export default {
     query: 'What people search for',
     page: 'Where people land',
     country: 'Where people are',
-    device: 'What people search on',
+    device: 'Which devices people use',
     week: 'What changed this week',
   },
   counts: {
@@ -44,8 +44,8 @@ export default {
   views: {
     all: {
       title: 'Most clicks',
-      rule: 'Everything that appeared in these days.',
-      empty: 'Google showed nothing from this site in these days.',
+      rule: 'Everything that appeared in this period.',
+      empty: 'Google showed nothing from this site in this period.',
     },
     winners: {
       title: 'Winners',

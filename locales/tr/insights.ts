@@ -48,7 +48,7 @@ export default {
     all: {
       title: 'En çok tıklanan',
       rule: 'Bu dönemde görünen her şey.',
-      empty: 'Google bu günlerde sitenizden bir şey göstermedi.',
+      empty: 'Google bu dönemde sitenizden bir şey göstermedi.',
     },
     winners: {
       title: 'Yükselenler',
