@@ -8,19 +8,25 @@ import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 interface WebLinkProps {
   url: string;
   label: string;
-  /** A second line, which is part of the target. */
+  /** Lines above and below the label, which are part of the target. */
+  overline?: string;
   caption?: string | null;
   variant?: TextVariant;
 }
 
 /** Opens one of the site's addresses in the browser. */
-export function WebLink({ url, label, caption, variant = 'label' }: WebLinkProps) {
+export function WebLink({ url, label, overline, caption, variant = 'label' }: WebLinkProps) {
   const openWebUrl = useOpenWebUrl();
   return (
     <Pressable
       role="link"
       onPress={() => openWebUrl(url)}
       className="min-h-11 justify-center py-1 active:opacity-60">
+      {overline ? (
+        <Text variant="caption" color="muted">
+          {overline}
+        </Text>
+      ) : null}
       <View className="flex-row items-center gap-1">
         <Text variant={variant} color="accent" numberOfLines={3} className="min-w-0 shrink">
           {label}

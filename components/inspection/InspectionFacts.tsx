@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { WebLink } from '~/components/audit/WebLink';
 import { SeparatedRows } from '~/components/ui/Card';
 import { Chip } from '~/components/ui/Chip';
 import { Text } from '~/components/ui/Text';
@@ -58,7 +59,11 @@ function Canonicals({ inspection, state }: { inspection: Inspection; state: Cano
 
   return (
     <FactGroup>
-      <Fact label={t('google')} value={describeUrl(status.googleCanonical)} />
+      <Fact
+        label={t('google')}
+        value={describeUrl(status.googleCanonical)}
+        url={status.verdict === 'indexed' ? null : status.googleCanonical}
+      />
       <Fact label={t('declared')} value={describeUrl(status.userCanonical)} />
       <View className="items-start gap-1.5">
         {state === 'same' && <Chip label={t('match')} tone="success" icon={Check} />}
@@ -79,7 +84,15 @@ function FactGroup({ children }: { children: ReactNode }) {
   return <View className="gap-2 py-2.5">{children}</View>;
 }
 
-function Fact({ label, value }: { label: string; value: string }) {
+interface FactProps {
+  label: string;
+  value: string;
+  /** Makes the value a link. */
+  url?: string | null;
+}
+
+function Fact({ label, value, url }: FactProps) {
+  if (url) return <WebLink url={url} label={value} overline={label} />;
   return (
     <View>
       <Text variant="caption" color="muted">

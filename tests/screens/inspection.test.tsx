@@ -55,11 +55,12 @@ it('rejects a URL outside the property with the reason', async () => {
   expect(screen.queryByText('Asking Google…')).toBeNull();
 });
 
-it('explains a canonical mismatch beside both addresses', async () => {
-  await renderInspect({ inspectedPath: '/mug-copy' });
+it('explains a canonical mismatch and opens the address that Google chose', async () => {
+  const { runtime } = await renderInspect({ inspectedPath: '/mug-copy' });
   fireEvent.press(await screen.findByText('/mug-copy'));
   expect(await screen.findByText('They differ')).toBeOnTheScreen();
-  expect(screen.getByText('/mug')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('/mug'));
+  await waitFor(() => expect(runtime.openedUrls).toEqual([`https://${DOMAIN}/mug`]));
 });
 
 it('explains a url parameter that is not a web address', async () => {
