@@ -7,6 +7,7 @@ import { addLinkedSites } from '~/dev/samples/linkedSites';
 import { listConnections, listPropertyLinks } from '~/lib/connections/connectionStore';
 import { refreshSearchFigures } from '~/lib/search/refreshSearchFigures';
 import { createSite } from '~/lib/sites/siteStore';
+import { addBreakPoints } from '~/lib/text/addBreakPoints';
 import { findButton, pressButton, pressButtonTwice, typeInto } from '~/tests/support/interactions';
 import { renderApp } from '~/tests/support/renderApp';
 
@@ -49,7 +50,7 @@ it('lists matching properties first and leaves out unverified ones', async () =>
   await screen.findByText('another.example');
   expect(screen.getAllByRole('radio')).toEqual([
     screen.getByRole('radio', { name: 'shop.example', checked: true }),
-    screen.getByRole('radio', { name: 'https://www.shop.example/' }),
+    screen.getByRole('radio', { name: addBreakPoints('https://www.shop.example/') }),
     screen.getByRole('radio', { name: 'another.example' }),
   ]);
 });
