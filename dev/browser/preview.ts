@@ -7,7 +7,8 @@ import { findOnPath, requireProgram } from '~/dev/stack/prerequisites';
 import { getBundleUrl, PREVIEW_URL } from './previewBundle';
 
 const LOAD_TIMEOUT_MS = 120_000;
-const ACTION_TIMEOUT_MS = 30_000;
+// The Functions emulator starts a process for each concurrent call, which is slow under load.
+const ACTION_TIMEOUT_MS = 60_000;
 const LOCALES: Record<Language, string> = { en: 'en-US', tr: 'tr-TR' };
 
 export interface DeviceOptions {
