@@ -19,6 +19,7 @@ import { refreshSearchFigures } from '~/lib/search/refreshSearchFigures';
 import { useIsAwaitingFigures } from '~/lib/search/useRefreshStatus';
 
 import { ActiveSiteBanner } from './ActiveSiteBanner';
+import { FailedRefreshBanner } from './FailedRefreshBanner';
 
 interface DashboardHeroProps {
   summaries: readonly SiteSummary[];
@@ -35,6 +36,7 @@ export function DashboardHero({ summaries, children }: DashboardHeroProps) {
   const totals = getSearchTotals(summaries);
   const lastUpdatedText = useLastUpdatedText(getLastUpdatedAtMs(summaries));
   const attentionCount = countSitesNeedingAttention(summaries);
+  const retryRefresh = () => void refreshSearchFigures(runtime);
 
   const siteCountText =
     totals && totals.siteCount < summaries.length
@@ -63,7 +65,8 @@ export function DashboardHero({ summaries, children }: DashboardHeroProps) {
       <OfflineBanner />
       <ActiveSiteBanner summaries={summaries} />
       <ReconnectBanner />
-      <ServerErrorBanner links={links} onRetry={() => void refreshSearchFigures(runtime)} />
+      <ServerErrorBanner links={links} onRetry={retryRefresh} />
+      <FailedRefreshBanner links={links} onRetry={retryRefresh} />
       {children}
     </Hero>
   );

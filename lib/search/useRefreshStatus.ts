@@ -7,6 +7,7 @@ import { isLinkActive } from '~/lib/connections/activeLink';
 import { isReconnectError } from '~/lib/connections/callWithCredentials';
 import type { PropertyLinkWithStatus } from '~/lib/connections/connectionStore';
 import { useIsOnline } from '~/lib/network/useIsOnline';
+import type { TaskState } from '~/lib/tasks/taskStore';
 
 import { getSearchTaskKey } from './refreshSearchFigures';
 
@@ -29,6 +30,18 @@ export function useServerErrorCode(links: readonly PropertyLinkWithStatus[]): Er
 
 export function useLinkErrorCode(link: PropertyLinkWithStatus): ErrorCode | null {
   return useFirstErrorCode([link], isLinkError);
+}
+
+/** How many of `links` failed for a reason that a retry can resolve. */
+export function useRetryableFailureCount(links: readonly PropertyLinkWithStatus[]): number {
+  const { tasks } = useRuntime();
+  const taskKeys = useTaskKeys(links);
+  const isRetryable = (state: TaskState) =>
+    state.status === 'failed' && isLinkError(state.errorCode) && state.errorCode !== 'noAccess';
+  return useSyncExternalStore(
+    tasks.subscribe,
+    () => taskKeys.map(tasks.getState).filter(isRetryable).length
+  );
 }
 
 /** Whether any of `links` is being refreshed, or is about to be. For a site that has no figures. */

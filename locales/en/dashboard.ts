@@ -6,6 +6,10 @@ export default {
     message: 'All it takes is the address. Then see its search traffic, speed and health.',
     import: 'Import from a search engine',
   },
+  failedRefresh: {
+    title: 'Some figures didn’t update',
+    message: 'The cards below say why.',
+  },
   totals: {
     clicks_one: '{{value}} click',
     clicks_other: '{{value}} clicks',

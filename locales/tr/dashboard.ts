@@ -9,6 +9,10 @@ export default {
     message: 'Adresini yazmanız yeterli. Arama trafiğini, hızını ve sağlığını görün.',
     import: 'Arama motorundan içe aktar',
   },
+  failedRefresh: {
+    title: 'Bazı veriler güncellenemedi',
+    message: 'Nedeni aşağıdaki kartlarda yazıyor.',
+  },
   totals: {
     clicks_one: '{{value}} tıklama',
     clicks_other: '{{value}} tıklama',

@@ -117,7 +117,8 @@ describe('the Dashboard', () => {
     expect(await screen.findByText('Bing: No access to this property')).toBeOnTheScreen();
   });
 
-  it('reports an unreachable server once for all engines, and recovers on a retry', async () => {
+  /** Fails the first refresh of a site's two engines, and resolves to the spy that does it. */
+  async function openWithFailingCalls(errorCode) {
     const { runtime } = await renderApp({
       tier: 'pro',
       async seed(device) {
@@ -127,8 +128,22 @@ describe('the Dashboard', () => {
     });
     const call = jest
       .spyOn(runtime.backend, 'call')
-      .mockRejectedValue(new AppError('serverUnreachable', 'The connection was refused.'));
+      .mockRejectedValue(new AppError(errorCode, 'Test failure.'));
     act(() => runtime.network.setOnline(true));
+    return call;
+  }
+
+  it('offers one retry when several refreshes time out', async () => {
+    const call = await openWithFailingCalls('timeout');
+    await findButton('Some figures didn’t update');
+
+    call.mockRestore();
+    await pressButton('Some figures didn’t update');
+    expect(await screen.findByText(/Google \+ Bing/)).toBeOnTheScreen();
+  });
+
+  it('reports an unreachable server once for all engines, and recovers on a retry', async () => {
+    const call = await openWithFailingCalls('serverUnreachable');
     expect(await screen.findAllByText(/Can’t reach Sitepano/)).toHaveLength(1);
 
     call.mockRestore();

@@ -84,6 +84,12 @@ export const scenarios = [
     functionFaults: { getDailyFigures: 'noAccess' },
   }),
   defineScenario({
+    name: 'refresh-failed',
+    tier: 'pro',
+    seed: (runtime) => seedSites(runtime).then(() => runtime.clock.advanceTime(MAX_CACHE_AGE_MS)),
+    functionFaults: { getDailyFigures: 'timeout' },
+  }),
+  defineScenario({
     name: 'server-unreachable',
     tier: 'pro',
     seed: (runtime) => seedSites(runtime).then(() => runtime.clock.advanceTime(MAX_CACHE_AGE_MS)),
