@@ -61,6 +61,7 @@ export async function captureScenario(
       if (message.type() !== 'error' || IGNORED_CONSOLE_PATTERN.test(message.text())) return;
       addProblem(`console error ${JSON.stringify(message.text().slice(0, 300))}`, language);
     });
+    await page.addInitScript({ path: path.join(__dirname, 'contrastScript.js') });
     await page.addInitScript({ path: path.join(__dirname, 'pageScripts.js') });
     await injectFunctionFaults(page, scenario);
     const waitUntilIdle = trackActivity(page, scenario);

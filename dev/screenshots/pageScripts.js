@@ -2,6 +2,7 @@
 
 globalThis.pageScripts = (() => {
   const MIN_TARGET_SIZE = 44;
+  const MIN_CONTRAST = 4.5;
   const CONTROL_SELECTOR = 'input, textarea, button, a[href], [tabindex="0"]';
   const RAW_TEXT_PATTERN = /^(\w+:)?[a-z]+[A-Z]?\w*(\.\w+)+$|\{\{|\bundefined\b|\bNaN\b|\[object /;
 
@@ -103,9 +104,19 @@ globalThis.pageScripts = (() => {
     ];
   }
 
+  /** WCAG exempts the text of a disabled control. */
+  function listContrastProblems(textElements) {
+    const elements = textElements.filter((element) => !element.closest('[aria-disabled="true"]'));
+    return globalThis.measureContrasts(elements).map((contrast, index) => {
+      const isWeak = contrast !== null && contrast < MIN_CONTRAST;
+      return isWeak && `contrast ${contrast.toFixed(1)} ${quote(getOwnText(elements[index]))}`;
+    });
+  }
+
   return {
     listProblems: () =>
       [
+        ...listContrastProblems(listTextElements().filter(isShown)),
         ...listTextElements().filter(isShown).flatMap(listTextProblems),
         ...listElements(CONTROL_SELECTOR).filter(isShown).flatMap(listControlProblems),
       ].filter(Boolean),
