@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { PlanComparison } from '~/components/billing/PlanComparison';
 import { PurchaseFooter } from '~/components/billing/PurchaseFooter';
@@ -12,6 +11,7 @@ import { getErrorCode } from '~/contracts/errors';
 import { FREE_LIMITS, LIMIT_REASONS } from '~/lib/billing/limits';
 import { useProduct, useStoreAction } from '~/lib/billing/useStore';
 import { goBack } from '~/lib/navigation/goBack';
+import { showToast } from '~/lib/showToast';
 import { useIsCompactLayout } from '~/lib/theme/useIsCompactLayout';
 
 export default function PaywallScreen() {
@@ -25,7 +25,7 @@ export default function PaywallScreen() {
     pendingAction,
     problem: actionProblem,
   } = useStoreAction((action) => {
-    toast.success(t(action === 'purchase' ? 'purchased' : 'restored'));
+    showToast('success', t(action === 'purchase' ? 'purchased' : 'restored'));
     goBack();
   });
   const problem = actionProblem ?? (productQuery.error && getErrorCode(productQuery.error));

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
 import { IconTile } from '~/components/ui/IconTile';
@@ -11,6 +10,7 @@ import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSyncStatus } from '~/contexts/SyncContext';
 import { eraseDeviceData } from '~/lib/account/eraseDeviceData';
 import { useUnsyncedChangesText } from '~/lib/account/useUnsyncedChangesText';
+import { showToast } from '~/lib/showToast';
 import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 export function EraseDataRow() {
@@ -21,7 +21,7 @@ export function EraseDataRow() {
   const [isConfirming, setIsConfirming] = useState(false);
   const erasure = useExclusiveMutation({
     mutationFn: () => eraseDeviceData(runtime),
-    onSuccess: () => toast.success(t('erase.done')),
+    onSuccess: () => showToast('success', t('erase.done')),
   });
   const consequence = email
     ? `${t('erase.withAccount')}\n\n${unsyncedChangesText}`.trim()

@@ -3,7 +3,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { BrandMark } from '~/components/ui/BrandMark';
 import { Button } from '~/components/ui/Button';
@@ -18,6 +17,7 @@ import { FREE_LIMITS } from '~/lib/billing/limits';
 import { openPaywall } from '~/lib/billing/openPaywall';
 import { useStoreAction } from '~/lib/billing/useStore';
 import { useFormatter } from '~/lib/i18n/useFormatter';
+import { showToast } from '~/lib/showToast';
 import { useColors } from '~/lib/theme/useColors';
 import { useOpenWebUrl } from '~/lib/urls/useOpenWebUrl';
 
@@ -32,7 +32,9 @@ export function SubscriptionCard() {
   const { t } = useTranslation('billing');
   const colors = useColors();
   const { isPro, productId } = useEntitlement();
-  const { runAction, pendingAction, problem } = useStoreAction(() => toast.success(t('restored')));
+  const { runAction, pendingAction, problem } = useStoreAction(() =>
+    showToast('success', t('restored'))
+  );
   const openWebUrl = useOpenWebUrl();
 
   return (

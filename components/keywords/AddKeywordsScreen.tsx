@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { ReadOnlyBanner } from '~/components/billing/ReadOnlyBanner';
 import { Button } from '~/components/ui/Button';
@@ -18,6 +17,7 @@ import { useAddKeywords } from '~/lib/keywords/useAddKeywords';
 import { useKeywordForm } from '~/lib/keywords/useKeywordForm';
 import { goBack } from '~/lib/navigation/goBack';
 import { useDiscardGuard } from '~/lib/navigation/useDiscardGuard';
+import { showToast } from '~/lib/showToast';
 import type { Site } from '~/lib/sites/site';
 import { getSiteName } from '~/lib/sites/siteName';
 
@@ -60,7 +60,7 @@ export function AddKeywordsScreen({
   }
 
   function confirmAndClose({ added }: { added: Keyword[] }) {
-    toast.success(t('add.added', { count: added.length }), {
+    showToast('success', t('add.added', { count: added.length }), {
       description: skippedCount > 0 ? t('add.skippedCount', { count: skippedCount }) : undefined,
     });
     guard.allowLeaving();

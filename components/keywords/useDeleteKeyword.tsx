@@ -5,6 +5,7 @@ import { toast } from 'sonner-native';
 import { Button } from '~/components/ui/Button';
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { deleteKeyword, restoreKeyword, type Keyword } from '~/lib/keywords/keywordStore';
+import { showToast } from '~/lib/showToast';
 
 /** One id, so that only the latest deletion offers its undo. */
 const UNDO_TOAST_ID = 'keywordDeleted';
@@ -33,7 +34,7 @@ export function useDeleteKeyword(): (deletion: Deletion) => Promise<boolean> {
   const deleteMutation = useMutation({
     mutationFn: ({ keyword }: Deletion) => deleteKeyword(runtime, keyword.id),
     onSuccess(_, deletion) {
-      toast(t('deleted'), {
+      showToast('info', t('deleted'), {
         id: UNDO_TOAST_ID,
         description: deletion.keyword.text,
         duration: UNDO_DURATION_MS,

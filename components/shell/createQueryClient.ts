@@ -1,10 +1,10 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
-import { toast } from 'sonner-native';
 
 import { getErrorCode } from '~/contracts/errors';
 import { LimitError } from '~/lib/billing/limits';
 import { openPaywall } from '~/lib/billing/openPaywall';
+import { showToast } from '~/lib/showToast';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -19,7 +19,7 @@ export function createQueryClient(translator: i18n): QueryClient {
       if (error instanceof LimitError) return openPaywall(error.reason);
       const errorCode = getErrorCode(error);
       if (errorCode === 'cancelled' || mutation.meta?.handlesError) return;
-      toast.error(translator.t(`errors:${errorCode}.title`), {
+      showToast('error', translator.t(`errors:${errorCode}.title`), {
         description: translator.t(`errors:${errorCode}.message`),
       });
     },

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
+import { showToast } from '~/lib/showToast';
 import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { signOutOfAccount } from './account';
@@ -15,7 +15,7 @@ export function useSignOut() {
     mutationFn: () => signOutOfAccount(runtime),
     onSuccess() {
       router.dismissTo('/settings');
-      toast.success(t('signOut.done'));
+      showToast('success', t('signOut.done'));
     },
   });
 }

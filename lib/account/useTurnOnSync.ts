@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
+import { showToast } from '~/lib/showToast';
 import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 import { turnOnSync } from './account';
@@ -16,7 +16,7 @@ export function useTurnOnSync() {
     onSuccess(outcome) {
       router.dismissTo('/settings');
       if (outcome === 'needsMergeConsent') router.navigate('/settings/account/merge');
-      else toast.success(t('turnedOn'));
+      else showToast('success', t('turnedOn'));
     },
   });
 }

@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSite } from '~/contexts/SiteContext';
 import { useAddKeywords } from '~/lib/keywords/useAddKeywords';
+import { showToast } from '~/lib/showToast';
 import { isRecent } from '~/lib/time/isRecent';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
@@ -21,7 +21,8 @@ export function useTrackQuery(): (query: string) => void {
     if (isRecent(lastTapAtMsRef.current, clock.getTimeMs(), DOUBLE_TAP_INTERVAL_MS)) return;
     lastTapAtMsRef.current = clock.getTimeMs();
     mutate([query], {
-      onSuccess: () => toast.success(t('tracked'), { id: 'queryTracked', description: query }),
+      onSuccess: () =>
+        showToast('success', t('tracked'), { id: 'queryTracked', description: query }),
     });
   };
 }

@@ -6,7 +6,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
-import { toast } from 'sonner-native';
 import { z } from 'zod/v3';
 
 import { AccountErrorBanner } from '~/components/account/AccountErrorBanner';
@@ -22,6 +21,7 @@ import { useRuntime } from '~/contexts/RuntimeContext';
 import { useSyncStatus } from '~/contexts/SyncContext';
 import { deleteAccount } from '~/lib/account/account';
 import { currentPasswordSchema } from '~/lib/account/credentialSchemas';
+import { showToast } from '~/lib/showToast';
 import { useExclusiveMutation } from '~/lib/tasks/useExclusiveMutation';
 
 const CONSEQUENCES = [
@@ -41,7 +41,7 @@ export default function DeleteAccountScreen() {
     mutationFn: (password: string) => deleteAccount(runtime, password),
     onSuccess() {
       router.dismissTo('/settings');
-      toast.success(t('delete.done'));
+      showToast('success', t('delete.done'));
     },
     meta: { handlesError: true },
   });
