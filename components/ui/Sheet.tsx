@@ -70,7 +70,7 @@ function SheetModal(props: SheetProps) {
   const [lastOpenProps, setLastOpenProps] = useState(props);
   if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
   const { title, badge, footer, children } = lastOpenProps;
-  const footerComponent = useSheetFooter(footer);
+  const { footerComponent, footerHeight } = useSheetFooter(footer);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -118,11 +118,11 @@ function SheetModal(props: SheetProps) {
       backgroundComponent={SheetBackground}
       footerComponent={footerComponent}
       handleComponent={SheetHandle}>
-      <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(footer)}>
+      <BottomSheetScrollView>
         <View
           onAccessibilityEscape={onClose}
           className="gap-3 px-5"
-          style={{ paddingBottom: footer ? 8 : insets.bottom + 16 }}>
+          style={{ paddingBottom: footer ? footerHeight + 8 : insets.bottom + 16 }}>
           <View className="flex-row items-start gap-1">
             <View className="flex-1 items-start gap-2 pt-2">
               {badge}
