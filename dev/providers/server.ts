@@ -1,5 +1,4 @@
 import express, { type ErrorRequestHandler } from 'express';
-import { z, ZodError } from 'zod/v3';
 
 import { startHttpServer } from '~/dev/startHttpServer';
 
