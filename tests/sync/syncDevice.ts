@@ -61,6 +61,8 @@ export async function createDevicePair(firstOptions = {}, secondOptions = {}) {
   const { device: first, credentials } = await createSyncedDevice(firstOptions);
   const second = await createDevice(secondOptions);
   await syncWithAccount(second, credentials);
+  // The emulator can fail to report a write to a listener that is still opening.
+  await waitForStatus(second, { type: 'upToDate' });
   const site = await addSite(first);
   await waitForConvergence(first, second);
   return { first, second, site, credentials };

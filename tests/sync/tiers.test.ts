@@ -31,6 +31,7 @@ describe('a merge beyond the free limits', () => {
   it('keeps both sites, and only the first-created one active', async () => {
     const { device: first, credentials } = await createSyncedDevice({ tier: 'free' });
     const olderSite = await addSite(first);
+    await waitForConvergence(first);
     const second = await createDevice({ tier: 'free' });
     const newerSite = await addSite(second, 'blog.example');
 
