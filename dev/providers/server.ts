@@ -1,4 +1,5 @@
 import express, { type ErrorRequestHandler } from 'express';
+import { ZodError } from 'zod/v3';
 
 import { startHttpServer } from '~/dev/startHttpServer';
 
